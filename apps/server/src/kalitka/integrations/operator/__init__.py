@@ -1,0 +1,1 @@
+"""The contract between the server and an operator backend, and its HTTP client."""
