@@ -1,0 +1,1 @@
+"""Generators of back-dated recordings that a real MediaMTX serves."""
