@@ -1,0 +1,16 @@
+"""The logins that the seed creates."""
+
+from typing import NamedTuple
+
+from kalitka.core.settings import OperatorId
+
+
+class DemoContract(NamedTuple):
+    operator: OperatorId
+    contract_no: str
+    password: str
+
+
+SEEDED_PHONE = "+79160000048"
+# The simulator numbers contracts in order of creation, and this is the seed's second one at opA.
+UNLINKED_CONTRACT = DemoContract(OperatorId.OP_A, "100002", "lesnaya49")

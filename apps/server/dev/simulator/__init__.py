@@ -1,0 +1,1 @@
+"""Simulates both operator backends and what happens at their panels, cameras and barriers."""

@@ -1,0 +1,1 @@
+"""Video and audio of the simulated cameras and panels."""

@@ -1,0 +1,93 @@
+"""Runs a real MediaMTX, configured as an operator would configure it."""
+
+import json
+import os
+import socket
+import time
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from subprocess import Popen
+
+from dev.ports import LAN_HOST, LOOPBACK_HOST, PUBLIC_BIND_HOST
+from dev.simulator.media.processes import run_process
+from dev.simulator.settings import HLS_SECRET, MEDIAMTX_PASSWORD, MEDIAMTX_USERNAME, MediaMtxPorts
+
+PUBLISHER_USERNAME = "publisher"
+PUBLISHER_PASSWORD = "development-only-publisher-password"
+RECORDINGS_DIRECTORY_NAME = "recordings"
+SEGMENT_SECONDS = 180
+START_TIMEOUT_SECONDS = 20
+START_POLL_SECONDS = 0.02
+
+
+def get_publish_url(ports: MediaMtxPorts, stream_path: str) -> str:
+    authority = f"{PUBLISHER_USERNAME}:{PUBLISHER_PASSWORD}@{LOOPBACK_HOST}:{ports.rtsp}"
+    return f"rtsp://{authority}/{stream_path}"
+
+
+@contextmanager
+def run_mediamtx(directory: Path, ports: MediaMtxPorts) -> Iterator[Popen[bytes]]:
+    """Run MediaMTX with its configuration and recordings in `directory`; yield once it listens."""
+    directory.mkdir(parents=True, exist_ok=True)
+    configuration_path = directory / "mediamtx.yml"
+    # JSON is a subset of YAML.
+    configuration_path.write_text(json.dumps(_build_configuration(ports), indent=2))
+    # MediaMTX before 1.18 rejects this key in its file and ignores it in the environment.
+    environment = {**os.environ, "MTX_HLSCDNSECRET": HLS_SECRET}
+    with run_process(["mediamtx", configuration_path.name], directory, environment) as process:
+        # The API listener is the last one that MediaMTX opens.
+        _wait_for_port(process, ports.api)
+        yield process
+
+
+def _build_configuration(ports: MediaMtxPorts) -> dict[str, object]:
+    return {
+        "logLevel": "error",
+        "authInternalUsers": [
+            {
+                "user": MEDIAMTX_USERNAME,
+                "pass": MEDIAMTX_PASSWORD,
+                "permissions": [{"action": "read"}, {"action": "playback"}],
+            },
+            {
+                "user": PUBLISHER_USERNAME,
+                "pass": PUBLISHER_PASSWORD,
+                "permissions": [{"action": "publish"}, {"action": "api"}],
+            },
+        ],
+        "api": True,
+        "apiAddress": f"{LOOPBACK_HOST}:{ports.api}",
+        "playback": True,
+        "playbackAddress": f"{LOOPBACK_HOST}:{ports.playback}",
+        "rtspAddress": f"{LOOPBACK_HOST}:{ports.rtsp}",
+        "rtspTransports": ["tcp"],
+        "rtmp": False,
+        "srt": False,
+        "hlsAddress": f"{LOOPBACK_HOST}:{ports.hls}",
+        # Without it, the first viewer of a camera waits for several segments to be muxed.
+        "hlsAlwaysRemux": True,
+        # The low-latency variant needs HTTPS on Apple devices.
+        "hlsVariant": "fmp4",
+        "webrtcAddress": f"{LOOPBACK_HOST}:{ports.webrtc}",
+        "webrtcLocalUDPAddress": f"{PUBLIC_BIND_HOST}:{ports.ice}",
+        "webrtcIPsFromInterfaces": False,
+        "webrtcAdditionalHosts": [host for host in (LOOPBACK_HOST, LAN_HOST) if host],
+        "pathDefaults": {
+            "record": True,
+            "recordPath": f"./{RECORDINGS_DIRECTORY_NAME}/%path/%s-%f",
+            "recordSegmentDuration": f"{SEGMENT_SECONDS}s",
+            "recordDeleteAfter": "0s",
+        },
+        "paths": {"all_others": {}},
+    }
+
+
+def _wait_for_port(process: Popen[bytes], port: int) -> None:
+    deadline = time.monotonic() + START_TIMEOUT_SECONDS
+    while process.poll() is None and time.monotonic() < deadline:
+        with socket.socket() as probe:
+            if probe.connect_ex((LOOPBACK_HOST, port)) == 0:
+                return
+        time.sleep(START_POLL_SECONDS)
+    raise RuntimeError(f"MediaMTX did not listen on port={port}; exit code={process.returncode}")

@@ -1,0 +1,1 @@
+"""HTTP routes: the operator API, and the control API that drives and inspects it."""
