@@ -1,0 +1,98 @@
+from collections.abc import Callable
+from datetime import datetime
+from enum import StrEnum
+from pathlib import Path
+from typing import Annotated
+from uuid import UUID, uuid4
+
+import structlog
+from flask import Flask
+from flask_migrate import Migrate
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
+
+from kalitka.core.settings import Settings
+
+CONNECT_TIMEOUT_SECONDS = 3
+POOL_TIMEOUT_SECONDS = 5
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+AFTER_COMMIT_CALLBACKS_KEY = "after_commit_callbacks"
+
+logger = structlog.get_logger()
+
+PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+
+
+class Model(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    registry = registry(
+        metadata=metadata,
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            # Enums are stored as text, so that a new member needs no migration.
+            StrEnum: Enum(
+                StrEnum,
+                native_enum=False,
+                length=32,
+                values_callable=lambda members: [member.value for member in members],
+            ),
+        },
+    )
+
+
+db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
+
+
+def configure_database(app: Flask, settings: Settings) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = make_url(settings.database_url).set(
+        drivername="postgresql+psycopg"
+    )
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "pool_size": settings.database_pool_size,
+        "max_overflow": 0,
+        "pool_timeout": POOL_TIMEOUT_SECONDS,
+        "pool_pre_ping": True,
+        # Statement parameters include codes and tokens, and exceptions are logged.
+        "hide_parameters": True,
+        "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+    }
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Defer a side effect, such as an emit or an enqueue, until `commit_transaction`."""
+    db.session.info.setdefault(AFTER_COMMIT_CALLBACKS_KEY, []).append(callback)
+
+
+def commit_transaction() -> None:
+    """Commit, release the connection and run the deferred callbacks.
+
+    A failed callback is only logged, because the caller's write has already succeeded.
+    """
+    db.session.commit()
+    callbacks = db.session.info.get(AFTER_COMMIT_CALLBACKS_KEY, [])
+    while callbacks:
+        try:
+            callbacks.pop(0)()
+        except Exception:
+            logger.exception("after_commit_callback_failed")
+
+
+def release_connection() -> None:
+    """End the transaction without a commit, before an operator call or a stream.
+
+    Loaded objects stay readable. Uncommitted changes and their callbacks are discarded.
+    """
+    db.session.info.pop(AFTER_COMMIT_CALLBACKS_KEY, None)
+    db.session.close()

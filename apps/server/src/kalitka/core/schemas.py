@@ -1,0 +1,72 @@
+"""Base classes and field types of the API's requests and responses."""
+
+from datetime import UTC, datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    StringConstraints,
+    field_validator,
+)
+from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticCustomError
+
+MAX_NAME_LENGTH = 60
+SUPPORTED_YEARS = range(2000, 2200)
+
+
+class ResponseSchema(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class RequestSchema(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel, validate_by_name=True, hide_input_in_errors=True
+    )
+
+    @field_validator("*")
+    @classmethod
+    def reject_unstorable_text(cls, value: object) -> object:
+        # PostgreSQL cannot store NUL, and UTF-8 cannot encode an unpaired surrogate.
+        if isinstance(value, str) and ("\x00" in value or has_surrogate(value)):
+            raise PydanticCustomError("invalid_character", "Text contains NUL or a surrogate")
+        return value
+
+
+def has_surrogate(text: str) -> bool:
+    return text.encode(errors="replace").decode() != text
+
+
+def collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())
+
+
+def normalize_instant(instant: datetime) -> datetime:
+    # The bounds keep date arithmetic on any accepted value from overflowing.
+    if instant.year not in SUPPORTED_YEARS:
+        raise PydanticCustomError("instant_out_of_range", "Year is outside 2000-2199")
+    return instant.astimezone(UTC)
+
+
+Name = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH),
+    AfterValidator(collapse_whitespace),
+]
+Instant = Annotated[AwareDatetime, AfterValidator(normalize_instant)]
+
+
+class AddressQuery(RequestSchema):
+    """Limits a list to one address. Without `addressId` it covers all of the caller's."""
+
+    address_id: UUID | None = None

@@ -1,0 +1,77 @@
+from collections.abc import Callable
+from datetime import timedelta
+from enum import StrEnum
+from typing import Any, ParamSpec, TypeVar
+
+from celery import Celery, Task
+from flask import Flask
+from kombu import Queue
+
+from kalitka.core.database import run_after_commit
+from kalitka.core.redis_client import REDIS_TIMEOUT_OPTIONS
+from kalitka.core.settings import Settings
+
+Parameters = ParamSpec("Parameters")
+AnyTask = TypeVar("AnyTask", bound="Task[..., Any]")
+
+
+class TaskQueue(StrEnum):
+    """Each queue has its own worker, so that an export never delays a ring or a revocation."""
+
+    CALLS = "calls"
+    DEFAULT = "default"
+    EXPORTS = "exports"
+
+
+class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in its type stubs.
+    def __call__(self, *args: object, **kwargs: object) -> object:
+        with self.app.conf["flask_app"].app_context():
+            return self.run(*args, **kwargs)
+
+
+celery = Celery("kalitka", task_cls=AppContextTask)
+task_routes: dict[str, dict[str, str]] = {}
+
+
+def configure_task_queue(app: Flask, settings: Settings) -> None:
+    celery.conf.update(
+        flask_app=app,
+        broker_url=settings.redis_url,
+        broker_transport_options={**REDIS_TIMEOUT_OPTIONS, "max_retries": 0},
+        broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
+        task_default_queue=TaskQueue.DEFAULT.value,
+        task_queues=[Queue(queue.value, routing_key=queue.value) for queue in TaskQueue],
+        task_routes=task_routes,
+        task_ignore_result=True,
+        task_publish_retry=False,
+        worker_hijack_root_logger=False,
+        worker_prefetch_multiplier=1,
+    )
+
+
+def enqueue_task(
+    task: "Task[Parameters, Any]", *args: Parameters.args, **kwargs: Parameters.kwargs
+) -> None:
+    """Enqueue `task` when the current transaction commits."""
+    run_after_commit(lambda: task.delay(*args, **kwargs))
+
+
+def route_to_queue(queue: TaskQueue) -> Callable[[AnyTask], AnyTask]:
+    def register_route(task: AnyTask) -> AnyTask:
+        task_routes[task.name] = {"queue": queue.value}
+        return task
+
+    return register_route
+
+
+def define_periodic_task(interval: timedelta) -> Callable[[Callable[[], None]], "Task[[], None]"]:
+    def register_task(function: Callable[[], None]) -> "Task[[], None]":
+        task = celery.task(function)
+        # Expiry keeps runs from accumulating while the worker is stopped.
+        celery.add_periodic_task(
+            interval.total_seconds(), task.s(), name=task.name, expires=2 * interval.total_seconds()
+        )
+        return task
+
+    return register_task

@@ -1,0 +1,34 @@
+from uuid import UUID
+
+from flask import Blueprint
+
+from kalitka.authorization.access import require_door_access
+from kalitka.authorization.caller import get_caller, get_user_rate_limit_key
+from kalitka.core.openapi import define_operation
+from kalitka.core.rate_limits import limiter
+from kalitka.core.schemas import AddressQuery
+from kalitka.doors import commands, schemas
+from kalitka.doors.models import OpeningMethod
+
+OPEN_LIMIT_PER_USER = "60/minute"
+
+blueprint = Blueprint("doors", __name__)
+
+
+@blueprint.post("/doors/<uuid:door_id>/open")
+@define_operation(tag="doors", response=schemas.OpenDoorResult, errors=[502])
+@limiter.limit(OPEN_LIMIT_PER_USER, key_func=get_user_rate_limit_key)
+def open_door(
+    door_id: UUID, query: AddressQuery, headers: schemas.IdempotencyHeaders
+) -> schemas.OpenDoorResult:
+    """Open a door or barrier. `addressId` chooses the log when two addresses share the door."""
+    user_id = get_caller().user_id
+    access = require_door_access(user_id, door_id, query.address_id)
+    command = commands.OpenCommand(
+        door=access.door,
+        address_id=access.address_id,
+        method=OpeningMethod.APP,
+        idempotency_key=headers.idempotency_key,
+        user_id=user_id,
+    )
+    return schemas.OpenDoorResult.model_validate(commands.open_door(command))

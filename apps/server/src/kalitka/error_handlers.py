@@ -1,0 +1,76 @@
+"""Turns every exception into the API's error body."""
+
+import math
+import time
+
+import structlog
+from flask import Flask, Response, jsonify
+from flask_limiter import RateLimitExceeded
+from sqlalchemy import exc as sqlalchemy_errors
+from werkzeug.exceptions import HTTPException
+
+from kalitka.core.errors import (
+    ApiError,
+    BadGatewayError,
+    ErrorResponse,
+    RateLimitError,
+    ServiceUnavailableError,
+)
+from kalitka.core.rate_limits import limiter
+from kalitka.integrations.operator.errors import OperatorError
+
+logger = structlog.get_logger()
+
+
+def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(ApiError, handle_api_error)
+    app.register_error_handler(RateLimitExceeded, handle_rate_limit_error)
+    app.register_error_handler(OperatorError, handle_operator_error)
+    app.register_error_handler(sqlalchemy_errors.OperationalError, handle_database_error)
+    app.register_error_handler(sqlalchemy_errors.TimeoutError, handle_database_error)
+    # Flask logs any other exception and passes it here as InternalServerError.
+    app.register_error_handler(HTTPException, handle_http_error)
+
+
+def build_error_response(status: int, body: ErrorResponse) -> Response:
+    response = jsonify(body.model_dump(exclude_none=True))
+    response.status_code = status
+    if body.retry_after_seconds is not None:
+        response.headers["Retry-After"] = str(body.retry_after_seconds)
+    return response
+
+
+def handle_api_error(error: ApiError) -> Response:
+    body = ErrorResponse(
+        code=error.code,
+        message=str(error),
+        fields=error.fields,
+        retry_after_seconds=error.retry_after_seconds,
+    )
+    return build_error_response(error.status, body)
+
+
+def handle_http_error(error: HTTPException) -> Response:
+    code = error.name.lower().replace(" ", "_")
+    body = ErrorResponse(code=code, message=error.description or error.name)
+    return build_error_response(error.code or 500, body)
+
+
+def handle_rate_limit_error(error: RateLimitExceeded) -> Response:
+    reset_timestamp = max(limit.reset_at for limit in limiter.current_limits if limit.breached)
+    return handle_api_error(
+        RateLimitError(
+            f"The limit of {error.description} is exceeded",
+            retry_after_seconds=math.ceil(reset_timestamp - time.time()),
+        )
+    )
+
+
+def handle_operator_error(error: OperatorError) -> Response:
+    logger.warning("operator_request_failed", error=repr(error))
+    return handle_api_error(BadGatewayError("The operator did not complete the request"))
+
+
+def handle_database_error(error: sqlalchemy_errors.SQLAlchemyError) -> Response:
+    logger.error("database_unavailable", exc_info=error)
+    return handle_api_error(ServiceUnavailableError("The database is unavailable"))

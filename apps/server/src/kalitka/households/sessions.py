@@ -1,0 +1,26 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from kalitka.auth.models import DeviceSession
+from kalitka.core.database import commit_transaction, db, run_after_commit
+from kalitka.core.errors import NotFoundError
+from kalitka.realtime.events import Resource, SocketEvent, announce_change, emit_to_sessions
+
+
+def list_session_ids(user_id: UUID) -> Sequence[UUID]:
+    return db.session.scalars(select(DeviceSession.id).filter_by(user_id=user_id)).all()
+
+
+def revoke_session(user_id: UUID, session_id: UUID) -> None:
+    if session_id not in list_session_ids(user_id):
+        raise NotFoundError(f"session_id={session_id} was not found")
+    delete_sessions([session_id])
+    announce_change(Resource.SESSIONS, [user_id])
+    commit_transaction()
+
+
+def delete_sessions(session_ids: Sequence[UUID]) -> None:
+    db.session.execute(delete(DeviceSession).where(DeviceSession.id.in_(session_ids)))
+    run_after_commit(lambda: emit_to_sessions(SocketEvent.SESSION_REVOKED, {}, session_ids))

@@ -1,0 +1,39 @@
+"""The Socket.IO endpoint. Each connection joins the room of its device session."""
+
+from flask import Flask
+from flask_socketio import ConnectionRefusedError as SocketRefusedError
+from flask_socketio import SocketIO, join_room
+
+from kalitka.authorization.caller import authenticate_token
+from kalitka.core.errors import UnauthorizedError
+from kalitka.core.settings import Settings
+from kalitka.realtime.events import REDIS_CHANNEL
+
+# Clients send only the handshake, which holds an access token.
+MAX_CLIENT_MESSAGE_BYTES = 4096
+
+
+def configure_socket_server(app: Flask, settings: Settings) -> None:
+    socket_server = SocketIO(
+        app,
+        async_mode="gevent",
+        message_queue=settings.redis_url,
+        channel=REDIS_CHANNEL,
+        # Long polling would need sticky sessions across web processes.
+        transports=["websocket"],
+        # React Native sends the server's own URL as the Origin header.
+        cors_allowed_origins=[settings.public_url, *settings.browser_origins],
+        max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
+    )
+    socket_server.on_event("connect", handle_connect)
+
+
+def handle_connect(auth: object = None) -> None:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    if not isinstance(token, str):
+        raise SocketRefusedError(UnauthorizedError.code)
+    try:
+        caller = authenticate_token(token, "access")
+    except UnauthorizedError as error:
+        raise SocketRefusedError(error.code) from None
+    join_room(str(caller.session_id))

@@ -1,0 +1,10 @@
+from kalitka.core.settings import OperatorId
+from kalitka.doors.webhook_handlers import handle_door_status_changed
+from kalitka.integrations.operator import events
+
+
+def dispatch_event(operator: OperatorId, event: events.OperatorEvent) -> None:
+    """Call the event's handler. Handlers run in the receipt's transaction and do not commit."""
+    match event:
+        case events.DoorStatusChanged():
+            handle_door_status_changed(operator, event)

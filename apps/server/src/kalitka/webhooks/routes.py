@@ -1,0 +1,42 @@
+from http import HTTPStatus
+
+from flask import Blueprint, Response, request
+from pydantic import ValidationError
+from standardwebhooks.webhooks import Webhook, WebhookVerificationError
+
+from kalitka.core.errors import InvalidInputError, UnauthorizedError, convert_validation_error
+from kalitka.core.public_views import allow_anonymous
+from kalitka.core.settings import OperatorId, get_settings
+from kalitka.integrations.operator.events import parse_event
+from kalitka.webhooks import service
+
+# A webhook carries its JPEG inline, so it needs more than the API's body limit.
+MAX_WEBHOOK_BODY_BYTES = 1024 * 1024
+MAX_WEBHOOK_ID_LENGTH = 200
+
+blueprint = Blueprint("webhooks", __name__)
+
+
+@blueprint.post(f"/webhooks/<any({', '.join(OperatorId)}):operator_id>")
+@allow_anonymous
+def receive_webhook(operator_id: str) -> Response:
+    operator = OperatorId(operator_id)
+    request.max_content_length = MAX_WEBHOOK_BODY_BYTES
+    verify_signature(operator)
+    webhook_id = request.headers["webhook-id"]
+    if len(webhook_id) > MAX_WEBHOOK_ID_LENGTH:
+        raise InvalidInputError(f"webhook-id is longer than {MAX_WEBHOOK_ID_LENGTH} characters")
+    try:
+        event = parse_event(request.get_data())
+    except ValidationError as error:
+        raise convert_validation_error(error) from None
+    service.process_webhook(operator, webhook_id, event)
+    return Response(status=HTTPStatus.NO_CONTENT)
+
+
+def verify_signature(operator: OperatorId) -> None:
+    verifier = Webhook(get_settings().get_operator(operator).webhook_secret.get_secret_value())
+    try:
+        verifier.verify(request.get_data(), dict(request.headers), json_parse=False)
+    except WebhookVerificationError as error:
+        raise UnauthorizedError(f"Webhook verification failed: {error}") from None

@@ -1,0 +1,32 @@
+from datetime import timedelta
+
+from sqlalchemy import delete
+from sqlalchemy.dialects.postgresql import insert
+
+from kalitka.core.clock import get_current_time
+from kalitka.core.database import commit_transaction, db
+from kalitka.core.settings import OperatorId
+from kalitka.integrations.operator.events import OperatorEvent
+from kalitka.webhooks.dispatch import dispatch_event
+from kalitka.webhooks.models import WebhookReceipt
+
+# Longer than the period in which an operator may repeat a webhook.
+RECEIPT_RETENTION = timedelta(days=3)
+
+
+def process_webhook(operator: OperatorId, webhook_id: str, event: OperatorEvent) -> None:
+    inserted_id = db.session.scalar(
+        insert(WebhookReceipt)
+        .values(operator=operator, webhook_id=webhook_id)
+        .on_conflict_do_nothing()
+        .returning(WebhookReceipt.webhook_id)
+    )
+    if inserted_id is not None:
+        dispatch_event(operator, event)
+        commit_transaction()
+
+
+def delete_expired_receipts() -> None:
+    cutoff = get_current_time() - RECEIPT_RETENTION
+    db.session.execute(delete(WebhookReceipt).where(WebhookReceipt.received_at < cutoff))
+    commit_transaction()
