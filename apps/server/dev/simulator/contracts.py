@@ -108,14 +108,14 @@ def verify_contract(contract: ContractRecord, verification: ContractVerification
 def terminate_contract(state: SimulatorState, request: ContractRequest) -> None:
     contract = state.get_contract(request.contract_no)
     contract.is_terminated = True
-    _queue_change_event(state, contract)
+    queue_change_event(state, contract)
 
 
 def change_owner(state: SimulatorState, request: ContractRequest) -> ContractLogin:
     contract = state.get_contract(request.contract_no)
     contract.owner_since = datetime.now(UTC)
     contract.password = _generate_password()
-    _queue_change_event(state, contract)
+    queue_change_event(state, contract)
     return ContractLogin(contract_no=contract.contract_no, password=contract.password)
 
 
@@ -132,10 +132,10 @@ def change_equipment(state: SimulatorState, request: EquipmentChangeRequest) -> 
             contract.camera_ids.pop(key, None)
         else:
             upsert_camera(operator, contract, key, name)
-    _queue_change_event(state, contract)
+    queue_change_event(state, contract)
 
 
-def _queue_change_event(state: SimulatorState, contract: ContractRecord) -> None:
+def queue_change_event(state: SimulatorState, contract: ContractRecord) -> None:
     event = ContractChanged(occurred_at=datetime.now(UTC), contract_no=contract.contract_no)
     state.queue_event(contract.operator, event)
 

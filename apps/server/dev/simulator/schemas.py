@@ -1,11 +1,11 @@
 """Bodies of the control API. Doors and cameras are named by their key within a contract."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
-from typing import Literal
+from typing import Literal, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import AwareDatetime, Field, model_validator
 
 from kalitka.core.settings import OperatorId
 from kalitka.integrations.operator.events import (
@@ -20,6 +20,8 @@ from kalitka.integrations.operator.schemas import (
     OperatorSchema,
     Text,
 )
+
+MAX_RECORDING_DURATION = timedelta(hours=1)
 
 Language = Literal["en", "ru"]
 MediaKind = Literal["video", "audio"]
@@ -109,6 +111,17 @@ class CameraEventRequest(ContractRequest):
     camera: str
     type: CameraEventType = CameraEventType.MOTION
     occurred_at: AwareDatetime | None = None
+
+
+class RecordingRequest(ContractRequest):
+    start: AwareDatetime = Field(alias="from")
+    end: AwareDatetime = Field(alias="to")
+
+    @model_validator(mode="after")
+    def validate_duration(self) -> Self:
+        if not timedelta(seconds=1) <= self.end - self.start <= MAX_RECORDING_DURATION:
+            raise ValueError(f"to must follow from by 1 s to {MAX_RECORDING_DURATION}")
+        return self
 
 
 class CallEndRequest(OperatorSchema):

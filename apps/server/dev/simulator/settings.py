@@ -10,8 +10,7 @@ from kalitka.core.settings import OperatorId, OperatorSettings
 
 MEDIAMTX_USERNAME = "kalitka"
 MEDIAMTX_PASSWORD = "development-only-mediamtx-password"
-# MediaMTX before 1.18 has no HLS secret and reads a bearer token as `username:password`.
-HLS_SECRET = f"{MEDIAMTX_USERNAME}:{MEDIAMTX_PASSWORD}"
+HLS_SECRET = "development-only-mediamtx-hls-secret"
 
 
 @dataclass(frozen=True)

@@ -10,13 +10,14 @@ from pathlib import Path
 from subprocess import Popen
 
 from dev.ports import LAN_HOST, LOOPBACK_HOST, PUBLIC_BIND_HOST
+from dev.recordings.segments import SEGMENT_DURATION
 from dev.simulator.media.processes import run_process
 from dev.simulator.settings import HLS_SECRET, MEDIAMTX_PASSWORD, MEDIAMTX_USERNAME, MediaMtxPorts
 
 PUBLISHER_USERNAME = "publisher"
 PUBLISHER_PASSWORD = "development-only-publisher-password"
 RECORDINGS_DIRECTORY_NAME = "recordings"
-SEGMENT_SECONDS = 180
+TIMECODE_PATH_PREFIX = "timecode-"
 START_TIMEOUT_SECONDS = 20
 START_POLL_SECONDS = 0.02
 
@@ -33,8 +34,8 @@ def run_mediamtx(directory: Path, ports: MediaMtxPorts) -> Iterator[Popen[bytes]
     configuration_path = directory / "mediamtx.yml"
     # JSON is a subset of YAML.
     configuration_path.write_text(json.dumps(_build_configuration(ports), indent=2))
-    # MediaMTX before 1.18 rejects this key in its file and ignores it in the environment.
-    environment = {**os.environ, "MTX_HLSCDNSECRET": HLS_SECRET}
+    # MediaMTX before 1.18 rejects these keys in its file and ignores them in the environment.
+    environment = {**os.environ, "MTX_HLSCDNSECRET": HLS_SECRET, "MTX_MOQ": "no"}
     with run_process(["mediamtx", configuration_path.name], directory, environment) as process:
         # The API listener is the last one that MediaMTX opens.
         _wait_for_port(process, ports.api)
@@ -45,10 +46,12 @@ def _build_configuration(ports: MediaMtxPorts) -> dict[str, object]:
     return {
         "logLevel": "error",
         "authInternalUsers": [
+            # MediaMTX before 1.18 has no HLS secret, so it admits the server by address.
+            {"user": "any", "ips": [LOOPBACK_HOST], "permissions": [{"action": "read"}]},
             {
                 "user": MEDIAMTX_USERNAME,
                 "pass": MEDIAMTX_PASSWORD,
-                "permissions": [{"action": "read"}, {"action": "playback"}],
+                "permissions": [{"action": "playback"}],
             },
             {
                 "user": PUBLISHER_USERNAME,
@@ -76,10 +79,19 @@ def _build_configuration(ports: MediaMtxPorts) -> dict[str, object]:
         "pathDefaults": {
             "record": True,
             "recordPath": f"./{RECORDINGS_DIRECTORY_NAME}/%path/%s-%f",
-            "recordSegmentDuration": f"{SEGMENT_SECONDS}s",
+            "recordSegmentDuration": f"{SEGMENT_DURATION.seconds}s",
             "recordDeleteAfter": "0s",
         },
-        "paths": {"all_others": {}},
+        "paths": {
+            # These paths have a generated archive, and relay a footage loop as their live stream.
+            f"~^{TIMECODE_PATH_PREFIX}": {
+                "source": f"rtsp://{LOOPBACK_HOST}:{ports.rtsp}/living-room",
+                "sourceOnDemand": True,
+                "rtspTransport": "tcp",
+                "record": False,
+            },
+            "all_others": {},
+        },
     }
 
 
