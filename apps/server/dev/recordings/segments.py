@@ -79,7 +79,7 @@ def seed_archive(
 def _read_samples(source: InputContainer) -> Iterator[Sample]:
     for packet in source.demux():
         # A packet without timestamps ends the stream; a negative one is the encoder's delay.
-        if packet.dts is None or packet.pts is None or packet.dts < 0:
+        if packet.stream is None or packet.dts is None or packet.pts is None or packet.dts < 0:
             continue
         timescale = packet.time_base.denominator
         yield Sample(

@@ -1,6 +1,6 @@
 """Recordings whose frames show their own Unix time, to check where a seek or an export starts.
 
-A frame is 40 vertical bars: the time in tenths of a second, most significant bit first, white for 1.
+A frame is 40 vertical bars, white for 1: the time in tenths of a second, highest bit first.
 """
 
 import subprocess

@@ -15,6 +15,9 @@ class TimeRange:
     start: datetime
     end: datetime
 
+    def __str__(self) -> str:
+        return f"{self.start.isoformat()}/{self.end.isoformat()}"
+
     @property
     def duration(self) -> timedelta:
         return self.end - self.start

@@ -1,3 +1,7 @@
+from kalitka.cameras.webhook_handlers import (
+    handle_camera_event_detected,
+    handle_camera_status_changed,
+)
 from kalitka.core.settings import OperatorId
 from kalitka.doors.webhook_handlers import handle_door_status_changed
 from kalitka.integrations.operator import events
@@ -8,3 +12,7 @@ def dispatch_event(operator: OperatorId, event: events.OperatorEvent) -> None:
     match event:
         case events.DoorStatusChanged():
             handle_door_status_changed(operator, event)
+        case events.CameraStatusChanged():
+            handle_camera_status_changed(operator, event)
+        case events.CameraEventDetected():
+            handle_camera_event_detected(operator, event)

@@ -1,0 +1,141 @@
+"""Reads the events that cameras detected."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import (
+    ARRAY,
+    DateTime,
+    Uuid,
+    func,
+    literal,
+    select,
+    true,
+    tuple_,
+    union,
+)
+from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.orm import aliased
+
+from kalitka.authorization.access import (
+    CameraAccess,
+    list_address_ids,
+    require_camera_access,
+    select_camera_access,
+)
+from kalitka.authorization.caller import Caller
+from kalitka.cameras import schemas
+from kalitka.cameras.models import AddressCamera, CameraEvent
+from kalitka.cameras.service import get_archive_start
+from kalitka.core.clock import get_current_time
+from kalitka.core.database import db
+from kalitka.core.errors import NotFoundError
+from kalitka.core.pagination import decode_cursor, fetch_page
+from kalitka.media.urls import build_media_url
+
+EVENT_MEDIA_TYPE = "events"
+MAX_MARKER_COUNT = 2000
+
+
+def list_events(caller: Caller, query: schemas.EventQuery) -> schemas.CameraEventPage:
+    address_ids = list_address_ids(caller.user_id, query.address_id)
+    if query.camera_id:
+        return list_camera_events(caller, query.camera_id, query)
+    rows = db.session.execute(
+        select_camera_access(caller.user_id).where(AddressCamera.address_id.in_(address_ids))
+    )
+    return _fetch_event_page(caller, [CameraAccess(*row) for row in rows], query)
+
+
+def list_camera_events(
+    caller: Caller, camera_id: UUID, query: schemas.CameraEventQuery
+) -> schemas.CameraEventPage:
+    return _fetch_event_page(caller, [require_camera_access(caller.user_id, camera_id)], query)
+
+
+def list_event_markers(
+    access: CameraAccess, query: schemas.EventMarkerQuery
+) -> list[schemas.EventMarker]:
+    """Return the window's events, evenly thinned, and the nearest event on each side of it."""
+    now = get_current_time()
+    archive_start = get_archive_start(access, now)
+    start, end = query.start or archive_start, query.end or now
+    markers = select(CameraEvent.id, CameraEvent.type, CameraEvent.at).where(
+        CameraEvent.camera_id == access.camera.id, CameraEvent.at >= archive_start
+    )
+    bucket = func.ntile(MAX_MARKER_COUNT).over(order_by=CameraEvent.at).label("bucket")
+    window = markers.add_columns(bucket).where(CameraEvent.at.between(start, end)).subquery()
+    thinned = (
+        select(window.c.id, window.c.type, window.c.at)
+        .ext(distinct_on(window.c.bucket))
+        .order_by(window.c.bucket, window.c.at)
+    )
+    preceding = markers.where(CameraEvent.at < start).order_by(CameraEvent.at.desc()).limit(1)
+    following = markers.where(CameraEvent.at > end).order_by(CameraEvent.at).limit(1)
+    rows = db.session.execute(union(preceding, thinned, following).order_by("at"))
+    return [schemas.EventMarker.model_validate(row) for row in rows]
+
+
+def require_event_access(user_id: UUID, event_id: UUID) -> CameraEvent:
+    event = db.session.get(CameraEvent, event_id)
+    if event:
+        access = require_camera_access(user_id, event.camera_id)
+        if event.at >= get_archive_start(access, get_current_time()):
+            return event
+    raise NotFoundError(f"event_id={event_id} was not found")
+
+
+def _fetch_event_page(
+    caller: Caller, accesses: Sequence[CameraAccess], query: schemas.CameraEventQuery
+) -> schemas.CameraEventPage:
+    # A camera that two of the user's addresses share must contribute its events once.
+    access_by_camera_id = {access.camera.id: access for access in accesses}
+    event = _select_page_candidates(list(access_by_camera_id.values()), query)
+    rows, next_cursor = fetch_page(
+        select(event.id, event.camera_id, event.type, event.at, event.has_thumbnail),
+        query,
+        time_column=event.at,
+        id_column=event.id,
+    )
+    items = [
+        schemas.CameraEvent(
+            id=row.id,
+            camera_id=row.camera_id,
+            camera_name=access_by_camera_id[row.camera_id].camera.name,
+            type=row.type,
+            at=row.at,
+            thumb_url=_build_thumbnail_url(caller, row.id) if row.has_thumbnail else None,
+        )
+        for row in rows
+    ]
+    return schemas.CameraEventPage(items=items, next_cursor=next_cursor)
+
+
+def _select_page_candidates(
+    accesses: Sequence[CameraAccess], query: schemas.CameraEventQuery
+) -> type[CameraEvent]:
+    """Select one page from each camera's index. `camera_id IN (...)` would sort all events."""
+    now = get_current_time()
+    camera_ids = literal([access.camera.id for access in accesses], ARRAY(Uuid))
+    archive_starts = literal(
+        [get_archive_start(access, now) for access in accesses], ARRAY(DateTime(timezone=True))
+    )
+    camera = (
+        func.unnest(camera_ids, archive_starts).table_valued("id", "archive_start").render_derived()
+    )
+    events = (
+        select(CameraEvent)
+        .where(CameraEvent.camera_id == camera.c.id, CameraEvent.at >= camera.c.archive_start)
+        .order_by(CameraEvent.at.desc(), CameraEvent.id.desc())
+        .limit(query.limit + 1)
+    )
+    if query.type:
+        events = events.where(CameraEvent.type == query.type)
+    if query.cursor:
+        events = events.where(tuple_(CameraEvent.at, CameraEvent.id) < decode_cursor(query.cursor))
+    page = events.lateral()
+    return aliased(CameraEvent, select(page).join_from(camera, page, true()).subquery())
+
+
+def _build_thumbnail_url(caller: Caller, event_id: UUID) -> str:
+    return build_media_url(EVENT_MEDIA_TYPE, event_id, caller.session_id, "thumbnail.jpg")
