@@ -1,0 +1,493 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "doors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "operator",
+            sa.Enum("opA", "opB", name="operatorid", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("entrance", "gate", name="doorkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_barrier", sa.Boolean(), nullable=False),
+        sa.Column("online", sa.Boolean(), nullable=False),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_doors")),
+        sa.UniqueConstraint("operator", "external_id", name=op.f("uq_doors_operator_external_id")),
+    )
+    op.create_table(
+        "sign_in_challenges",
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("attempts_reset_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("phone", name=op.f("pk_sign_in_challenges")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("ru", "en", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("notify_calls", sa.Boolean(), nullable=False),
+        sa.Column("notify_events", sa.Boolean(), nullable=False),
+        sa.Column("notify_barrier", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_table(
+        "webhook_receipts",
+        sa.Column(
+            "operator",
+            sa.Enum("opA", "opB", name="operatorid", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("webhook_id", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("operator", "webhook_id", name=op.f("pk_webhook_receipts")),
+    )
+    op.create_index(
+        op.f("ix_webhook_receipts_received_at"), "webhook_receipts", ["received_at"], unique=False
+    )
+    op.create_table(
+        "cameras",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "operator",
+            sa.Enum("opA", "opB", name="operatorid", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "group",
+            sa.Enum("yard", "floor", "personal", name="cameragroup", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("stream_path", sa.Text(), nullable=False),
+        sa.Column("retention_days", sa.Integer(), nullable=False),
+        sa.Column("door_id", sa.Uuid(), nullable=True),
+        sa.Column("online", sa.Boolean(), nullable=False),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("alerted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["door_id"], ["doors.id"], name=op.f("fk_cameras_door_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cameras")),
+        sa.UniqueConstraint(
+            "operator", "external_id", name=op.f("uq_cameras_operator_external_id")
+        ),
+    )
+    op.create_index(op.f("ix_cameras_door_id"), "cameras", ["door_id"], unique=False)
+    op.create_table(
+        "device_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=True),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_sessions")),
+    )
+    op.create_index(
+        op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False
+    )
+    op.create_table(
+        "operator_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "operator",
+            sa.Enum("opA", "opB", name="operatorid", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("contract_no", sa.Text(), nullable=False),
+        sa.Column("owner_since", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("linked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_operator_accounts_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_operator_accounts")),
+        sa.UniqueConstraint(
+            "operator", "contract_no", name=op.f("uq_operator_accounts_operator_contract_no")
+        ),
+    )
+    op.create_index(
+        op.f("ix_operator_accounts_user_id"), "operator_accounts", ["user_id"], unique=False
+    )
+    op.create_table(
+        "addresses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("street", sa.Text(), nullable=False),
+        sa.Column("flat", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["operator_accounts.id"],
+            name=op.f("fk_addresses_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_addresses")),
+        sa.UniqueConstraint(
+            "account_id", "external_id", name=op.f("uq_addresses_account_id_external_id")
+        ),
+    )
+    op.create_table(
+        "camera_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("camera_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "motion", "person", "vehicle", name="cameraeventtype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("has_thumbnail", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["camera_id"], ["cameras.id"], name=op.f("fk_camera_events_camera_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_camera_events")),
+        sa.UniqueConstraint(
+            "camera_id", "external_id", name=op.f("uq_camera_events_camera_id_external_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_camera_events_camera_id_at_id"),
+        "camera_events",
+        ["camera_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_camera_events_camera_id_type_at_id"),
+        "camera_events",
+        ["camera_id", "type", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_camera_events_expires_at"), "camera_events", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "camera_preferences",
+        sa.Column("camera_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("event_notifications_enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["camera_id"],
+            ["cameras.id"],
+            name=op.f("fk_camera_preferences_camera_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_camera_preferences_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("camera_id", "user_id", name=op.f("pk_camera_preferences")),
+    )
+    op.create_index(
+        op.f("ix_camera_preferences_user_id"), "camera_preferences", ["user_id"], unique=False
+    )
+    op.create_table(
+        "family_members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "invited",
+                "active",
+                "revoked",
+                name="familymemberstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("invited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["operator_accounts.id"],
+            name=op.f("fk_family_members_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_family_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_family_members")),
+        sa.UniqueConstraint("account_id", "phone", name=op.f("uq_family_members_account_id_phone")),
+    )
+    op.create_index(op.f("ix_family_members_phone"), "family_members", ["phone"], unique=False)
+    op.create_index(op.f("ix_family_members_user_id"), "family_members", ["user_id"], unique=False)
+    op.create_table(
+        "address_cameras",
+        sa.Column("address_id", sa.Uuid(), nullable=False),
+        sa.Column("camera_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["address_id"],
+            ["addresses.id"],
+            name=op.f("fk_address_cameras_address_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["camera_id"], ["cameras.id"], name=op.f("fk_address_cameras_camera_id")
+        ),
+        sa.PrimaryKeyConstraint("address_id", "camera_id", name=op.f("pk_address_cameras")),
+    )
+    op.create_index(
+        op.f("ix_address_cameras_camera_id"), "address_cameras", ["camera_id"], unique=False
+    )
+    op.create_table(
+        "address_doors",
+        sa.Column("address_id", sa.Uuid(), nullable=False),
+        sa.Column("door_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["address_id"],
+            ["addresses.id"],
+            name=op.f("fk_address_doors_address_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["door_id"], ["doors.id"], name=op.f("fk_address_doors_door_id")),
+        sa.PrimaryKeyConstraint("address_id", "door_id", name=op.f("pk_address_doors")),
+    )
+    op.create_index(op.f("ix_address_doors_door_id"), "address_doors", ["door_id"], unique=False)
+    op.create_table(
+        "address_preferences",
+        sa.Column("address_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column("calls_muted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["address_id"],
+            ["addresses.id"],
+            name=op.f("fk_address_preferences_address_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_address_preferences_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("address_id", "user_id", name=op.f("pk_address_preferences")),
+    )
+    op.create_index(
+        op.f("ix_address_preferences_user_id"), "address_preferences", ["user_id"], unique=False
+    )
+    op.create_table(
+        "clip_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("address_id", sa.Uuid(), nullable=True),
+        sa.Column("camera_id", sa.Uuid(), nullable=False),
+        sa.Column("range_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("range_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued",
+                "ready",
+                "failed",
+                "expired",
+                name="exportstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "no_recording",
+                "archive_unavailable",
+                "processing_failed",
+                "timed_out",
+                name="exportfailurereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=True),
+        sa.Column("missing_seconds", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["address_id"],
+            ["addresses.id"],
+            name=op.f("fk_clip_exports_address_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["camera_id"], ["cameras.id"], name=op.f("fk_clip_exports_camera_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_clip_exports_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clip_exports")),
+    )
+    op.create_index(
+        op.f("ix_clip_exports_address_id"), "clip_exports", ["address_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_clip_exports_created_at"), "clip_exports", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_clip_exports_state_deadline_at"),
+        "clip_exports",
+        ["state", "deadline_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_clip_exports_user_id_created_at_id"),
+        "clip_exports",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "door_openings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("address_id", sa.Uuid(), nullable=False),
+        sa.Column("door_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("pass_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "app", "call", "face", "guest", name="openingmethod", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "result",
+            sa.Enum(
+                "opened",
+                "unreachable",
+                "unknown",
+                name="openingresult",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["address_id"],
+            ["addresses.id"],
+            name=op.f("fk_door_openings_address_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["door_id"], ["doors.id"], name=op.f("fk_door_openings_door_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_door_openings_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_door_openings")),
+        sa.UniqueConstraint(
+            "address_id",
+            "door_id",
+            "idempotency_key",
+            name=op.f("uq_door_openings_address_id_door_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_door_openings_address_id_at_id"),
+        "door_openings",
+        ["address_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_door_openings_pass_id"), "door_openings", ["pass_id"], unique=False)
+    op.create_index(op.f("ix_door_openings_user_id"), "door_openings", ["user_id"], unique=False)
+    op.create_table(
+        "shared_cameras",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("camera_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["camera_id"], ["cameras.id"], name=op.f("fk_shared_cameras_camera_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["family_members.id"],
+            name=op.f("fk_shared_cameras_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", "camera_id", name=op.f("pk_shared_cameras")),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("shared_cameras")
+    op.drop_index(op.f("ix_door_openings_user_id"), table_name="door_openings")
+    op.drop_index(op.f("ix_door_openings_pass_id"), table_name="door_openings")
+    op.drop_index(op.f("ix_door_openings_address_id_at_id"), table_name="door_openings")
+    op.drop_table("door_openings")
+    op.drop_index(op.f("ix_clip_exports_user_id_created_at_id"), table_name="clip_exports")
+    op.drop_index(op.f("ix_clip_exports_state_deadline_at"), table_name="clip_exports")
+    op.drop_index(op.f("ix_clip_exports_created_at"), table_name="clip_exports")
+    op.drop_index(op.f("ix_clip_exports_address_id"), table_name="clip_exports")
+    op.drop_table("clip_exports")
+    op.drop_index(op.f("ix_address_preferences_user_id"), table_name="address_preferences")
+    op.drop_table("address_preferences")
+    op.drop_index(op.f("ix_address_doors_door_id"), table_name="address_doors")
+    op.drop_table("address_doors")
+    op.drop_index(op.f("ix_address_cameras_camera_id"), table_name="address_cameras")
+    op.drop_table("address_cameras")
+    op.drop_index(op.f("ix_family_members_user_id"), table_name="family_members")
+    op.drop_index(op.f("ix_family_members_phone"), table_name="family_members")
+    op.drop_table("family_members")
+    op.drop_index(op.f("ix_camera_preferences_user_id"), table_name="camera_preferences")
+    op.drop_table("camera_preferences")
+    op.drop_index(op.f("ix_camera_events_expires_at"), table_name="camera_events")
+    op.drop_index(op.f("ix_camera_events_camera_id_type_at_id"), table_name="camera_events")
+    op.drop_index(op.f("ix_camera_events_camera_id_at_id"), table_name="camera_events")
+    op.drop_table("camera_events")
+    op.drop_table("addresses")
+    op.drop_index(op.f("ix_operator_accounts_user_id"), table_name="operator_accounts")
+    op.drop_table("operator_accounts")
+    op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
+    op.drop_table("device_sessions")
+    op.drop_index(op.f("ix_cameras_door_id"), table_name="cameras")
+    op.drop_table("cameras")
+    op.drop_index(op.f("ix_webhook_receipts_received_at"), table_name="webhook_receipts")
+    op.drop_table("webhook_receipts")
+    op.drop_table("users")
+    op.drop_table("sign_in_challenges")
+    op.drop_table("doors")

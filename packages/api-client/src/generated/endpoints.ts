@@ -1,0 +1,605 @@
+import { baseApi as api } from "../base-api";
+export const addTagTypes = [
+  "accounts",
+  "addresses",
+  "auth",
+  "sessions",
+  "cameras",
+  "recordings",
+  "events",
+  "exports",
+  "doors",
+  "profile",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listAccounts: build.query<ListAccountsApiResponse, ListAccountsApiArg>({
+        query: () => ({ url: `/accounts` }),
+        providesTags: ["accounts"],
+      }),
+      sendLinkCode: build.mutation<SendLinkCodeApiResponse, SendLinkCodeApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/accounts/link-code`,
+            method: "POST",
+            body: queryArg.contractReference,
+          }),
+          invalidatesTags: ["accounts"],
+        },
+      ),
+      linkAccount: build.mutation<LinkAccountApiResponse, LinkAccountApiArg>({
+        query: (queryArg) => ({
+          url: `/accounts/link`,
+          method: "POST",
+          body: queryArg.linkAccountRequest,
+        }),
+        invalidatesTags: ["accounts"],
+      }),
+      listAddresses: build.query<ListAddressesApiResponse, ListAddressesApiArg>(
+        {
+          query: () => ({ url: `/addresses` }),
+          providesTags: ["addresses"],
+        },
+      ),
+      updateAddress: build.mutation<
+        UpdateAddressApiResponse,
+        UpdateAddressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/addresses/${encodeURIComponent(String(queryArg.addressId))}`,
+          method: "PATCH",
+          body: queryArg.updateAddressRequest,
+        }),
+        invalidatesTags: ["addresses"],
+      }),
+      sendSignInCode: build.mutation<
+        SendSignInCodeApiResponse,
+        SendSignInCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/code`,
+          method: "POST",
+          body: queryArg.sendSignInCodeRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      verifySignInCode: build.mutation<
+        VerifySignInCodeApiResponse,
+        VerifySignInCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/verify`,
+          method: "POST",
+          body: queryArg.verifySignInCodeRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      refreshAccessToken: build.mutation<
+        RefreshAccessTokenApiResponse,
+        RefreshAccessTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/refresh`,
+          method: "POST",
+          body: queryArg.refreshAccessTokenRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      listSessions: build.query<ListSessionsApiResponse, ListSessionsApiArg>({
+        query: () => ({ url: `/sessions` }),
+        providesTags: ["sessions"],
+      }),
+      listCameras: build.query<ListCamerasApiResponse, ListCamerasApiArg>({
+        query: (queryArg) => ({
+          url: `/cameras`,
+          params: {
+            addressId: queryArg.addressId,
+          },
+        }),
+        providesTags: ["cameras"],
+      }),
+      getCamera: build.query<GetCameraApiResponse, GetCameraApiArg>({
+        query: (queryArg) => ({
+          url: `/cameras/${encodeURIComponent(String(queryArg.cameraId))}`,
+        }),
+        providesTags: ["cameras"],
+      }),
+      updateCamera: build.mutation<UpdateCameraApiResponse, UpdateCameraApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/cameras/${encodeURIComponent(String(queryArg.cameraId))}`,
+            method: "PATCH",
+            body: queryArg.updateCameraRequest,
+          }),
+          invalidatesTags: ["cameras"],
+        },
+      ),
+      getRecordings: build.query<GetRecordingsApiResponse, GetRecordingsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/cameras/${encodeURIComponent(String(queryArg.cameraId))}/recordings`,
+          }),
+          providesTags: ["recordings"],
+        },
+      ),
+      listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
+        query: (queryArg) => ({
+          url: `/events`,
+          params: {
+            addressId: queryArg.addressId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            type: queryArg["type"],
+            cameraId: queryArg.cameraId,
+          },
+        }),
+        providesTags: ["events"],
+      }),
+      listCameraEvents: build.query<
+        ListCameraEventsApiResponse,
+        ListCameraEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/cameras/${encodeURIComponent(String(queryArg.cameraId))}/events`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            type: queryArg["type"],
+          },
+        }),
+        providesTags: ["events"],
+      }),
+      listEventMarkers: build.query<
+        ListEventMarkersApiResponse,
+        ListEventMarkersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/cameras/${encodeURIComponent(String(queryArg.cameraId))}/event-markers`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["events"],
+      }),
+      createExport: build.mutation<CreateExportApiResponse, CreateExportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/exports`,
+            method: "POST",
+            body: queryArg.createExportRequest,
+          }),
+          invalidatesTags: ["exports"],
+        },
+      ),
+      listExports: build.query<ListExportsApiResponse, ListExportsApiArg>({
+        query: (queryArg) => ({
+          url: `/exports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["exports"],
+      }),
+      getExport: build.query<GetExportApiResponse, GetExportApiArg>({
+        query: (queryArg) => ({
+          url: `/exports/${encodeURIComponent(String(queryArg.exportId))}`,
+        }),
+        providesTags: ["exports"],
+      }),
+      openDoor: build.mutation<OpenDoorApiResponse, OpenDoorApiArg>({
+        query: (queryArg) => ({
+          url: `/doors/${encodeURIComponent(String(queryArg.doorId))}/open`,
+          method: "POST",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+          params: {
+            addressId: queryArg.addressId,
+          },
+        }),
+        invalidatesTags: ["doors"],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      revokeSession: build.mutation<
+        RevokeSessionApiResponse,
+        RevokeSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sessions/${encodeURIComponent(String(queryArg.sessionId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["sessions"],
+      }),
+      unlinkAccount: build.mutation<
+        UnlinkAccountApiResponse,
+        UnlinkAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounts/${encodeURIComponent(String(queryArg.accountId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["accounts"],
+      }),
+      deleteProfile: build.mutation<
+        DeleteProfileApiResponse,
+        DeleteProfileApiArg
+      >({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["profile"],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["profile"],
+      }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.updateProfileRequest,
+        }),
+        invalidatesTags: ["profile"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as generatedApi };
+export type ListAccountsApiResponse = /** status 200 OK */ OperatorAccountPage;
+export type ListAccountsApiArg = void;
+export type SendLinkCodeApiResponse = unknown;
+export type SendLinkCodeApiArg = {
+  contractReference: ContractReference;
+};
+export type LinkAccountApiResponse =
+  /** status 201 Created */ LinkAccountResult;
+export type LinkAccountApiArg = {
+  linkAccountRequest: LinkAccountRequest;
+};
+export type ListAddressesApiResponse = /** status 200 OK */ AddressPage;
+export type ListAddressesApiArg = void;
+export type UpdateAddressApiResponse = /** status 200 OK */ Address;
+export type UpdateAddressApiArg = {
+  addressId: string;
+  updateAddressRequest: UpdateAddressRequest;
+};
+export type SendSignInCodeApiResponse = /** status 200 OK */ SentCode;
+export type SendSignInCodeApiArg = {
+  sendSignInCodeRequest: SendSignInCodeRequest;
+};
+export type VerifySignInCodeApiResponse = /** status 200 OK */ SignInResult;
+export type VerifySignInCodeApiArg = {
+  verifySignInCodeRequest: VerifySignInCodeRequest;
+};
+export type RefreshAccessTokenApiResponse = /** status 200 OK */ RefreshResult;
+export type RefreshAccessTokenApiArg = {
+  refreshAccessTokenRequest: RefreshAccessTokenRequest;
+};
+export type ListSessionsApiResponse = /** status 200 OK */ DeviceSessionPage;
+export type ListSessionsApiArg = void;
+export type ListCamerasApiResponse = /** status 200 OK */ CameraPage;
+export type ListCamerasApiArg = {
+  addressId?: string | null;
+};
+export type GetCameraApiResponse = /** status 200 OK */ Camera;
+export type GetCameraApiArg = {
+  cameraId: string;
+};
+export type UpdateCameraApiResponse = /** status 200 OK */ Camera;
+export type UpdateCameraApiArg = {
+  cameraId: string;
+  updateCameraRequest: UpdateCameraRequest;
+};
+export type GetRecordingsApiResponse = /** status 200 OK */ Recordings;
+export type GetRecordingsApiArg = {
+  cameraId: string;
+};
+export type ListEventsApiResponse = /** status 200 OK */ CameraEventPage;
+export type ListEventsApiArg = {
+  addressId?: string | null;
+  cursor?: string | null;
+  limit?: number;
+  type?: CameraEventType | null;
+  cameraId?: string | null;
+};
+export type ListCameraEventsApiResponse = /** status 200 OK */ CameraEventPage;
+export type ListCameraEventsApiArg = {
+  cameraId: string;
+  cursor?: string | null;
+  limit?: number;
+  type?: CameraEventType | null;
+};
+export type ListEventMarkersApiResponse = /** status 200 OK */ EventMarkerPage;
+export type ListEventMarkersApiArg = {
+  cameraId: string;
+  from?: string | null;
+  to?: string | null;
+};
+export type CreateExportApiResponse = /** status 201 Created */ ClipExport;
+export type CreateExportApiArg = {
+  createExportRequest: CreateExportRequest;
+};
+export type ListExportsApiResponse = /** status 200 OK */ ClipExportPage;
+export type ListExportsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetExportApiResponse = /** status 200 OK */ ClipExport;
+export type GetExportApiArg = {
+  exportId: string;
+};
+export type OpenDoorApiResponse = /** status 200 OK */ OpenDoorResult;
+export type OpenDoorApiArg = {
+  doorId: string;
+  addressId?: string | null;
+  /** Random for each tap. A request that repeats it gets the first result. */
+  "Idempotency-Key"?: string | null;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type RevokeSessionApiResponse = unknown;
+export type RevokeSessionApiArg = {
+  sessionId: string;
+};
+export type UnlinkAccountApiResponse = unknown;
+export type UnlinkAccountApiArg = {
+  accountId: string;
+};
+export type DeleteProfileApiResponse = unknown;
+export type DeleteProfileApiArg = void;
+export type GetProfileApiResponse = /** status 200 OK */ User;
+export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 OK */ User;
+export type UpdateProfileApiArg = {
+  updateProfileRequest: UpdateProfileRequest;
+};
+export type OperatorId = "opA" | "opB";
+export type Role = "holder" | "family";
+export type OperatorAccount = {
+  id: string;
+  userId: string;
+  operator: OperatorId;
+  contractNo: string;
+  role: Role;
+  linkedAt: string;
+};
+export type OperatorAccountPage = {
+  items: OperatorAccount[];
+  nextCursor: string | null;
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  } | null;
+  retryAfterSeconds?: number | null;
+};
+export type ContractReference = {
+  operator: OperatorId;
+  contractNo: string;
+};
+export type DoorKind = "entrance" | "gate";
+export type Door = {
+  id: string;
+  addressId: string;
+  name: string;
+  panelId: string;
+  kind: DoorKind;
+  isBarrier: boolean;
+  online: boolean;
+};
+export type Address = {
+  id: string;
+  accountId: string;
+  label: string;
+  street: string;
+  flat: string;
+  role: Role;
+  callsMuted: boolean;
+  doors: Door[];
+};
+export type LinkAccountResult = {
+  account: OperatorAccount;
+  addresses: Address[];
+};
+export type LinkAccountRequest = {
+  operator: OperatorId;
+  contractNo: string;
+  password?: string | null;
+  code?: string | null;
+};
+export type AddressPage = {
+  items: Address[];
+  nextCursor: string | null;
+};
+export type UpdateAddressRequest = {
+  label?: string | null;
+  callsMuted?: boolean | null;
+};
+export type SentCode = {
+  resendAfterSeconds: number;
+};
+export type Language = "ru" | "en";
+export type SendSignInCodeRequest = {
+  phone: string;
+  language?: Language;
+};
+export type User = {
+  id: string;
+  phone: string;
+  name: string | null;
+  language: Language;
+  notifyCalls: boolean;
+  notifyEvents: boolean;
+  notifyBarrier: boolean;
+  createdAt: string;
+};
+export type SignInResult = {
+  accessToken: string;
+  refreshToken: string;
+  user: User;
+};
+export type DevicePlatform = "ios" | "android";
+export type VerifySignInCodeRequest = {
+  phone: string;
+  code: string;
+  /** The language of a new user. */
+  language?: Language;
+  deviceName?: string | null;
+  platform?: DevicePlatform | null;
+};
+export type RefreshResult = {
+  accessToken: string;
+};
+export type RefreshAccessTokenRequest = {
+  refreshToken: string;
+};
+export type DeviceSession = {
+  id: string;
+  deviceName: string | null;
+  platform: DevicePlatform | null;
+  createdAt: string;
+  lastSeenAt: string;
+  isCurrent: boolean;
+};
+export type DeviceSessionPage = {
+  items: DeviceSession[];
+  nextCursor: string | null;
+};
+export type CameraGroup = "yard" | "floor" | "personal";
+export type Camera = {
+  id: string;
+  addressId: string;
+  name: string;
+  group: CameraGroup;
+  doorId: string | null;
+  retentionDays: number;
+  online: boolean;
+  eventNotificationsEnabled: boolean;
+  /** A recent JPEG. The query string is ignored. */
+  snapshotUrl: string;
+  /** The live HLS playlist. */
+  streamUrl: string;
+  /** Append `/<start>-<end>.mp4`: Unix seconds inside one minute of one range. */
+  archiveUrl: string;
+};
+export type CameraPage = {
+  items: Camera[];
+  nextCursor: string | null;
+};
+export type UpdateCameraRequest = {
+  eventNotificationsEnabled: boolean;
+};
+export type RecordedRange = {
+  from: string;
+  to: string;
+};
+export type Recordings = {
+  availableFrom: string;
+  availableTo: string;
+  /** Ascending, disjoint and in whole seconds. */
+  ranges: RecordedRange[];
+};
+export type CameraEventType = "motion" | "person" | "vehicle";
+export type CameraEvent = {
+  id: string;
+  cameraId: string;
+  cameraName: string;
+  type: CameraEventType;
+  at: string;
+  thumbUrl: string | null;
+};
+export type CameraEventPage = {
+  items: CameraEvent[];
+  nextCursor: string | null;
+};
+export type EventMarker = {
+  id: string;
+  type: CameraEventType;
+  at: string;
+};
+export type EventMarkerPage = {
+  items: EventMarker[];
+  nextCursor: string | null;
+};
+export type ExportState = "queued" | "ready" | "failed" | "expired";
+export type ExportFailureReason =
+  "no_recording" | "archive_unavailable" | "processing_failed" | "timed_out";
+export type ClipExport = {
+  id: string;
+  cameraId: string;
+  cameraName: string;
+  /** The camera's current picture. */
+  snapshotUrl: string;
+  from: string;
+  to: string;
+  state: ExportState;
+  failureReason: ExportFailureReason | null;
+  fileUrl: string | null;
+  sizeBytes: number | null;
+  /** How much of the range the file lacks. */
+  missingSeconds: number | null;
+  createdAt: string;
+  expiresAt: string | null;
+};
+export type CreateExportRequest = {
+  cameraId: string;
+  from: string;
+  to: string;
+};
+export type ClipExportPage = {
+  items: ClipExport[];
+  nextCursor: string | null;
+};
+export type OpeningResult = "opened" | "unreachable" | "unknown";
+export type OpenDoorResult = {
+  id: string;
+  at: string;
+  result: OpeningResult;
+};
+export type UpdateProfileRequest = {
+  name?: string | null;
+  language?: Language | null;
+  notifyCalls?: boolean | null;
+  notifyEvents?: boolean | null;
+  notifyBarrier?: boolean | null;
+};
+export const {
+  useListAccountsQuery,
+  useSendLinkCodeMutation,
+  useLinkAccountMutation,
+  useListAddressesQuery,
+  useUpdateAddressMutation,
+  useSendSignInCodeMutation,
+  useVerifySignInCodeMutation,
+  useRefreshAccessTokenMutation,
+  useListSessionsQuery,
+  useListCamerasQuery,
+  useGetCameraQuery,
+  useUpdateCameraMutation,
+  useGetRecordingsQuery,
+  useListEventsQuery,
+  useListCameraEventsQuery,
+  useListEventMarkersQuery,
+  useCreateExportMutation,
+  useListExportsQuery,
+  useGetExportQuery,
+  useOpenDoorMutation,
+  useSignOutMutation,
+  useRevokeSessionMutation,
+  useUnlinkAccountMutation,
+  useDeleteProfileMutation,
+  useGetProfileQuery,
+  useUpdateProfileMutation,
+} = injectedRtkApi;
