@@ -28,6 +28,7 @@ export { Card } from './lists/card';
 export { ChoiceRow } from './lists/choice-row';
 export { ListCard, ListCardItem } from './lists/list-card';
 export { ListRow } from './lists/list-row';
+export { SwitchRow } from './lists/switch-row';
 export { ImageTile } from './media/image-tile';
 export { LiveBadge } from './media/live-badge';
 export { Divider } from './primitives/divider';
@@ -42,5 +43,6 @@ export { createThemedStyles, ThemeProvider, useTheme } from './theme/theme-provi
 export { MIN_TOUCH_TARGET, radii, SCREEN_MARGIN, spacing } from './theme/tokens';
 export { fontFamilies, typography } from './theme/typography';
 export { useInterFonts } from './theme/use-inter-fonts';
+export { useIsNarrowLayout } from './theme/use-is-narrow-layout';
 export type { UiLabels } from './ui-labels';
 export { UiProvider } from './ui-provider';

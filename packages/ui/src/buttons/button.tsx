@@ -5,6 +5,7 @@ import { Text } from '../primitives/text';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme-provider';
 import { CONTROL_HEIGHT, MIN_TOUCH_TARGET, radii, spacing } from '../theme/tokens';
+import { useIsNarrowLayout } from '../theme/use-is-narrow-layout';
 import { ScalePressable } from './scale-pressable';
 
 export type ButtonVariant =
@@ -59,6 +60,10 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isNarrowLayout = useIsNarrowLayout();
+  // A narrow layout has room for either the label or the spinner, and none for the icon.
+  const isIconVisible = !isLoading && !isNarrowLayout;
+  const isLabelVisible = !isLoading || !isNarrowLayout;
   const { foreground, background, border } = getButtonColors(variant, isDisabled);
   return (
     <ScalePressable
@@ -76,15 +81,17 @@ export function Button({
       ]}
     >
       {isLoading && <Spinner color={foreground} />}
-      {!isLoading && icon && <Icon name={icon} color={foreground} />}
-      <Text
-        variant={size === 'compact' ? 'bodyStrong' : 'rowTitle'}
-        color={foreground}
-        align="center"
-        style={[styles.label, size === 'large' && styles.largeLabel]}
-      >
-        {label}
-      </Text>
+      {isIconVisible && icon && <Icon name={icon} color={foreground} />}
+      {isLabelVisible && (
+        <Text
+          variant={size === 'compact' ? 'bodyStrong' : 'rowTitle'}
+          color={foreground}
+          align="center"
+          style={[styles.label, size === 'large' && styles.largeLabel]}
+        >
+          {label}
+        </Text>
+      )}
     </ScalePressable>
   );
 }

@@ -1,10 +1,11 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Button, type ButtonProps } from '../buttons/button';
 import type { IconName } from '../primitives/icon';
 import { IconBadge } from '../primitives/icon-badge';
 import { Text } from '../primitives/text';
 import type { Tone } from '../theme/colors';
-import { spacing } from '../theme/tokens';
+import { createThemedStyles } from '../theme/theme-provider';
+import { radii, spacing } from '../theme/tokens';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -16,9 +17,12 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, tone, action, style }: EmptyStateProps) {
+  const styles = useStyles();
   return (
     <View style={[styles.container, style]}>
-      <IconBadge icon={icon} tone={tone} size={80} />
+      <View style={styles.badgeFrame}>
+        <IconBadge icon={icon} tone={tone} size={72} />
+      </View>
       <View style={styles.texts}>
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -34,7 +38,7 @@ export function EmptyState({ icon, title, message, tone, action, style }: EmptyS
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -42,6 +46,13 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.xxxl,
   },
+  badgeFrame: {
+    padding: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+  },
   texts: { width: '100%', maxWidth: 300, gap: spacing.xs },
   action: { marginTop: spacing.xs, paddingHorizontal: spacing.xxl },
-});
+}));

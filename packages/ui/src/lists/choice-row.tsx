@@ -29,7 +29,7 @@ export function ChoiceRow({ role, isChecked, onPress, ...contentProps }: ChoiceR
     >
       <RowContent
         {...contentProps}
-        trailing={<Icon name={isChecked ? checked : unchecked} size={26} color={color} />}
+        accessory={<Icon name={isChecked ? checked : unchecked} size={26} color={color} />}
       />
     </ScalePressable>
   );

@@ -18,12 +18,8 @@ export function ListRow({
   const content = (
     <RowContent
       {...contentProps}
-      trailing={
-        <>
-          {trailing}
-          {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
-        </>
-      }
+      trailing={trailing}
+      accessory={hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     />
   );
   if (!onPress) {

@@ -1,10 +1,20 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import type { IconName } from '../primitives/icon';
 import { IconBadge } from '../primitives/icon-badge';
 import { Text } from '../primitives/text';
 import type { Tone } from '../theme/colors';
 import { CONTROL_HEIGHT, spacing } from '../theme/tokens';
+import { useIsNarrowLayout } from '../theme/use-is-narrow-layout';
+
+/** `trailing` moves under the texts when it would leave them less than this width. */
+const MIN_TEXT_WIDTH = 88;
 
 export interface RowContentProps {
   title: ReactNode;
@@ -18,6 +28,11 @@ export interface RowContentProps {
   style?: StyleProp<ViewStyle>;
 }
 
+interface RowAccessoryProps {
+  /** A chevron, switch or check mark. Unlike `trailing`, it never wraps. */
+  accessory?: ReactNode;
+}
+
 /** The layout that list, switch and choice rows share. */
 export function RowContent({
   title,
@@ -27,29 +42,35 @@ export function RowContent({
   iconTone = isDestructive ? 'danger' : 'accent',
   leading,
   trailing,
+  accessory,
   isDisabled = false,
   style,
-}: RowContentProps) {
+}: RowContentProps & RowAccessoryProps) {
+  const { fontScale } = useWindowDimensions();
+  const badgeSize = useIsNarrowLayout() ? 36 : 44;
   const titleColor = isDestructive ? 'danger' : 'textPrimary';
   return (
     <View style={[styles.row, style]}>
       {leading}
-      {icon && <IconBadge icon={icon} tone={isDisabled ? 'neutral' : iconTone} />}
-      <View style={styles.texts}>
-        {typeof title === 'string' ? (
-          <Text variant="rowTitle" color={isDisabled ? 'textSecondary' : titleColor}>
-            {title}
-          </Text>
-        ) : (
-          title
-        )}
-        {subtitle ? (
-          <Text variant="detail" color="textSecondary" isTabular>
-            {subtitle}
-          </Text>
-        ) : null}
+      {icon && <IconBadge icon={icon} size={badgeSize} tone={isDisabled ? 'neutral' : iconTone} />}
+      <View style={styles.body}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          {typeof title === 'string' ? (
+            <Text variant="rowTitle" color={isDisabled ? 'textSecondary' : titleColor}>
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+          {subtitle ? (
+            <Text variant="detail" color="textSecondary" isTabular>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
+      {accessory}
     </View>
   );
 }
@@ -62,5 +83,13 @@ const styles = StyleSheet.create({
     minHeight: CONTROL_HEIGHT,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -28,7 +28,7 @@ export function SwitchRow({ value, onValueChange, ...contentProps }: SwitchRowPr
     >
       <RowContent
         {...contentProps}
-        trailing={<SwitchIndicator isOn={value} isDisabled={contentProps.isDisabled} />}
+        accessory={<SwitchIndicator isOn={value} isDisabled={contentProps.isDisabled} />}
       />
     </ScalePressable>
   );
