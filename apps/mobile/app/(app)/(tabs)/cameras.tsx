@@ -1,0 +1,1 @@
+export { CamerasScreen as default } from '@/features/cameras/grid/cameras-screen';

@@ -1,0 +1,29 @@
+import type { CameraEvent } from '@kalitka/api-client';
+import { ImageTile, ListRow, StatusPill } from '@kalitka/ui';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDateFormat } from '@/i18n/use-date-format';
+import { openPlayer } from '../open-player';
+import { EVENT_TONES } from './event-types';
+
+export function EventRow({ event }: { event: CameraEvent }) {
+  const { t } = useTranslation('cameras');
+  const time = useDateFormat().formatTimeWithSeconds(event.at);
+  const typeLabel = t(`events.types.${event.type}`);
+  return (
+    <ListRow
+      title={event.cameraName}
+      subtitle={time}
+      aria-label={`${typeLabel}, ${event.cameraName}, ${time}`}
+      leading={
+        <ImageTile uri={event.thumbUrl} placeholderIcon="flash-outline" style={styles.thumbnail} />
+      }
+      trailing={<StatusPill label={typeLabel} tone={EVENT_TONES[event.type]} />}
+      onPress={() => openPlayer(event.cameraId, event.at)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 64, height: 64 },
+});

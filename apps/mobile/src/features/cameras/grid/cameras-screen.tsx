@@ -1,0 +1,57 @@
+import type { Address } from '@kalitka/api-client';
+import { Button, EmptyState, ListCard } from '@kalitka/ui';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { QueryContent } from '@/components/query-content';
+import { QueryScreen } from '@/components/query-screen';
+import { AddressHeader } from '@/features/addresses/address-header';
+import { RequireAddress } from '@/features/addresses/require-address';
+import { RecentExportsRow } from '@/features/clips/recent-exports-row';
+import { CameraGrid, CameraGridSkeleton } from './camera-grid';
+import { useCameras } from './use-cameras';
+
+export function CamerasScreen() {
+  const { t } = useTranslation('cameras');
+  return (
+    <RequireAddress title={t('title')}>
+      {(address) => <AddressCameras address={address} />}
+    </RequireAddress>
+  );
+}
+
+function AddressCameras({ address }: { address: Address }) {
+  const { t } = useTranslation('cameras');
+  const query = useCameras(address.id);
+  const eventsButton = (
+    <Button
+      label={t('events.title')}
+      icon="flash-outline"
+      variant="secondary"
+      size="compact"
+      onPress={() => router.push('/events')}
+    />
+  );
+
+  return (
+    <QueryScreen header={<AddressHeader title={t('title')} action={eventsButton} />} query={query}>
+      <QueryContent query={query} skeleton={<CameraGridSkeleton />}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState
+              icon="videocam-outline"
+              title={t('empty.title')}
+              message={t(`empty.${address.role}`)}
+            />
+          ) : (
+            <>
+              <CameraGrid cameras={items} fetchedAt={query.fulfilledTimeStamp} />
+              <ListCard>
+                <RecentExportsRow />
+              </ListCard>
+            </>
+          )
+        }
+      </QueryContent>
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Camera } from '@kalitka/api-client';
+import { Button, ListCard, spacing, useListContentStyle } from '@kalitka/ui';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useIsOnline } from '@/connectivity/use-is-online';
+import { RecentExportsRow } from '@/features/clips/recent-exports-row';
+import { EventNotificationsRow } from '../events/event-notifications-row';
+import { RecentEvents } from '../events/recent-events';
+import { DayChips } from '../timeline/day-chips';
+import type { TimelineProps } from '../timeline/timeline';
+import { TimelineCard } from '../timeline/timeline-card';
+
+interface PlayerDetailsProps extends TimelineProps {
+  camera: Camera;
+  onDownloadPress(): void;
+}
+
+export function PlayerDetails({ camera, playback, viewport, onDownloadPress }: PlayerDetailsProps) {
+  const { t } = useTranslation('clips');
+  const isOnline = useIsOnline();
+  const contentStyle = useListContentStyle();
+
+  return (
+    <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
+      <DayChips playback={playback} />
+      <TimelineCard playback={playback} viewport={viewport} />
+      <Button
+        label={t('download.title')}
+        icon="download-outline"
+        variant="secondary"
+        isDisabled={!isOnline}
+        onPress={onDownloadPress}
+      />
+      <RecentEvents cameraId={camera.id} onSeek={playback.seekTo} />
+      <ListCard>
+        <EventNotificationsRow camera={camera} />
+        <RecentExportsRow />
+      </ListCard>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingTop: spacing.lg },
+});

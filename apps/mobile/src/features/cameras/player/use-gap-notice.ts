@@ -1,0 +1,24 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showInfoToast } from '@/components/toast';
+import { useDateFormat } from '@/i18n/use-date-format';
+import { toDate } from '../archive/archive';
+import type { PlaybackSource } from './use-playback-source';
+
+/** Tells the viewer when playback has skipped an interval without a recording. */
+export function useGapNotice(source: PlaybackSource): void {
+  const { t } = useTranslation('cameras');
+  const { formatInlineDateTime } = useDateFormat();
+
+  const showNotice = useEffectEvent((newSource: PlaybackSource) => {
+    if (newSource.kind === 'archive' && newSource.isAfterGap) {
+      const time = formatInlineDateTime(toDate(newSource.position.time));
+      showInfoToast(t('player.gapNotice', { time }));
+    }
+    if (newSource.kind === 'live' && newSource.isAfterGap) {
+      showInfoToast(t('player.archiveEndNotice'));
+    }
+  });
+
+  useEffect(() => showNotice(source), [source]);
+}

@@ -1,0 +1,61 @@
+import { SegmentedControl, spacing } from '@kalitka/ui';
+import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { DateTimeField } from '@/components/date-time-field';
+import { getFieldErrorMessage } from '@/i18n/error-messages';
+import { useDateFormat } from '@/i18n/use-date-format';
+import {
+  type ClipRange,
+  createClipRange,
+  getDurationSeconds,
+  MAX_CLIP_SECONDS,
+} from './clip-range-schema';
+import { useClipFormat } from './use-clip-format';
+
+const DURATION_PRESETS_SECONDS = [30, 60, 5 * 60, MAX_CLIP_SECONDS];
+const MIN_FIELD_WIDTH = 160;
+
+interface ClipRangeFieldsProps {
+  form: UseFormReturn<ClipRange>;
+  onChange(range: ClipRange): void;
+}
+
+export function ClipRangeFields({ form: { control }, onChange }: ClipRangeFieldsProps) {
+  const { t } = useTranslation('clips');
+  const { formatShortDay, formatTimeWithSeconds } = useDateFormat();
+  const { formatLength } = useClipFormat();
+  const { fontScale } = useWindowDimensions();
+  const { errors } = useFormState({ control });
+  const [from, to] = useWatch({ control, name: ['from', 'to'] });
+  const range = { from, to };
+
+  return (
+    <>
+      <View style={styles.fields}>
+        {(['from', 'to'] as const).map((name) => (
+          <DateTimeField
+            key={name}
+            label={t(`download.${name}`)}
+            value={range[name]}
+            error={getFieldErrorMessage(errors[name]?.message)}
+            hasIcon={false}
+            formatValue={(date) => `${formatShortDay(date)}, ${formatTimeWithSeconds(date)}`}
+            onChange={(date) => onChange({ ...range, [name]: date })}
+            style={{ flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale }}
+          />
+        ))}
+      </View>
+      <SegmentedControl
+        aria-label={t('download.length')}
+        options={DURATION_PRESETS_SECONDS.map((value) => ({ value, label: formatLength(value) }))}
+        value={getDurationSeconds(range)}
+        onChange={(durationSeconds) => onChange(createClipRange(from, durationSeconds))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+});

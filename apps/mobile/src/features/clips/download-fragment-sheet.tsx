@@ -1,0 +1,97 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Camera, type ClipExport, useCreateExportMutation } from '@kalitka/api-client';
+import { Banner, Button, Divider, Sheet } from '@kalitka/ui';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { applyFieldErrors } from '@/components/apply-field-errors';
+import { useIsOnline } from '@/connectivity/use-is-online';
+import { getErrorMessage } from '@/i18n/error-messages';
+import { ClipRangeFields } from './clip-range-fields';
+import { type ClipRange, createClipRange, createClipRangeSchema } from './clip-range-schema';
+import { ExportPanel } from './export-panel';
+
+const DEFAULT_CLIP_SECONDS = 60;
+
+interface DownloadFragmentSheetProps {
+  isVisible: boolean;
+  camera: Camera;
+  /** Read each time the sheet opens. */
+  initialStart: Date;
+  availableFrom: Date;
+  onClose(): void;
+}
+
+export function DownloadFragmentSheet(props: DownloadFragmentSheetProps) {
+  const { t } = useTranslation('clips');
+  return (
+    <Sheet
+      isVisible={props.isVisible}
+      title={t('download.title')}
+      subtitle={t('download.subtitle', { cameraName: props.camera.name })}
+      onClose={props.onClose}
+    >
+      <ExportForm {...props} />
+    </Sheet>
+  );
+}
+
+function ExportForm({
+  isVisible,
+  camera,
+  initialStart,
+  availableFrom,
+}: DownloadFragmentSheetProps) {
+  const { t } = useTranslation(['clips', 'common']);
+  const isOnline = useIsOnline();
+  const [createExport] = useCreateExportMutation();
+  const [clipExport, setClipExport] = useState<ClipExport | null>(null);
+  const form = useForm<ClipRange>({
+    resolver: zodResolver(createClipRangeSchema(availableFrom)),
+    defaultValues: createClipRange(initialStart, DEFAULT_CLIP_SECONDS),
+  });
+  const { errors, isSubmitting } = form.formState;
+
+  function changeRange(range: ClipRange) {
+    setClipExport(null);
+    form.setValue('from', range.from);
+    form.setValue('to', range.to);
+    form.trigger();
+  }
+
+  async function requestExport({ from, to }: ClipRange) {
+    const { data, error } = await createExport({
+      createExportRequest: { cameraId: camera.id, from: from.toISOString(), to: to.toISOString() },
+    });
+    if (data) {
+      setClipExport(data);
+    } else if (!applyFieldErrors(error, form)) {
+      form.setError('root', { message: getErrorMessage(error) });
+    }
+  }
+
+  return (
+    <>
+      <ClipRangeFields form={form} onChange={changeRange} />
+      {errors.root?.message && <Banner tone="danger" title={errors.root.message} />}
+      {clipExport ? (
+        <>
+          <Divider />
+          <ExportPanel
+            initialExport={clipExport}
+            shouldShareWhenReady={isVisible}
+            onRetried={setClipExport}
+          />
+        </>
+      ) : (
+        <Button
+          label={isOnline ? t('download.submit') : t('common:offline.required')}
+          icon="download-outline"
+          isLoading={isSubmitting}
+          isDisabled={!isOnline}
+          onPress={form.handleSubmit(requestExport)}
+        />
+      )}
+    </>
+  );
+}

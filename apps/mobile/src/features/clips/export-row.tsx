@@ -1,0 +1,41 @@
+import type { ClipExport } from '@kalitka/api-client';
+import { ImageTile, ListRow, StatusPill, type Tone } from '@kalitka/ui';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+const STATE_TONES: Record<ClipExport['state'], Tone> = {
+  queued: 'info',
+  ready: 'success',
+  failed: 'danger',
+  expired: 'neutral',
+};
+
+interface ExportRowProps {
+  clipExport: ClipExport;
+  title: string;
+  subtitle: string;
+  onPress?(): void;
+}
+
+export function ExportRow({ clipExport, ...rowProps }: ExportRowProps) {
+  const { t } = useTranslation('clips');
+  const { state, snapshotUrl } = clipExport;
+  return (
+    <ListRow
+      {...rowProps}
+      leading={
+        <ImageTile
+          uri={snapshotUrl}
+          isDimmed={state === 'expired'}
+          placeholderIcon="film-outline"
+          style={styles.thumbnail}
+        />
+      }
+      trailing={<StatusPill label={t(`states.${state}`)} tone={STATE_TONES[state]} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 64, height: 64 },
+});
