@@ -13,10 +13,12 @@ from kalitka.core.errors import (
     ApiError,
     BadGatewayError,
     ErrorResponse,
+    NotFoundError,
     RateLimitError,
     ServiceUnavailableError,
 )
 from kalitka.core.rate_limits import limiter
+from kalitka.integrations.object_storage import ObjectNotFoundError, ObjectStorageError
 from kalitka.integrations.operator.errors import OperatorError
 
 logger = structlog.get_logger()
@@ -26,6 +28,8 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(RateLimitExceeded, handle_rate_limit_error)
     app.register_error_handler(OperatorError, handle_operator_error)
+    app.register_error_handler(ObjectStorageError, handle_storage_error)
+    app.register_error_handler(ObjectNotFoundError, handle_missing_object)
     app.register_error_handler(sqlalchemy_errors.OperationalError, handle_database_error)
     app.register_error_handler(sqlalchemy_errors.TimeoutError, handle_database_error)
     # Flask logs any other exception and passes it here as InternalServerError.
@@ -69,6 +73,15 @@ def handle_rate_limit_error(error: RateLimitExceeded) -> Response:
 def handle_operator_error(error: OperatorError) -> Response:
     logger.warning("operator_request_failed", error=repr(error))
     return handle_api_error(BadGatewayError("The operator did not complete the request"))
+
+
+def handle_storage_error(error: ObjectStorageError) -> Response:
+    logger.warning("object_storage_request_failed", error=repr(error))
+    return handle_api_error(ServiceUnavailableError("Object storage is unavailable"))
+
+
+def handle_missing_object(_error: ObjectNotFoundError) -> Response:
+    return handle_api_error(NotFoundError("The stored file was not found"))
 
 
 def handle_database_error(error: sqlalchemy_errors.SQLAlchemyError) -> Response:

@@ -36,12 +36,14 @@ def configure_authentication(app: Flask) -> None:
 
 def issue_access_token(caller: Caller) -> str:
     claims = {SESSION_ID_CLAIM: str(caller.session_id)}
-    return create_access_token(str(caller.user_id), additional_claims=claims)
+    token: str = create_access_token(str(caller.user_id), additional_claims=claims)
+    return token
 
 
 def issue_refresh_token(caller: Caller) -> str:
     claims = {SESSION_ID_CLAIM: str(caller.session_id)}
-    return create_refresh_token(str(caller.user_id), additional_claims=claims)
+    token: str = create_refresh_token(str(caller.user_id), additional_claims=claims)
+    return token
 
 
 def authenticate_session(session_id: UUID) -> Caller:

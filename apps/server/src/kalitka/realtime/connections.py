@@ -1,8 +1,8 @@
 """The Socket.IO endpoint. Each connection joins the room of its device session."""
 
 from flask import Flask
-from flask_socketio import ConnectionRefusedError as SocketRefusedError
 from flask_socketio import SocketIO, join_room
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from kalitka.authorization.caller import authenticate_token
 from kalitka.core.errors import UnauthorizedError
@@ -14,7 +14,7 @@ MAX_CLIENT_MESSAGE_BYTES = 4096
 
 
 def configure_socket_server(app: Flask, settings: Settings) -> None:
-    socket_server = SocketIO(
+    socket_server = SocketIO(  # type: ignore[call-arg]  # The stubs omit `transports`.
         app,
         async_mode="gevent",
         message_queue=settings.redis_url,
