@@ -4,12 +4,15 @@ export const addTagTypes = [
   "addresses",
   "auth",
   "sessions",
+  "calls",
+  "call-media",
   "cameras",
   "recordings",
   "events",
   "exports",
   "doors",
   "profile",
+  "device-token",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -92,6 +95,96 @@ const injectedRtkApi = api
       listSessions: build.query<ListSessionsApiResponse, ListSessionsApiArg>({
         query: () => ({ url: `/sessions` }),
         providesTags: ["sessions"],
+      }),
+      listCalls: build.query<ListCallsApiResponse, ListCallsApiArg>({
+        query: (queryArg) => ({
+          url: `/calls`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            addressId: queryArg.addressId,
+            state: queryArg.state,
+          },
+        }),
+        providesTags: ["calls"],
+      }),
+      listActiveCalls: build.query<
+        ListActiveCallsApiResponse,
+        ListActiveCallsApiArg
+      >({
+        query: () => ({ url: `/calls/active` }),
+        providesTags: ["calls"],
+      }),
+      getCall: build.query<GetCallApiResponse, GetCallApiArg>({
+        query: (queryArg) => ({
+          url: `/calls/${encodeURIComponent(String(queryArg.callId))}`,
+        }),
+        providesTags: ["calls"],
+      }),
+      acceptCall: build.mutation<AcceptCallApiResponse, AcceptCallApiArg>({
+        query: (queryArg) => ({
+          url: `/calls/${encodeURIComponent(String(queryArg.callId))}/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: ["calls"],
+      }),
+      declineCall: build.mutation<DeclineCallApiResponse, DeclineCallApiArg>({
+        query: (queryArg) => ({
+          url: `/calls/${encodeURIComponent(String(queryArg.callId))}/decline`,
+          method: "POST",
+        }),
+        invalidatesTags: ["calls"],
+      }),
+      endCall: build.mutation<EndCallApiResponse, EndCallApiArg>({
+        query: (queryArg) => ({
+          url: `/calls/${encodeURIComponent(String(queryArg.callId))}/end`,
+          method: "POST",
+        }),
+        invalidatesTags: ["calls"],
+      }),
+      openCallDoor: build.mutation<OpenCallDoorApiResponse, OpenCallDoorApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/calls/${encodeURIComponent(String(queryArg.callId))}/open`,
+            method: "POST",
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["calls"],
+        },
+      ),
+      sendCallHeartbeat: build.mutation<
+        SendCallHeartbeatApiResponse,
+        SendCallHeartbeatApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/calls/${encodeURIComponent(String(queryArg.callId))}/heartbeat`,
+          method: "POST",
+        }),
+        invalidatesTags: ["call-media"],
+      }),
+      negotiateCallVideo: build.mutation<
+        NegotiateCallVideoApiResponse,
+        NegotiateCallVideoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/calls/${encodeURIComponent(String(queryArg.callId))}/video`,
+          method: "POST",
+          body: queryArg.callVideoOffer,
+        }),
+        invalidatesTags: ["call-media"],
+      }),
+      negotiateCallAudio: build.mutation<
+        NegotiateCallAudioApiResponse,
+        NegotiateCallAudioApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/calls/${encodeURIComponent(String(queryArg.callId))}/audio`,
+          method: "POST",
+          body: queryArg.callAudioOffer,
+        }),
+        invalidatesTags: ["call-media"],
       }),
       listCameras: build.query<ListCamerasApiResponse, ListCamerasApiArg>({
         query: (queryArg) => ({
@@ -251,6 +344,24 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["profile"],
       }),
+      getDeviceTokenStatus: build.query<
+        GetDeviceTokenStatusApiResponse,
+        GetDeviceTokenStatusApiArg
+      >({
+        query: () => ({ url: `/device-token` }),
+        providesTags: ["device-token"],
+      }),
+      registerDeviceToken: build.mutation<
+        RegisterDeviceTokenApiResponse,
+        RegisterDeviceTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/device-token`,
+          method: "PUT",
+          body: queryArg.registerDeviceTokenRequest,
+        }),
+        invalidatesTags: ["device-token"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -287,6 +398,53 @@ export type RefreshAccessTokenApiArg = {
 };
 export type ListSessionsApiResponse = /** status 200 OK */ DeviceSessionPage;
 export type ListSessionsApiArg = void;
+export type ListCallsApiResponse = /** status 200 OK */ CallPage;
+export type ListCallsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  addressId?: string | null;
+  state?: CallState | null;
+};
+export type ListActiveCallsApiResponse = /** status 200 OK */ CallPage;
+export type ListActiveCallsApiArg = void;
+export type GetCallApiResponse = /** status 200 OK */ Call;
+export type GetCallApiArg = {
+  callId: string;
+};
+export type AcceptCallApiResponse = /** status 200 OK */ Call;
+export type AcceptCallApiArg = {
+  callId: string;
+};
+export type DeclineCallApiResponse = /** status 200 OK */ Call;
+export type DeclineCallApiArg = {
+  callId: string;
+};
+export type EndCallApiResponse = /** status 200 OK */ Call;
+export type EndCallApiArg = {
+  callId: string;
+};
+export type OpenCallDoorApiResponse = /** status 200 OK */ Call;
+export type OpenCallDoorApiArg = {
+  callId: string;
+  /** Random for each tap. A request that repeats it gets the first result. */
+  "Idempotency-Key"?: string | null;
+};
+export type SendCallHeartbeatApiResponse = /** status 200 OK */ Call;
+export type SendCallHeartbeatApiArg = {
+  callId: string;
+};
+export type NegotiateCallVideoApiResponse =
+  /** status 200 OK */ CallMediaAnswer;
+export type NegotiateCallVideoApiArg = {
+  callId: string;
+  callVideoOffer: CallVideoOffer;
+};
+export type NegotiateCallAudioApiResponse =
+  /** status 200 OK */ CallMediaAnswer;
+export type NegotiateCallAudioApiArg = {
+  callId: string;
+  callAudioOffer: CallAudioOffer;
+};
 export type ListCamerasApiResponse = /** status 200 OK */ CameraPage;
 export type ListCamerasApiArg = {
   addressId?: string | null;
@@ -362,6 +520,14 @@ export type GetProfileApiArg = void;
 export type UpdateProfileApiResponse = /** status 200 OK */ User;
 export type UpdateProfileApiArg = {
   updateProfileRequest: UpdateProfileRequest;
+};
+export type GetDeviceTokenStatusApiResponse =
+  /** status 200 OK */ DeviceTokenStatus;
+export type GetDeviceTokenStatusApiArg = void;
+export type RegisterDeviceTokenApiResponse =
+  /** status 200 OK */ DeviceTokenStatus;
+export type RegisterDeviceTokenApiArg = {
+  registerDeviceTokenRequest: RegisterDeviceTokenRequest;
 };
 export type OperatorId = "opA" | "opB";
 export type Role = "holder" | "family";
@@ -477,6 +643,66 @@ export type DeviceSessionPage = {
   items: DeviceSession[];
   nextCursor: string | null;
 };
+export type CallState = "ringing" | "answered" | "missed" | "opened";
+export type CallEndReason =
+  | "timeout"
+  | "declined"
+  | "panel_hung_up"
+  | "answered_on_handset"
+  | "hung_up"
+  | "door_opened"
+  | "connection_lost"
+  | "talk_limit";
+export type CallAnswerer = {
+  id: string;
+  name: string | null;
+  phone: string;
+  isCurrentUser: boolean;
+};
+export type IceServer = {
+  urls: string[];
+  username: string | null;
+  credential: string | null;
+};
+export type Call = {
+  id: string;
+  addressId: string;
+  addressLabel: string;
+  doorId: string;
+  doorName: string;
+  state: CallState;
+  startedAt: string;
+  answeredAt: string | null;
+  endedAt: string | null;
+  endReason: CallEndReason | null;
+  /** The server ends a call in progress at this instant. */
+  expiresAt: string;
+  /** The user who accepted or opened. */
+  answeredBy: CallAnswerer | null;
+  /** This phone should ring. */
+  isRinging: boolean;
+  /** This phone accepted the call or opened the door. */
+  isAnsweredHere: boolean;
+  snapshotUrl: string | null;
+  /** The panel's current JPEG. */
+  liveSnapshotUrl: string | null;
+  iceServers: IceServer[];
+  /** A camera at the door whose archive this user may open. Set once the call ends. */
+  archiveCameraId: string | null;
+};
+export type CallPage = {
+  items: Call[];
+  nextCursor: string | null;
+};
+export type CallMediaAnswer = {
+  sdp: string;
+};
+export type CallVideoOffer = {
+  sdp: string;
+};
+export type CallAudioOffer = {
+  sdp: string;
+};
 export type CameraGroup = "yard" | "floor" | "personal";
 export type Camera = {
   id: string;
@@ -575,6 +801,16 @@ export type UpdateProfileRequest = {
   notifyEvents?: boolean | null;
   notifyBarrier?: boolean | null;
 };
+export type DeviceTokenStatus = {
+  hasPushToken: boolean;
+  hasCallToken: boolean;
+};
+export type PushPlatform = "ios" | "android";
+export type RegisterDeviceTokenRequest = {
+  platform: PushPlatform;
+  pushToken?: string | null;
+  callToken?: string | null;
+};
 export const {
   useListAccountsQuery,
   useSendLinkCodeMutation,
@@ -585,6 +821,16 @@ export const {
   useVerifySignInCodeMutation,
   useRefreshAccessTokenMutation,
   useListSessionsQuery,
+  useListCallsQuery,
+  useListActiveCallsQuery,
+  useGetCallQuery,
+  useAcceptCallMutation,
+  useDeclineCallMutation,
+  useEndCallMutation,
+  useOpenCallDoorMutation,
+  useSendCallHeartbeatMutation,
+  useNegotiateCallVideoMutation,
+  useNegotiateCallAudioMutation,
   useListCamerasQuery,
   useGetCameraQuery,
   useUpdateCameraMutation,
@@ -602,4 +848,6 @@ export const {
   useDeleteProfileMutation,
   useGetProfileQuery,
   useUpdateProfileMutation,
+  useGetDeviceTokenStatusQuery,
+  useRegisterDeviceTokenMutation,
 } = injectedRtkApi;

@@ -2,12 +2,43 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
 
 
 def upgrade() -> None:
+    op.create_table(
+        "call_webhook_states",
+        sa.Column(
+            "operator",
+            sa.Enum("opA", "opB", name="operatorid", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "hung_up",
+                "timed_out",
+                "answered_on_handset",
+                name="callendreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("operator", "external_id", name=op.f("pk_call_webhook_states")),
+    )
+    op.create_index(
+        op.f("ix_call_webhook_states_updated_at"),
+        "call_webhook_states",
+        ["updated_at"],
+        unique=False,
+    )
     op.create_table(
         "doors",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -221,6 +252,30 @@ def upgrade() -> None:
         op.f("ix_camera_preferences_user_id"), "camera_preferences", ["user_id"], unique=False
     )
     op.create_table(
+        "device_tokens",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("call_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["device_sessions.id"],
+            name=op.f("fk_device_tokens_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_device_tokens")),
+    )
+    op.create_index(
+        op.f("ix_device_tokens_call_token"), "device_tokens", ["call_token"], unique=False
+    )
+    op.create_index(
+        op.f("ix_device_tokens_push_token"), "device_tokens", ["push_token"], unique=False
+    )
+    op.create_table(
         "family_members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
@@ -310,6 +365,92 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_address_preferences_user_id"), "address_preferences", ["user_id"], unique=False
     )
+    op.create_table(
+        "calls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "operator",
+            sa.Enum("opA", "opB", name="operatorid", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("address_id", sa.Uuid(), nullable=False),
+        sa.Column("door_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "ringing",
+                "answered",
+                "missed",
+                "opened",
+                name="callstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ringing_user_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("answered_by_user_id", sa.Uuid(), nullable=True),
+        sa.Column("answered_by_session_id", sa.Uuid(), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "timeout",
+                "declined",
+                "panel_hung_up",
+                "answered_on_handset",
+                "hung_up",
+                "door_opened",
+                "connection_lost",
+                "talk_limit",
+                name="callendreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("ice_servers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("has_snapshot", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["address_id"], ["addresses.id"], name=op.f("fk_calls_address_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["answered_by_user_id"],
+            ["users.id"],
+            name=op.f("fk_calls_answered_by_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["door_id"], ["doors.id"], name=op.f("fk_calls_door_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calls")),
+        sa.UniqueConstraint("operator", "external_id", name=op.f("uq_calls_operator_external_id")),
+    )
+    op.create_index(
+        op.f("ix_calls_address_id_started_at_id"),
+        "calls",
+        ["address_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_calls_address_id_state_started_at_id"),
+        "calls",
+        ["address_id", "state", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_calls_answered_by_user_id"), "calls", ["answered_by_user_id"], unique=False
+    )
+    op.create_index(
+        "ix_calls_in_progress",
+        "calls",
+        ["address_id"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(op.f("ix_calls_started_at"), "calls", ["started_at"], unique=False)
     op.create_table(
         "clip_exports",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -451,9 +592,33 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("member_id", "camera_id", name=op.f("pk_shared_cameras")),
     )
+    op.create_table(
+        "call_snapshots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("call_id", sa.Uuid(), nullable=True),
+        sa.Column("pending_jpeg", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_call_snapshots_call_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_call_snapshots")),
+        sa.UniqueConstraint("call_id", name=op.f("uq_call_snapshots_call_id")),
+    )
+    op.create_index(
+        "ix_call_snapshots_pending",
+        "call_snapshots",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("pending_jpeg IS NOT NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "ix_call_snapshots_pending",
+        table_name="call_snapshots",
+        postgresql_where=sa.text("pending_jpeg IS NOT NULL"),
+    )
+    op.drop_table("call_snapshots")
     op.drop_table("shared_cameras")
     op.drop_index(op.f("ix_door_openings_user_id"), table_name="door_openings")
     op.drop_index(op.f("ix_door_openings_pass_id"), table_name="door_openings")
@@ -464,6 +629,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_clip_exports_created_at"), table_name="clip_exports")
     op.drop_index(op.f("ix_clip_exports_address_id"), table_name="clip_exports")
     op.drop_table("clip_exports")
+    op.drop_index(op.f("ix_calls_started_at"), table_name="calls")
+    op.drop_index(
+        "ix_calls_in_progress", table_name="calls", postgresql_where=sa.text("ended_at IS NULL")
+    )
+    op.drop_index(op.f("ix_calls_answered_by_user_id"), table_name="calls")
+    op.drop_index(op.f("ix_calls_address_id_state_started_at_id"), table_name="calls")
+    op.drop_index(op.f("ix_calls_address_id_started_at_id"), table_name="calls")
+    op.drop_table("calls")
     op.drop_index(op.f("ix_address_preferences_user_id"), table_name="address_preferences")
     op.drop_table("address_preferences")
     op.drop_index(op.f("ix_address_doors_door_id"), table_name="address_doors")
@@ -473,6 +646,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_family_members_user_id"), table_name="family_members")
     op.drop_index(op.f("ix_family_members_phone"), table_name="family_members")
     op.drop_table("family_members")
+    op.drop_index(op.f("ix_device_tokens_push_token"), table_name="device_tokens")
+    op.drop_index(op.f("ix_device_tokens_call_token"), table_name="device_tokens")
+    op.drop_table("device_tokens")
     op.drop_index(op.f("ix_camera_preferences_user_id"), table_name="camera_preferences")
     op.drop_table("camera_preferences")
     op.drop_index(op.f("ix_camera_events_expires_at"), table_name="camera_events")
@@ -491,3 +667,5 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("sign_in_challenges")
     op.drop_table("doors")
+    op.drop_index(op.f("ix_call_webhook_states_updated_at"), table_name="call_webhook_states")
+    op.drop_table("call_webhook_states")
