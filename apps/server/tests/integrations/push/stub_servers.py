@@ -1,0 +1,95 @@
+"""Loopback servers that answer as APNs (HTTP/2 only) and FCM with its OAuth endpoint."""
+
+import json
+import threading
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass, field
+from http.server import BaseHTTPRequestHandler
+from socketserver import BaseRequestHandler, ThreadingTCPServer
+
+from h2.config import H2Configuration
+from h2.connection import H2Connection
+from h2.events import DataReceived, RequestReceived, StreamEnded
+
+OAUTH_PATH = "/token"
+ACCESS_TOKEN = "stub-access-token"
+
+
+@dataclass
+class RecordedRequest:
+    path: str
+    headers: dict[str, str]
+    body: bytes = b""
+
+    @property
+    def json(self):
+        return json.loads(self.body)
+
+
+@dataclass
+class StubResponse:
+    status: int = 200
+    body: object = None
+    headers: dict[str, str] = field(default_factory=dict)
+
+    def encode_body(self) -> bytes:
+        return b"" if self.body is None else json.dumps(self.body).encode()
+
+
+class StubServer(ThreadingTCPServer):
+    daemon_threads = True
+
+    def __init__(self, handler_class):
+        super().__init__(("127.0.0.1", 0), handler_class)
+        self.url = f"http://127.0.0.1:{self.server_address[1]}"
+        self.push_requests: list[RecordedRequest] = []
+        self.oauth_requests: list[RecordedRequest] = []
+        self.push_response = StubResponse()
+        self.oauth_response = StubResponse(body={"access_token": ACCESS_TOKEN, "expires_in": 3600})
+
+    def record_request(self, request: RecordedRequest) -> StubResponse:
+        if request.path == OAUTH_PATH:
+            self.oauth_requests.append(request)
+            return self.oauth_response
+        self.push_requests.append(request)
+        return self.push_response
+
+
+class Http2Handler(BaseRequestHandler):
+    def handle(self):
+        connection = H2Connection(H2Configuration(client_side=False, header_encoding="utf-8"))
+        connection.initiate_connection()
+        requests = {}
+        while data := self.request.recv(65536):
+            for event in connection.receive_data(data):
+                if isinstance(event, RequestReceived):
+                    headers = dict(event.headers)
+                    requests[event.stream_id] = RecordedRequest(headers[":path"], headers)
+                elif isinstance(event, DataReceived):
+                    requests[event.stream_id].body += event.data
+                elif isinstance(event, StreamEnded):
+                    response = self.server.record_request(requests.pop(event.stream_id))
+                    headers = {":status": str(response.status), **response.headers}
+                    connection.send_headers(event.stream_id, list(headers.items()))
+                    connection.send_data(event.stream_id, response.encode_body(), end_stream=True)
+            self.request.sendall(connection.data_to_send())
+
+
+class Http1Handler(BaseHTTPRequestHandler):
+    def do_POST(self):
+        body = self.rfile.read(int(self.headers["Content-Length"]))
+        response = self.server.record_request(RecordedRequest(self.path, dict(self.headers), body))
+        self.send_response_only(response.status)
+        for name, value in response.headers.items():
+            self.send_header(name, value)
+        self.end_headers()
+        self.wfile.write(response.encode_body())
+
+
+@contextmanager
+def run_stub_server(handler_class) -> Iterator[StubServer]:
+    with StubServer(handler_class) as server:
+        threading.Thread(target=server.serve_forever, args=(0.01,), daemon=True).start()
+        yield server
+        server.shutdown()
