@@ -1,0 +1,51 @@
+"""What phones and the panel are told about a call. Everything is sent after the commit."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from kalitka.auth.models import DeviceSession
+from kalitka.authorization.recipients import select_resident_ids
+from kalitka.calls.models import CallRecord
+from kalitka.calls.panel_commands import close_session_media
+from kalitka.calls.pushes import push_call_ended
+from kalitka.calls.views import list_call_views, serialize_calls
+from kalitka.core.database import db, run_after_commit
+from kalitka.core.task_queue import enqueue_task
+from kalitka.realtime.events import Resource, SocketEvent, emit_to_sessions
+
+
+def announce_call(call: CallRecord) -> None:
+    """Emit the call's current state to every phone of its address."""
+    views = list_call_views(
+        CallRecord.id == call.id, DeviceSession.user_id.in_(select_resident_ids([call.address_id]))
+    )
+    session_ids = [view.session.id for view in views]
+    payloads = [payload.model_dump(mode="json") for payload in serialize_calls(views)]
+
+    def emit_events() -> None:
+        for session_id, payload in zip(session_ids, payloads, strict=True):
+            emit_to_sessions(SocketEvent.CALL_UPDATED, payload, [session_id])
+        emit_to_sessions(
+            SocketEvent.RESOURCE_CHANGED, {"resource": Resource.CALLS.value}, session_ids
+        )
+
+    run_after_commit(emit_events)
+
+
+def stop_ringing(call: CallRecord, user_ids: Sequence[UUID]) -> None:
+    """Stop the users' phones, except the one that answered, and close their video."""
+    call.ringing_user_ids = [
+        user_id for user_id in call.ringing_user_ids if user_id not in user_ids
+    ]
+    session_ids = db.session.scalars(
+        select(DeviceSession.id).where(
+            DeviceSession.user_id.in_(user_ids),
+            DeviceSession.id.is_distinct_from(call.answered_by_session_id),
+        )
+    ).all()
+    for session_id in session_ids:
+        enqueue_task(push_call_ended, call.id, session_id)
+    if session_ids and call.ended_at is None:
+        enqueue_task(close_session_media, call.operator, call.external_id, list(session_ids))

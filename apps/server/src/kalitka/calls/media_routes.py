@@ -1,0 +1,33 @@
+"""A call's pictures behind signed URLs. Each request checks the viewer's current access."""
+
+from flask import Blueprint, Response, request
+
+from kalitka.calls import media, snapshots
+from kalitka.calls.history import require_call_access
+from kalitka.calls.views import CALL_MEDIA_TYPE
+from kalitka.core.public_views import allow_anonymous
+from kalitka.core.rate_limits import limiter
+from kalitka.media.urls import authenticate_media_token
+
+LIVE_SNAPSHOT_LIMIT_PER_URL = "180/minute"
+
+blueprint = Blueprint("media", __name__, url_prefix=f"/media/{CALL_MEDIA_TYPE}")
+
+
+@blueprint.get("/<token>/snapshot.jpg")
+@allow_anonymous
+def get_snapshot(token: str) -> Response:
+    media_request = authenticate_media_token(CALL_MEDIA_TYPE, token)
+    call = require_call_access(media_request.caller.user_id, media_request.resource_id)
+    response = Response(snapshots.read_snapshot(call.id), mimetype="image/jpeg")
+    response.headers["Cache-Control"] = "private, max-age=86400"
+    return response
+
+
+@blueprint.get("/<token>/live.jpg")
+@allow_anonymous
+@limiter.limit(LIVE_SNAPSHOT_LIMIT_PER_URL, key_func=lambda: request.path)
+def get_live_snapshot(token: str) -> Response:
+    media_request = authenticate_media_token(CALL_MEDIA_TYPE, token)
+    snapshot = media.get_live_snapshot(media_request.caller, media_request.resource_id)
+    return Response(snapshot, mimetype="image/jpeg")

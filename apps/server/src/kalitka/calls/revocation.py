@@ -1,0 +1,34 @@
+"""Ends the calls of those who lose access. Call before deleting their rows; nothing commits."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from kalitka.auth.models import DeviceSession
+from kalitka.authorization.recipients import Ids
+from kalitka.calls.models import CallEndReason, CallRecord
+from kalitka.calls.panel_commands import close_session_media
+from kalitka.calls.transitions import IS_IN_PROGRESS, decline_calls, end_calls
+from kalitka.calls.views import IS_SESSION_RINGING, list_call_views
+from kalitka.core.task_queue import enqueue_task
+
+
+def end_address_calls(address_ids: Ids) -> None:
+    end_calls(CallRecord.address_id.in_(address_ids), reason=CallEndReason.HUNG_UP)
+
+
+def remove_user_from_calls(user_id: UUID, address_ids: Ids) -> None:
+    is_at_address = CallRecord.address_id.in_(address_ids)
+    decline_calls(user_id, is_at_address)
+    end_calls(
+        is_at_address, CallRecord.answered_by_user_id == user_id, reason=CallEndReason.HUNG_UP
+    )
+
+
+def remove_sessions_from_calls(session_ids: Sequence[UUID]) -> None:
+    """A call that is still ringing continues on the user's other phones."""
+    end_calls(CallRecord.answered_by_session_id.in_(session_ids), reason=CallEndReason.HUNG_UP)
+    for view in list_call_views(
+        IS_IN_PROGRESS, DeviceSession.id.in_(session_ids), IS_SESSION_RINGING
+    ):
+        call = view.call
+        enqueue_task(close_session_media, call.operator, call.external_id, [view.session.id])
