@@ -1,0 +1,27 @@
+"""Seeds the running development stack. Does nothing when the seeded resident exists."""
+
+from contextlib import closing
+
+from sqlalchemy import select
+
+from dev.app import create_dev_app
+from dev.ports import SIMULATOR_URL
+from dev.seed.camera_events import seed_camera_events
+from dev.seed.households import seed_households
+from dev.seed.logins import SEEDED_PHONE
+from dev.simulator.control_client import SimulatorControlClient
+from kalitka.core.database import db
+from kalitka.users.models import User
+
+
+def seed_database(simulator: SimulatorControlClient) -> None:
+    if db.session.scalar(select(User).filter_by(phone=SEEDED_PHONE)):
+        return
+    home, parents = seed_households(simulator)
+    seed_camera_events(simulator, home)
+    seed_camera_events(simulator, parents)
+
+
+if __name__ == "__main__":
+    with create_dev_app().app_context(), closing(SimulatorControlClient(SIMULATOR_URL)) as client:
+        seed_database(client)
