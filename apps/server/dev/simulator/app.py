@@ -4,14 +4,14 @@ import threading
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from flask import Flask, Response, current_app
+from flask import Flask, Response
 from flask_cors import CORS
 from pydantic import ValidationError
 from werkzeug.serving import make_server
 
 from dev.ports import LOOPBACK_HOST, PREVIEW_ORIGINS
 from dev.simulator.errors import ERROR_STATUSES, SimulatorError
-from dev.simulator.routes import control_api, operator_api
+from dev.simulator.routes import console, control_api, operator_api
 from dev.simulator.routes.context import EXTENSION_NAME, build_response
 from dev.simulator.runtime import Simulator
 from kalitka.core.settings import OperatorId
@@ -24,7 +24,7 @@ def create_simulator_app(simulator: Simulator) -> Flask:
     app = Flask(__name__, static_folder="console")
     app.extensions[EXTENSION_NAME] = simulator
     CORS(app, resources="/control/*", origins=PREVIEW_ORIGINS)
-    app.add_url_rule("/", view_func=get_console_page)
+    app.register_blueprint(console.blueprint)
     app.register_blueprint(control_api.blueprint)
     for operator in OperatorId:
         app.register_blueprint(
@@ -36,10 +36,6 @@ def create_simulator_app(simulator: Simulator) -> Flask:
     app.register_error_handler(SimulatorError, build_error_response)
     app.register_error_handler(ValidationError, build_error_response)
     return app
-
-
-def get_console_page() -> Response:
-    return current_app.send_static_file("index.html")
 
 
 def build_error_response(error: SimulatorError | ValidationError) -> Response:

@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, TypeAdapter
+from pydantic import Field, TypeAdapter
 
 from kalitka.integrations.operator.schemas import (
     BarrierDirection,
@@ -14,6 +14,7 @@ from kalitka.integrations.operator.schemas import (
     Jpeg,
     OperatorSchema,
     Text,
+    Timestamp,
 )
 
 
@@ -34,7 +35,7 @@ class EnrolmentFailureReason(StrEnum):
 
 
 class BaseEvent(OperatorSchema):
-    occurred_at: AwareDatetime = Field(description="The time on site, not the time of delivery.")
+    occurred_at: Timestamp = Field(description="The time on site, not the time of delivery.")
 
 
 class CallStarted(BaseEvent):

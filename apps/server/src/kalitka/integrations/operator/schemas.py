@@ -1,5 +1,6 @@
 """Request and response bodies of the operator API."""
 
+from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Self
 from uuid import UUID
@@ -13,6 +14,8 @@ MAX_TEXT_LENGTH = 200
 MAX_SDP_LENGTH = 32 * 1024
 MAX_JPEG_BYTES = 512 * 1024
 MAX_RETENTION_DAYS = 90
+# Date arithmetic overflows near years 1 and 9999.
+VALID_YEARS = range(1900, 3000)
 JPEG_SIGNATURE = b"\xff\xd8\xff"
 
 
@@ -22,6 +25,12 @@ def validate_jpeg(content: bytes) -> bytes:
     if not content.startswith(JPEG_SIGNATURE):
         raise ValueError("image does not start with the JPEG signature")
     return content
+
+
+def validate_year(instant: datetime) -> datetime:
+    if instant.year not in VALID_YEARS:
+        raise ValueError(f"year={instant.year} is outside {VALID_YEARS}")
+    return instant
 
 
 def validate_time_zone(name: str) -> str:
@@ -41,6 +50,7 @@ StreamPath = Annotated[
 ]
 Text = Annotated[str, Field(min_length=1, max_length=MAX_TEXT_LENGTH, pattern=r"^[^\x00]*$")]
 Sdp = Annotated[str, Field(min_length=1, max_length=MAX_SDP_LENGTH, pattern=r"^[^\x00]*$")]
+Timestamp = Annotated[AwareDatetime, AfterValidator(validate_year)]
 TimeZoneName = Annotated[Text, AfterValidator(validate_time_zone)]
 Jpeg = Annotated[bytes, AfterValidator(validate_jpeg)]
 
@@ -136,7 +146,7 @@ class ContractAddress(OperatorSchema):
 
 class Contract(OperatorSchema):
     contract_no: ExternalId
-    owner_since: AwareDatetime = Field(description="Changes only when the owner changes.")
+    owner_since: Timestamp = Field(description="Changes only when the owner changes.")
     addresses: list[ContractAddress] = Field(max_length=20)
 
 
@@ -159,7 +169,7 @@ class ContractVerification(ContractCodeRequest):
 
 class DoorCommand(OperatorSchema):
     command_id: UUID = Field(description="A repeated id must not trigger the relay again.")
-    expires_at: AwareDatetime = Field(description="The relay must not trigger after this instant.")
+    expires_at: Timestamp = Field(description="The relay must not trigger after this instant.")
 
 
 class IceServer(OperatorSchema):
@@ -180,7 +190,7 @@ class MediaAnswer(OperatorSchema):
 class FaceEnrolment(OperatorSchema):
     credential_id: UUID = Field(description="The captured face is stored under this id.")
     contract_no: ExternalId
-    expires_at: AwareDatetime
+    expires_at: Timestamp
 
 
 class OperatorCredential(OperatorSchema):
@@ -193,5 +203,5 @@ class OperatorCredential(OperatorSchema):
         default=None, repr=False, description="The door code or the plate. Unused for a face."
     )
     door_ids: list[ExternalId] = Field(max_length=50)
-    valid_from: AwareDatetime | None = None
-    valid_to: AwareDatetime | None = None
+    valid_from: Timestamp | None = None
+    valid_to: Timestamp | None = None
