@@ -1,0 +1,1 @@
+export { CallHistoryScreen as default } from '@/features/calls/history/call-history-screen';

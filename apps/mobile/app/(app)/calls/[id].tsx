@@ -1,0 +1,1 @@
+export { CallRecordScreen as default } from '@/features/calls/history/call-record-screen';

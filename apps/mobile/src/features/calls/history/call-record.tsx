@@ -1,0 +1,62 @@
+import type { Call } from '@kalitka/api-client';
+import { Button, ListCard, ListRow } from '@kalitka/ui';
+import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { useDateFormat } from '@/i18n/use-date-format';
+import { useCallAddressLine } from '../use-call-address-line';
+import { CallStatePill } from './call-state-pill';
+import { formatMemberName, formatTalkDuration } from './call-summary';
+import { RecordSnapshot } from './record-snapshot';
+
+function getAnswererName({ answeredBy, endReason }: Call, t: TFunction<'calls'>): string | null {
+  if (endReason === 'answered_on_handset') return t('record.handset');
+  if (!answeredBy) return null;
+  return answeredBy.isCurrentUser ? t('record.you') : formatMemberName(answeredBy);
+}
+
+export function CallRecord({ call }: { call: Call }) {
+  const { t } = useTranslation('calls');
+  const { formatDay, formatTime } = useDateFormat();
+  const addressLine = useCallAddressLine(call);
+  const answererName = getAnswererName(call, t);
+  const talkDuration = formatTalkDuration(call);
+  const { archiveCameraId, startedAt } = call;
+
+  return (
+    <>
+      <RecordSnapshot url={call.snapshotUrl} />
+      {archiveCameraId !== null && (
+        <Button
+          label={t('record.goToArchive')}
+          icon="play-circle-outline"
+          onPress={() =>
+            router.push({
+              pathname: '/cameras/[id]',
+              params: { id: archiveCameraId, at: startedAt },
+            })
+          }
+        />
+      )}
+      <ListCard>
+        <ListRow
+          icon="time-outline"
+          title={formatTime(startedAt)}
+          subtitle={formatDay(startedAt)}
+          trailing={<CallStatePill state={call.state} />}
+        />
+        <ListRow icon="home-outline" title={addressLine} subtitle={t('record.address')} />
+        {answererName !== null && (
+          <ListRow
+            icon="person-outline"
+            title={answererName}
+            subtitle={call.state === 'opened' ? t('record.openedBy') : t('record.answeredBy')}
+          />
+        )}
+        {talkDuration !== null && (
+          <ListRow icon="timer-outline" title={talkDuration} subtitle={t('record.duration')} />
+        )}
+      </ListCard>
+    </>
+  );
+}

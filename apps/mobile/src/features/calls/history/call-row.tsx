@@ -1,0 +1,45 @@
+import type { Call } from '@kalitka/api-client';
+import { ImageTile, ListRow } from '@kalitka/ui';
+import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDateFormat } from '@/i18n/use-date-format';
+import { CallStatePill } from './call-state-pill';
+import { formatMemberName, formatTalkDuration } from './call-summary';
+
+function describeAnswerer({ answeredBy, endReason }: Call, t: TFunction<'calls'>): string | null {
+  if (endReason === 'answered_on_handset') return t('history.onHandset');
+  if (!answeredBy) return null;
+  if (answeredBy.isCurrentUser) return t('history.byYou');
+  return t('history.byMember', { name: formatMemberName(answeredBy) });
+}
+
+export function CallRow({ call }: { call: Call }) {
+  const { t } = useTranslation('calls');
+  const { formatTime } = useDateFormat();
+  const subtitle = [formatTime(call.startedAt), describeAnswerer(call, t), formatTalkDuration(call)]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <ListRow
+      title={call.doorName}
+      subtitle={subtitle}
+      leading={
+        <ImageTile
+          uri={call.snapshotUrl}
+          placeholderIcon="person-outline"
+          style={styles.snapshot}
+        />
+      }
+      trailing={<CallStatePill state={call.state} />}
+      aria-label={`${call.doorName}, ${t(`states.${call.state}`)}, ${subtitle}`}
+      onPress={() => router.push({ pathname: '/calls/[id]', params: { id: call.id } })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  snapshot: { width: 64, height: 64 },
+});

@@ -1,0 +1,45 @@
+import { Banner } from '@kalitka/ui';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '@/i18n/error-messages';
+import type { CallAudio } from '../media/use-call-audio';
+
+interface CallNoticeProps {
+  openError: unknown;
+  hasAcceptFailed: boolean;
+  /** Undefined until the call is accepted. */
+  audio: CallAudio | undefined;
+}
+
+/** Shows only the most urgent problem, to leave the screen to the visitor's picture. */
+export function CallNotice({ openError, hasAcceptFailed, audio }: CallNoticeProps) {
+  const { t } = useTranslation(['calls', 'common']);
+
+  if (openError) {
+    return <Banner tone="danger" title={getErrorMessage(openError)} />;
+  }
+  if (hasAcceptFailed) {
+    return <Banner tone="danger" title={t('live.acceptFailed')} />;
+  }
+  if (audio?.status === 'failed') {
+    return (
+      <Banner
+        icon="volume-mute-outline"
+        title={t('live.audioFailed')}
+        action={{ label: t('common:actions.retry'), onPress: audio.retryConnection }}
+      />
+    );
+  }
+  if (audio?.status === 'noMicrophone') {
+    const { status, requestAccess } = audio.permission;
+    const label =
+      status === 'denied' ? t('common:actions.openSettings') : t('live.allowMicrophone');
+    return (
+      <Banner
+        icon="mic-off-outline"
+        title={t('live.noMicrophone')}
+        action={{ label, onPress: requestAccess }}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,30 @@
+import { Stack } from 'expo-router';
+import { useLinkAccountRedirect } from '@/features/accounts/use-link-account-redirect';
+import { CallOverlay } from '@/features/calls/live/call-overlay';
+import { useDoorQuickActions } from '@/features/doors/use-door-quick-actions';
+import { usePushNotifications } from '@/features/notifications/use-push-notifications';
+import { SocketProvider } from '@/realtime/socket-provider';
+import { useLiveUpdates } from '@/realtime/use-live-updates';
+import { STACK_OPTIONS } from './stack-options';
+
+export function SignedInLayout() {
+  return (
+    <SocketProvider>
+      <SignedInStack />
+      <CallOverlay />
+    </SocketProvider>
+  );
+}
+
+function SignedInStack() {
+  useLiveUpdates();
+  usePushNotifications();
+  useLinkAccountRedirect();
+  useDoorQuickActions();
+
+  return (
+    <Stack screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="(tabs)" />
+    </Stack>
+  );
+}

@@ -1,0 +1,97 @@
+import * as Calls from 'expo-callkit-telecom';
+import * as Notifications from 'expo-notifications';
+import type { CallPush, PushGateway } from '../push-gateway';
+import { callEndedPushSchema } from './call-ended-task';
+import { createExpoPermission } from './expo-permission';
+
+// The call library consumes an incoming-call push natively and exposes it as a call session.
+function subscribeToCallPushes(handler: (push: CallPush) => void): () => void {
+  function reportSession(session: Calls.CallSession | null) {
+    const callId = session?.incomingCallEvent?.serverCallId;
+    if (callId) handler({ type: 'incoming_call', callId });
+  }
+
+  const sessionAdded = Calls.addCallSessionAddedListener(({ session }) => reportSession(session));
+  const messageReceived = Notifications.addNotificationReceivedListener(({ request }) => {
+    const push = callEndedPushSchema.safeParse(request.content.data);
+    if (push.success) handler(push.data);
+  });
+  // The library does not queue the event of a session that was added before JavaScript started.
+  void Calls.getActiveCallSession().then(reportSession);
+
+  return () => {
+    sessionAdded.remove();
+    messageReceived.remove();
+  };
+}
+
+function subscribeToNotificationTaps(handler: (payload: unknown) => void): () => void {
+  function reportResponse(response: Notifications.NotificationResponse) {
+    // Without this, the next subscriber would receive the same tap again.
+    Notifications.clearLastNotificationResponse();
+    handler(response.notification.request.content.data);
+  }
+
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) reportResponse(launchResponse);
+  const subscription = Notifications.addNotificationResponseReceivedListener(reportResponse);
+  return () => subscription.remove();
+}
+
+function showAlertsInForeground(): void {
+  Notifications.setNotificationHandler({
+    async handleNotification({ request }) {
+      const isAlert = Boolean(request.content.title);
+      return {
+        shouldShowBanner: isAlert,
+        shouldShowList: isAlert,
+        shouldPlaySound: isAlert,
+        shouldSetBadge: false,
+      };
+    },
+  });
+}
+
+export function createNativePushGateway(): PushGateway {
+  let pushToken: string | null = null;
+  showAlertsInForeground();
+
+  return {
+    permission: createExpoPermission(
+      Notifications.getPermissionsAsync,
+      Notifications.requestPermissionsAsync,
+    ),
+
+    async register(userId, platform) {
+      Calls.registerVoIPPush();
+      pushToken = (await Notifications.getDevicePushTokenAsync()).data;
+      return { userId, platform, pushToken, callToken: Calls.getVoIPPushToken()?.token ?? null };
+    },
+
+    async setChannels(channels) {
+      const importance = Notifications.AndroidImportance.HIGH;
+      await Promise.all(
+        channels.map(({ id, name }) =>
+          Notifications.setNotificationChannelAsync(id, { name, importance }),
+        ),
+      );
+    },
+
+    onTokenChange(handler) {
+      const callTokenUpdated = Calls.addVoIPPushTokenUpdatedListener(() => handler());
+      const pushTokenUpdated = Notifications.addPushTokenListener(({ data }) => {
+        // getDevicePushTokenAsync also fires this listener, so an unchanged token would loop.
+        if (data === pushToken) return;
+        pushToken = data;
+        handler();
+      });
+      return () => {
+        callTokenUpdated.remove();
+        pushTokenUpdated.remove();
+      };
+    },
+
+    onCall: subscribeToCallPushes,
+    onEvent: subscribeToNotificationTaps,
+  };
+}

@@ -1,0 +1,87 @@
+import { EventEmitter } from 'node:events';
+import type { CallSession, IncomingCallEvent } from 'expo-callkit-telecom';
+
+// A mock of expo-callkit-telecom that emits the events that its documentation describes.
+
+const events = new EventEmitter();
+let sessions: CallSession[] = [];
+let sessionCount = 0;
+let outputPortType = 'builtInReceiver';
+
+function createListenerAdder(eventName: string) {
+  return (listener: (event: unknown) => void) => {
+    events.on(eventName, listener);
+    return { remove: () => events.off(eventName, listener) };
+  };
+}
+
+function addSession(incomingCallEvent: IncomingCallEvent): string {
+  sessionCount += 1;
+  const session: CallSession = {
+    id: `session-${sessionCount}`,
+    options: { hasVideo: incomingCallEvent.hasVideo },
+    origin: 'incoming',
+    remoteParticipants: [incomingCallEvent.caller],
+    incomingCallEvent,
+    status: 'ringing',
+    isMuted: false,
+    isOnHold: false,
+  };
+  sessions.push(session);
+  events.emit('sessionAdded', { session });
+  return session.id;
+}
+
+function answerSession(id: string): void {
+  sessions = sessions.map((item) => (item.id === id ? { ...item, status: 'connecting' } : item));
+  events.emit('answered', { id, requestId: `answer-${id}` });
+}
+
+function removeSession(id: string): void {
+  sessions = sessions.filter((session) => session.id !== id);
+  events.emit('sessionRemoved', { id });
+}
+
+export const callLibrary = {
+  getActiveCallSession: async () => sessions[0] ?? null,
+  getAudioSession: () => ({ currentRoute: { outputs: [{ portType: outputPortType }] } }),
+  getVoIPPushToken: jest.fn(),
+  registerVoIPPush: jest.fn(),
+  reportIncomingCall: jest.fn(async (event: IncomingCallEvent) => void addSession(event)),
+  reportCallEnded: jest.fn(async (id: string) => removeSession(id)),
+  answerCall: async (id: string) => answerSession(id),
+  fulfillIncomingCallConnected: jest.fn(),
+  setMuted: async (id: string, isMuted: boolean) => void events.emit('muted', { id, isMuted }),
+  setAudioSessionPortOverride: jest.fn(),
+  addCallSessionAddedListener: createListenerAdder('sessionAdded'),
+  addCallSessionRemovedListener: createListenerAdder('sessionRemoved'),
+  addCallAnsweredListener: createListenerAdder('answered'),
+  addCallEndedListener: createListenerAdder('ended'),
+  addSetMutedActionListener: createListenerAdder('muted'),
+  addAudioRouteChangedListener: createListenerAdder('routeChanged'),
+  addAudioSessionActivatedListener: createListenerAdder('audioActivated'),
+  addVoIPPushTokenUpdatedListener: createListenerAdder('tokenUpdated'),
+};
+
+/** The operating system's side of the library. */
+export const callSystem = {
+  /** Returns the id of the new session. */
+  receivePush: (callId: string) =>
+    addSession({ eventId: callId, serverCallId: callId, hasVideo: false, caller: { id: 'door' } }),
+  answerSession,
+  endSession(id: string) {
+    events.emit('ended', { id, session: sessions.find((session) => session.id === id) });
+    removeSession(id);
+  },
+  activateAudio(portType: string) {
+    outputPortType = portType;
+    events.emit('audioActivated');
+  },
+  updateToken: () => events.emit('tokenUpdated'),
+  reset() {
+    jest.clearAllMocks();
+    events.removeAllListeners();
+    sessions = [];
+    sessionCount = 0;
+  },
+};

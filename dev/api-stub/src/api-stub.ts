@@ -1,0 +1,160 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { setTimeout as delay } from 'node:timers/promises';
+import express, { type Request } from 'express';
+import { Server as SocketServer } from 'socket.io';
+import {
+  buildError,
+  type StubHandler,
+  type StubRequest,
+  type StubResponse,
+  type StubRoutes,
+} from './route';
+import { accountRoutes } from './routes/accounts';
+import { addressRoutes } from './routes/addresses';
+import { publicRoutes, sessionRoutes } from './routes/auth';
+import { callRoutes } from './routes/calls';
+import { cameraRoutes } from './routes/cameras';
+import { deviceTokenRoutes } from './routes/device-token';
+import { exportRoutes } from './routes/exports';
+import { profileRoutes } from './routes/profile';
+import { createInitialState } from './state';
+
+const routes: StubRoutes = {
+  ...publicRoutes,
+  ...sessionRoutes,
+  ...profileRoutes,
+  ...accountRoutes,
+  ...addressRoutes,
+  ...callRoutes,
+  ...deviceTokenRoutes,
+  ...cameraRoutes,
+  ...exportRoutes,
+};
+
+/** An in-memory HTTP and Socket.IO server with the app API's routes, on a free loopback port. */
+export class ApiStub {
+  state = createInitialState();
+  /** While `false`, connections are dropped without a response. */
+  private isReachable = true;
+  private requests: (StubRequest & { route: string })[] = [];
+  private readonly responseOverrides = new Map<string, StubResponse>();
+  private readonly responseHolds = new Map<string, Promise<void>>();
+  private readonly httpServer = createServer(this.createRequestHandler());
+  private readonly socketServer = new SocketServer(this.httpServer, { serveClient: false }).use(
+    (socket, next) => {
+      const isAccepted =
+        this.isReachable && socket.handshake.auth.token === this.state.tokens.accessToken;
+      next(isAccepted ? undefined : new Error('unauthorized'));
+    },
+  );
+
+  get url() {
+    return `http://127.0.0.1:${(this.httpServer.address() as AddressInfo).port}`;
+  }
+
+  async start() {
+    await once(this.httpServer.listen(0, '127.0.0.1'), 'listening');
+  }
+
+  async stop() {
+    this.httpServer.closeAllConnections();
+    await this.socketServer.close();
+  }
+
+  reset() {
+    this.socketServer.disconnectSockets(true);
+    this.state = createInitialState();
+    this.isReachable = true;
+    this.requests = [];
+    this.responseOverrides.clear();
+    this.responseHolds.clear();
+  }
+
+  /** Replaces the responses of `route`. With only `delayMs`, the usual response arrives late. */
+  setResponse(route: string, response: StubResponse) {
+    this.responseOverrides.set(requireRoute(route), response);
+  }
+
+  clearResponse(route: string) {
+    this.responseOverrides.delete(requireRoute(route));
+  }
+
+  /** Keeps requests to `route` pending until the returned function is called. */
+  holdResponses(route: string) {
+    let release = () => {};
+    const hold = new Promise<void>((resolve) => {
+      release = resolve;
+    });
+    this.responseHolds.set(requireRoute(route), hold);
+    return release;
+  }
+
+  setReachable(isReachable: boolean) {
+    this.isReachable = isReachable;
+    if (!isReachable) this.disconnectSockets();
+  }
+
+  disconnectSockets() {
+    this.socketServer.disconnectSockets(true);
+  }
+
+  getRequests(route: string): StubRequest[] {
+    requireRoute(route);
+    return this.requests.filter((request) => request.route === route);
+  }
+
+  async waitForSocket() {
+    const namespace = this.socketServer.sockets;
+    if (namespace.sockets.size > 0) return;
+    await new Promise((resolve) => namespace.once('connection', resolve));
+  }
+
+  async emit(eventName: string, payload: unknown = {}) {
+    await this.waitForSocket();
+    this.socketServer.emit(eventName, payload);
+  }
+
+  private createRequestHandler() {
+    const app = express().use(express.json());
+    app.use((request, _response, next) => (this.isReachable ? next() : request.socket.destroy()));
+
+    for (const [route, handler] of Object.entries(routes)) {
+      const [method, path = ''] = route.split(' ');
+      app.all(
+        path,
+        async (
+          request: Request<StubRequest['params'], unknown, unknown, StubRequest['query']>,
+          response,
+          next,
+        ) => {
+          if (request.method !== method) return next();
+          const { params, query, body, headers } = request;
+          const result = await this.buildResponse(route, handler, { params, query, body, headers });
+          response
+            .status(result.status ?? (result.body === undefined ? 204 : 200))
+            .json(result.body);
+        },
+      );
+    }
+    return app;
+  }
+
+  private async buildResponse(route: string, handler: StubHandler, request: StubRequest) {
+    const { state } = this;
+    this.requests.push({ route, ...request });
+    const isAuthorized = request.headers.authorization === `Bearer ${state.tokens.accessToken}`;
+    if (!isAuthorized && !(route in publicRoutes)) return buildError(401, 'unauthorized');
+
+    await this.responseHolds.get(route);
+    const override = this.responseOverrides.get(route);
+    if (override?.delayMs) await delay(override.delayMs, undefined, { ref: false });
+    return override?.status || override?.body ? override : handler({ state, ...request });
+  }
+}
+
+function requireRoute(route: string) {
+  if (!(route in routes)) throw new Error(`The API stub has no route "${route}"`);
+  return route;
+}

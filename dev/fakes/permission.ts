@@ -1,0 +1,20 @@
+import type { Permission, PermissionStatus } from '@/platform/permission';
+
+export interface FakePermission extends Permission {
+  status: PermissionStatus;
+  /** The resident's answer to the system prompt. */
+  promptResult: PermissionStatus;
+}
+
+export function createFakePermission(status: PermissionStatus = 'granted'): FakePermission {
+  const permission: FakePermission = {
+    status,
+    promptResult: 'granted',
+    getStatus: async () => permission.status,
+    async request() {
+      if (permission.status === 'prompt') permission.status = permission.promptResult;
+      return permission.status;
+    },
+  };
+  return permission;
+}
