@@ -9,6 +9,7 @@ export { Skeleton, SkeletonGroup, SkeletonList } from './feedback/skeleton';
 export { Spinner } from './feedback/spinner';
 export { StatusPill } from './feedback/status-pill';
 export { ToastView } from './feedback/toast-view';
+export { useAnnouncement } from './feedback/use-announcement';
 export { Chip } from './forms/chip';
 export { ChipGroup } from './forms/chip-group';
 export { Field, type FieldProps } from './forms/field';

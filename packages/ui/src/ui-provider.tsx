@@ -5,16 +5,14 @@ import { type UiLabels, UiLabelsContext } from './ui-labels';
 
 interface UiProviderProps {
   labels: UiLabels;
-  /** Hides open sheets while true. A native modal would cover a screen pushed after it opened. */
-  areSheetsSuspended?: boolean;
   children: ReactNode;
 }
 
-export function UiProvider({ labels, areSheetsSuspended = false, children }: UiProviderProps) {
+export function UiProvider({ labels, children }: UiProviderProps) {
   return (
     <UiLabelsContext value={labels}>
       <KeyboardProvider>
-        <SheetProvider isSuspended={areSheetsSuspended}>{children}</SheetProvider>
+        <SheetProvider>{children}</SheetProvider>
       </KeyboardProvider>
     </UiLabelsContext>
   );

@@ -15,26 +15,17 @@ export const SHEET_EXIT_DURATION_MS = 200;
 interface SheetContextValue {
   presentedSheetId: string | null;
   setPresentedSheetId: Dispatch<SetStateAction<string | null>>;
-  isSuspended: boolean;
 }
 
 const SheetContext = createContext<SheetContextValue | null>(null);
-
-interface SheetProviderProps {
-  isSuspended?: boolean;
-  children: ReactNode;
-}
 
 /**
  * Presents its descendant sheets one at a time. An iOS view controller presents a single modal and
  * drops a second one that opens while the first is still closing.
  */
-export function SheetProvider({ isSuspended = false, children }: SheetProviderProps) {
+export function SheetProvider({ children }: { children: ReactNode }) {
   const [presentedSheetId, setPresentedSheetId] = useState<string | null>(null);
-  const value = useMemo(
-    () => ({ presentedSheetId, setPresentedSheetId, isSuspended }),
-    [presentedSheetId, isSuspended],
-  );
+  const value = useMemo(() => ({ presentedSheetId, setPresentedSheetId }), [presentedSheetId]);
   return <SheetContext value={value}>{children}</SheetContext>;
 }
 
@@ -44,7 +35,7 @@ export function useIsSheetPresented(isVisible: boolean): boolean {
   if (context === null) {
     throw new Error('Sheet requires a UiProvider ancestor');
   }
-  const { presentedSheetId, setPresentedSheetId, isSuspended } = context;
+  const { presentedSheetId, setPresentedSheetId } = context;
   const sheetId = useId();
   const isPresented = presentedSheetId === sheetId;
 
@@ -66,5 +57,5 @@ export function useIsSheetPresented(isVisible: boolean): boolean {
     return () => setPresentedSheetId((currentId) => (currentId === sheetId ? null : currentId));
   }, [setPresentedSheetId, sheetId]);
 
-  return isPresented && !isSuspended;
+  return isPresented;
 }
