@@ -4,6 +4,7 @@ from sqlalchemy import or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from kalitka.authorization.recipients import select_camera_viewer_ids
+from kalitka.cameras.event_alerts import send_event_alert
 from kalitka.cameras.models import Camera, CameraEvent
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db, run_after_commit
@@ -38,6 +39,7 @@ def handle_camera_event_detected(operator: OperatorId, event: CameraEventDetecte
     # The row is committed first, so no thumbnail exists without a row to delete it by.
     run_after_commit(lambda: _store_thumbnail(camera_event, event.thumbnail))
     announce_change(Resource.EVENTS, select_camera_viewer_ids(camera.id))
+    send_event_alert(camera, camera_event)
 
 
 def _insert_event(camera: Camera, event: CameraEventDetected) -> CameraEvent | None:

@@ -51,11 +51,12 @@ def probe_mp4(path: Path) -> Mp4Properties:
         if not container.streams.video:
             raise InvalidMp4Error(f"file={path.name} has no video stream")
         video = container.streams.video[0]
+        codec = video.codec_context
         audio = next(iter(container.streams.audio), None)
         return Mp4Properties(
             duration=timedelta(seconds=float(_convert_to_seconds(video.duration, video))),
-            video_format=VideoFormat(video.name, video.width, video.height),
-            video_tag=video.codec_tag,
+            video_format=VideoFormat(codec.name, codec.width, codec.height),
+            video_tag=codec.codec_tag,
             audio_codec=audio.name if audio else None,
             is_moov_first=_is_moov_first(path),
         )
