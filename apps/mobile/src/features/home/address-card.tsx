@@ -1,0 +1,66 @@
+import type { Address } from '@kalitka/api-client';
+import { Card, Divider, ScalePressable, StatusPill, spacing, Text, TitleBlock } from '@kalitka/ui';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useAddressLine } from '@/features/addresses/use-address-line';
+import { CameraStrip } from '@/features/cameras/grid/camera-strip';
+import { DoorRow } from '@/features/doors/door-row';
+import { useAppDispatch } from '@/store/hooks';
+import { activeAddressSelected } from '@/store/preferences-slice';
+
+interface AddressCardProps {
+  address: Address;
+  isActive: boolean;
+}
+
+export function AddressCard({ address, isActive }: AddressCardProps) {
+  const { t } = useTranslation('addresses');
+  const dispatch = useAppDispatch();
+  const addressLine = useAddressLine(address);
+  const selectAddress = () => dispatch(activeAddressSelected(address.id));
+
+  return (
+    // The whole card takes a tap. Screen readers get its header instead, so the buttons stay reachable.
+    <Pressable accessible={false} tabIndex={-1} onPress={selectAddress}>
+      <Card isHighlighted={isActive}>
+        <ScalePressable
+          role="radio"
+          aria-checked={isActive}
+          aria-label={`${address.label}, ${addressLine}`}
+          haptic="selection"
+          onPress={selectAddress}
+          style={styles.header}
+        >
+          <TitleBlock title={address.label} subtitle={addressLine} style={styles.title} />
+          <View style={styles.pills}>
+            {isActive && <StatusPill tone="accent" label={t('active')} />}
+            {address.role === 'family' && <StatusPill tone="info" label={t('family')} />}
+          </View>
+        </ScalePressable>
+        <CameraStrip addressId={address.id} />
+        {address.doors.length === 0 ? (
+          <Text variant="detail" color="textSecondary">
+            {t('noDoors')}
+          </Text>
+        ) : (
+          <View style={styles.doors}>
+            {address.doors.map((door, index) => (
+              <Fragment key={door.id}>
+                {index > 0 && <Divider />}
+                <DoorRow door={door} />
+              </Fragment>
+            ))}
+          </View>
+        )}
+      </Card>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+  pills: { alignItems: 'flex-end', gap: spacing.xs },
+  doors: { marginVertical: -spacing.sm },
+});

@@ -1,0 +1,27 @@
+// Hermes has no Intl.PluralRules, which i18next needs for Russian plurals.
+import '@formatjs/intl-pluralrules/polyfill-force';
+import '@formatjs/intl-pluralrules/locale-data/en';
+import '@formatjs/intl-pluralrules/locale-data/ru';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { getDeviceLanguage } from './language';
+import * as en from './locales/en';
+import * as ru from './locales/ru';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: { en: { ...en }, ru: { ...ru } },
+  lng: getDeviceLanguage(),
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});

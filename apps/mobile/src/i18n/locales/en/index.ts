@@ -1,0 +1,17 @@
+export { default as access } from './access.json';
+export { default as accounts } from './accounts.json';
+export { default as addresses } from './addresses.json';
+export { default as auth } from './auth.json';
+export { default as barrier } from './barrier.json';
+export { default as calls } from './calls.json';
+export { default as cameras } from './cameras.json';
+export { default as clips } from './clips.json';
+export { default as common } from './common.json';
+export { default as doors } from './doors.json';
+export { default as errors } from './errors.json';
+export { default as faces } from './faces.json';
+export { default as family } from './family.json';
+export { default as notifications } from './notifications.json';
+export { default as passes } from './passes.json';
+export { default as settings } from './settings.json';
+export { default as vehicles } from './vehicles.json';

@@ -1,0 +1,18 @@
+import { EmptyState, Screen } from '@kalitka/ui';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+export function NotFoundScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <Screen>
+      <EmptyState
+        icon="compass-outline"
+        title={t('notFound.title')}
+        message={t('notFound.message')}
+        action={{ label: t('notFound.action'), onPress: () => router.replace('/') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+export interface SystemSettings {
+  /** Opens this app's page in the system settings, where a denied permission can be granted. */
+  openAppSettings(): Promise<void>;
+}
