@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -49,6 +50,9 @@ export class ApiStub {
       next(isAccepted ? undefined : new Error('unauthorized'));
     },
   );
+
+  /** `waitUntil` repeats an assertion until it passes. */
+  constructor(private readonly waitUntil: (assertion: () => void) => Promise<void>) {}
 
   get url() {
     return `http://127.0.0.1:${(this.httpServer.address() as AddressInfo).port}`;
@@ -105,10 +109,10 @@ export class ApiStub {
     return this.requests.filter((request) => request.route === route);
   }
 
-  async waitForSocket() {
-    const namespace = this.socketServer.sockets;
-    if (namespace.sockets.size > 0) return;
-    await new Promise((resolve) => namespace.once('connection', resolve));
+  waitForSocket() {
+    return this.waitUntil(() =>
+      assert(this.socketServer.sockets.sockets.size > 0, 'No socket is connected'),
+    );
   }
 
   async emit(eventName: string, payload: unknown = {}) {

@@ -1,0 +1,31 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const [untransformedPackages, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
+
+function defineProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/../../packages'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@test/(.*)$': '<rootDir>/test/$1',
+      // Jest has no XMLHttpRequest, so requests reach the API stub through axios's Node build.
+      '^axios$': require.resolve('axios'),
+    },
+    transformIgnorePatterns: [
+      // These packages resolve to ES modules under the react-native export condition.
+      untransformedPackages.replace('(?!(', '(?!(@reduxjs|immer|react-redux|'),
+      ...otherIgnorePatterns,
+    ],
+  };
+}
+
+module.exports = {
+  projects: [defineProject('ios'), defineProject('android')],
+  // The first test of a file also transforms and loads the app's modules.
+  testTimeout: 60_000,
+};

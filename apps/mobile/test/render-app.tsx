@@ -1,0 +1,115 @@
+import './network';
+import './router';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { cleanup, configure, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { type PropsWithChildren, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { AppProviders } from '@/app-providers';
+import { useAppServices } from '@/app-services';
+import type { Language } from '@/i18n/language';
+import { languageSelected } from '@/store/preferences-slice';
+import { sessionStarted } from '@/store/session-slice';
+import { createFakeAdapters, type FakeAdapters } from '../../../dev/fakes/adapters';
+import { apiStub } from './api-stub';
+
+export { apiStub, createFakeAdapters };
+
+type AppServices = ReturnType<typeof useAppServices>;
+
+interface RenderAppOptions {
+  route?: string;
+  isSignedIn?: boolean;
+  language?: Language;
+  adapters?: Partial<FakeAdapters>;
+}
+
+let runningApp: (AppServices & { adapters: FakeAdapters }) | undefined;
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(() => AsyncStorage.clear());
+
+afterEach(async () => {
+  jest.useRealTimers();
+  await stopApp();
+});
+
+async function stopApp() {
+  cleanup();
+  // A pending write of this app must not reach the storage after the next one has started.
+  runningApp?.persistor.pause();
+  await runningApp?.persistor.flush();
+  runningApp = undefined;
+}
+
+function getRunningApp() {
+  if (!runningApp) throw new Error('The app is not running; call renderApp first');
+  return runningApp;
+}
+
+interface AppGateProps extends PropsWithChildren {
+  onServicesReady(services: AppServices): void;
+}
+
+/** Hands the rehydrated store to the test before the first screen mounts. */
+function AppGate({ onServicesReady, children }: AppGateProps) {
+  const services = useAppServices();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    onServicesReady(services);
+    setIsReady(true);
+  }, [onServicesReady, services]);
+
+  return isReady && <View testID="app-root">{children}</View>;
+}
+
+async function startApp(
+  route: string,
+  adapters: FakeAdapters,
+  initialActions: UnknownAction[] = [],
+) {
+  function handleServicesReady(services: AppServices) {
+    for (const action of initialActions) services.store.dispatch(action);
+    runningApp = { ...services, adapters };
+  }
+
+  renderRouter('./app', {
+    initialUrl: route,
+    wrapper: ({ children }) => (
+      <AppProviders adapters={adapters} apiBaseUrl={apiStub.url}>
+        <AppGate onServicesReady={handleServicesReady}>{children}</AppGate>
+      </AppProviders>
+    ),
+  });
+  // renderRouter installs fake timers, which would expire requests that are still on the socket.
+  jest.useRealTimers();
+
+  await screen.findByTestId('app-root', {}, { timeout: 50_000 });
+  return getRunningApp();
+}
+
+/** Starts the whole app at `route`, with fake adapters, against the API stub. */
+export function renderApp({
+  route = '/',
+  isSignedIn = true,
+  language,
+  ...options
+}: RenderAppOptions = {}) {
+  const adapters = { ...createFakeAdapters(), ...options.adapters };
+  if (isSignedIn) adapters.tokenStorage.tokens = { ...apiStub.state.tokens };
+
+  return startApp(route, adapters, [
+    ...(isSignedIn ? [sessionStarted(apiStub.state.profile.id)] : []),
+    ...(language ? [languageSelected(language)] : []),
+  ]);
+}
+
+/** A cold start: only AsyncStorage and the keychain survive. */
+export async function restartApp({ route = '/' }: Pick<RenderAppOptions, 'route'> = {}) {
+  const { tokenStorage } = getRunningApp().adapters;
+  await stopApp();
+  return startApp(route, { ...createFakeAdapters(), tokenStorage });
+}

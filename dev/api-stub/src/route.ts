@@ -1,0 +1,39 @@
+import type { ErrorResponse, Page } from '@kalitka/api-client';
+import type { Request } from 'express';
+import type { StubState } from './state';
+
+const DEFAULT_PAGE_SIZE = 30;
+
+export interface StubRequest extends Pick<Request, 'body' | 'headers'> {
+  params: Record<string, string | undefined>;
+  query: Record<string, string | undefined>;
+}
+
+export interface StubResponse {
+  /** Defaults to 200, or to 204 without a `body`. */
+  status?: number;
+  body?: unknown;
+  delayMs?: number;
+}
+
+export type StubHandler = (context: StubRequest & { state: StubState }) => StubResponse;
+
+/** Handlers by method and Express path, such as `POST /doors/:id/open`. */
+export type StubRoutes = Record<string, StubHandler>;
+
+export function buildPage<Item>(items: Item[], query: StubRequest['query'] = {}): Page<Item> {
+  const startIndex = Number(query.cursor ?? 0);
+  const endIndex = startIndex + Number(query.limit ?? DEFAULT_PAGE_SIZE);
+  return {
+    items: items.slice(startIndex, endIndex),
+    nextCursor: endIndex < items.length ? String(endIndex) : null,
+  };
+}
+
+export function buildError(
+  status: number,
+  code: string,
+  details?: Partial<ErrorResponse>,
+): StubResponse {
+  return { status, body: { code, message: `Stub error ${code}`, ...details } };
+}

@@ -1,0 +1,32 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { App } from '@/app-root';
+import type { PlatformAdapters } from '@/platform/adapters';
+import { createFakeQuickActions } from '../fakes/quick-actions';
+import { browserDateTimePicker } from './src/adapters/date-time-picker';
+import { browserFileSharing } from './src/adapters/file-sharing';
+import { browserMicrophonePermission } from './src/adapters/microphone-permission';
+import { createBrowserCallUi } from './src/adapters/native-call-ui';
+import { createBrowserPushGateway } from './src/adapters/push-gateway';
+import { browserSystemSettings } from './src/adapters/system-settings';
+import { browserTextSharing } from './src/adapters/text-sharing';
+import { browserTokenStorage } from './src/adapters/token-storage';
+import { browserWebRtc } from './src/adapters/web-rtc';
+import { serverUrl } from './src/service-urls';
+import { startSmsBanner } from './src/sms-banner';
+
+const adapters: PlatformAdapters = {
+  dateTimePicker: browserDateTimePicker,
+  fileSharing: browserFileSharing,
+  microphonePermission: browserMicrophonePermission,
+  nativeCallUi: createBrowserCallUi(),
+  pushGateway: createBrowserPushGateway(),
+  quickActions: createFakeQuickActions(),
+  systemSettings: browserSystemSettings,
+  textSharing: browserTextSharing,
+  tokenStorage: browserTokenStorage,
+  webRtc: browserWebRtc,
+};
+
+startSmsBanner();
+registerRootComponent(() => <App adapters={adapters} apiBaseUrl={serverUrl} />);

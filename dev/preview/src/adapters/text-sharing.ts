@@ -1,0 +1,8 @@
+import type { TextSharing } from '@/platform/text-sharing';
+import { showShareSheet } from './share-sheet';
+
+export const browserTextSharing: TextSharing = {
+  async shareText(text) {
+    await showShareSheet(text, { label: 'Copy', run: () => navigator.clipboard.writeText(text) });
+  },
+};
