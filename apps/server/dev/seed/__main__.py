@@ -6,11 +6,13 @@ from sqlalchemy import select
 
 from dev.app import create_dev_app
 from dev.ports import SIMULATOR_URL
+from dev.seed.calls import seed_calls
 from dev.seed.camera_events import seed_camera_events
+from dev.seed.door_openings import seed_door_openings
 from dev.seed.households import seed_households
 from dev.seed.logins import SEEDED_PHONE
 from dev.simulator.control_client import SimulatorControlClient
-from kalitka.core.database import db
+from kalitka.core.database import commit_transaction, db
 from kalitka.users.models import User
 
 
@@ -18,6 +20,9 @@ def seed_database(simulator: SimulatorControlClient) -> None:
     if db.session.scalar(select(User).filter_by(phone=SEEDED_PHONE)):
         return
     home, parents = seed_households(simulator)
+    seed_calls(home, parents)
+    seed_door_openings(home, parents)
+    commit_transaction()
     seed_camera_events(simulator, home)
     seed_camera_events(simulator, parents)
 

@@ -32,7 +32,7 @@
             <button type="submit">Type the code</button>
           </form>
           <h3>Face</h3>
-          <p class="detail">An armed panel enrols the face. Otherwise it tries to recognise it.</p>
+          <p class="detail">After Enrol in the app, the first visit captures the face and the door stays closed. The next visit opens it.</p>
           <form action="/control/face-scans">
             <button type="submit">Stand at the panel</button>
             <button type="submit" formaction="/control/enrolment-failures">Fail enrolment</button>
@@ -90,8 +90,8 @@
           <form action="/control/contracts">
             <label>Building
               <select name="operator">
-                <option value="opA">Lesnaya 12 (opA)</option>
-                <option value="opB">Sadovaya 5 (opB)</option>
+                <option value="opA">Lesnaya 12</option>
+                <option value="opB">Sadovaya 5</option>
               </select>
             </label>
             <label>Names
