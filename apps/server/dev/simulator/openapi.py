@@ -33,7 +33,7 @@ PARAMETER_SCHEMAS: dict[str, JsonObject] = {
 
 def build_document() -> JsonObject:
     paths: dict[str, JsonObject] = {}
-    models = [OperatorErrorBody, *EVENT_SCHEMAS]
+    models: list[type[BaseModel]] = [OperatorErrorBody, *EVENT_SCHEMAS]
     for operation in OPERATIONS:
         method, path = operation.route.split()
         paths.setdefault(path, {})[method.lower()] = _describe_operation(operation)
