@@ -3,6 +3,7 @@ import { useLinkAccountRedirect } from '@/features/accounts/use-link-account-red
 import { CallOverlay } from '@/features/calls/live/call-overlay';
 import { useDoorQuickActions } from '@/features/doors/use-door-quick-actions';
 import { usePushNotifications } from '@/features/notifications/use-push-notifications';
+import { useLanguageSync } from '@/features/settings/use-language-sync';
 import { SocketProvider } from '@/realtime/socket-provider';
 import { useLiveUpdates } from '@/realtime/use-live-updates';
 import { STACK_OPTIONS } from './stack-options';
@@ -18,6 +19,7 @@ export function SignedInLayout() {
 
 function SignedInStack() {
   useLiveUpdates();
+  useLanguageSync();
   usePushNotifications();
   useLinkAccountRedirect();
   useDoorQuickActions();

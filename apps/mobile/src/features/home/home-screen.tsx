@@ -6,6 +6,7 @@ import { QueryContent } from '@/components/query-content';
 import { QueryScreen } from '@/components/query-screen';
 import { NoAddressesState } from '@/features/addresses/no-addresses-state';
 import { useActiveAddress } from '@/features/addresses/use-active-address';
+import { NotificationsBanner } from '@/features/notifications/notifications-banner';
 import { AddressCard } from './address-card';
 import { AddressCardSkeleton } from './address-card-skeleton';
 
@@ -28,6 +29,7 @@ export function HomeScreen() {
       query={query}
       header={<LargeHeader overline={t('common:appName')} title={t('title')} action={linkButton} />}
     >
+      {activeAddress && <NotificationsBanner />}
       <QueryContent query={query} skeleton={<AddressCardSkeleton />}>
         {({ items: addresses }) =>
           addresses.length === 0 ? (

@@ -1,0 +1,1 @@
+export { CallCheckScreen as default } from '@/features/settings/call-check-screen';

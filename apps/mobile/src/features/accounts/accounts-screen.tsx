@@ -1,0 +1,36 @@
+import { useListAccountsQuery } from '@kalitka/api-client';
+import { IconButton, SkeletonList } from '@kalitka/ui';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/components/back-header';
+import { QueryContent } from '@/components/query-content';
+import { QueryScreen } from '@/components/query-screen';
+import { NoAddressesState } from '@/features/addresses/no-addresses-state';
+import { AccountCard } from './account-card';
+
+export function AccountsScreen() {
+  const { t } = useTranslation(['accounts', 'addresses']);
+  const router = useRouter();
+  const query = useListAccountsQuery();
+  const linkButton = (
+    <IconButton
+      icon="add"
+      aria-label={t('addresses:linkAccount')}
+      onPress={() => router.push('/link-account')}
+    />
+  );
+
+  return (
+    <QueryScreen query={query} header={<BackHeader title={t('title')} action={linkButton} />}>
+      <QueryContent query={query} skeleton={<SkeletonList />}>
+        {({ items: accounts }) =>
+          accounts.length === 0 ? (
+            <NoAddressesState />
+          ) : (
+            accounts.map((account) => <AccountCard key={account.id} account={account} />)
+          )
+        }
+      </QueryContent>
+    </QueryScreen>
+  );
+}
