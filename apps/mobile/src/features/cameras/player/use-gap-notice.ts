@@ -13,10 +13,10 @@ export function useGapNotice(source: PlaybackSource): void {
   const showNotice = useEffectEvent((newSource: PlaybackSource) => {
     if (newSource.kind === 'archive' && newSource.isAfterGap) {
       const time = formatInlineDateTime(toDate(newSource.position.time));
-      showInfoToast(t('player.gapNotice', { time }));
+      showInfoToast(t('player.gap.title'), t('player.gap.nextRecording', { time }));
     }
     if (newSource.kind === 'live' && newSource.isAfterGap) {
-      showInfoToast(t('player.archiveEndNotice'));
+      showInfoToast(t('player.gap.title'), t('player.gap.live'));
     }
   });
 

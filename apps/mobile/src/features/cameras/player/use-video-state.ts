@@ -24,6 +24,9 @@ export function useVideoState(camera: Camera, playback: Playback) {
     [source],
   );
 
+  // A camera that comes back online plays again without Retry.
+  if (playback.isLive && !camera.online && report) setReport(undefined);
+
   function getState(): VideoState {
     if (!isOnline) return 'noInternet';
     if (!playback.isEnabled) return 'suspended';

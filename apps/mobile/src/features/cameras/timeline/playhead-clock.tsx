@@ -28,6 +28,7 @@ export const PlayheadClock = memo(function PlayheadClock(props: {
 
   return (
     <AnimatedTextInput
+      testID="playhead-clock"
       readOnly
       aria-hidden
       tabIndex={-1}

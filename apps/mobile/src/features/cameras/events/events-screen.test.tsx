@@ -1,0 +1,65 @@
+import { buildCamera, buildCameraEvent, PARKING_CAMERA_ID } from '@test/api-stub';
+import { findVideoPlayer, getChunkName, getYesterdayAt, pressButton } from '@test/camera-player';
+import { apiStub, renderApp } from '@test/render-app';
+import { screen, userEvent } from '@testing-library/react-native';
+
+const VEHICLE_ROW = { name: 'Vehicle, Parking, 13:47:20' };
+const PERSON_ROW = { name: /^Person, Porch/ };
+
+beforeEach(() => {
+  apiStub.state.cameras.push(buildCamera({ id: 'porch', name: 'Porch' }));
+  apiStub.state.cameraEvents = [
+    buildCameraEvent({ type: 'vehicle', at: getYesterdayAt('13:47:20').toISOString() }),
+    buildCameraEvent({ type: 'person', cameraId: 'porch', cameraName: 'Porch' }),
+  ];
+});
+
+it('lists the events of all cameras', async () => {
+  await renderApp({ route: '/events' });
+
+  expect(await screen.findByRole('button', VEHICLE_ROW)).toBeOnTheScreen();
+  expect(screen.getByRole('button', PERSON_ROW)).toBeOnTheScreen();
+});
+
+it("lists only one camera's events", async () => {
+  await renderApp({ route: `/events?cameraId=${PARKING_CAMERA_ID}` });
+
+  expect(await screen.findByRole('button', VEHICLE_ROW)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', PERSON_ROW)).not.toBeOnTheScreen();
+});
+
+it('filters events by type', async () => {
+  await renderApp({ route: '/events' });
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'People' }));
+
+  expect(await screen.findByRole('button', PERSON_ROW)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', VEHICLE_ROW)).not.toBeOnTheScreen();
+});
+
+it('offers to clear a filter that matches nothing', async () => {
+  await renderApp({ route: '/events' });
+  await userEvent.press(await screen.findByRole('radio', { name: 'Motion' }));
+
+  await pressButton('Show all events');
+
+  expect(await screen.findByRole('button', VEHICLE_ROW)).toBeOnTheScreen();
+});
+
+it('adds an event that the server announces', async () => {
+  await renderApp({ route: '/events' });
+  await screen.findByRole('button', VEHICLE_ROW);
+
+  apiStub.state.cameraEvents.push(buildCameraEvent({ type: 'motion' }));
+  await apiStub.emit('resource.changed', { resource: 'events' });
+
+  expect(await screen.findByRole('button', { name: /^Motion, Parking/ })).toBeOnTheScreen();
+});
+
+it('opens the player at the moment of a pressed event', async () => {
+  await renderApp({ route: '/events' });
+
+  await pressButton(VEHICLE_ROW.name);
+
+  expect((await findVideoPlayer(getChunkName('13:47', '13:48'))).currentTime).toBe(20);
+});

@@ -1,0 +1,120 @@
+import { buildCall, buildCamera } from '@test/api-stub';
+import { setAppState } from '@test/app-state';
+import {
+  findVideoPlayer,
+  LIVE_STREAM,
+  loadVideo,
+  pressButton,
+  renderPlayer,
+} from '@test/camera-player';
+import { mountedVideoPlayers } from '@test/expo-video-mock';
+import { setNetworkConnected } from '@test/network';
+import { apiStub } from '@test/render-app';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+async function startLiveStream() {
+  await renderPlayer();
+  return loadVideo(LIVE_STREAM);
+}
+
+it('plays the live stream muted', async () => {
+  expect(await startLiveStream()).toMatchObject({ playing: true, muted: true });
+});
+
+it('turns the sound on', async () => {
+  const player = await startLiveStream();
+
+  await userEvent.press(screen.getByRole('switch', { name: 'Sound' }));
+
+  expect(player.muted).toBe(false);
+});
+
+it('shows "Camera offline" when the stream fails', async () => {
+  const player = await startLiveStream();
+
+  act(() => player.emitStatus('error'));
+
+  expect(await screen.findByText('Camera offline')).toBeOnTheScreen();
+});
+
+it('starts no stream for a camera that is known to be offline', async () => {
+  apiStub.state.cameras = [buildCamera({ online: false })];
+  await renderPlayer();
+
+  expect(screen.getByText('Camera offline')).toBeOnTheScreen();
+  expect(mountedVideoPlayers.size).toBe(0);
+});
+
+it('plays a fresh URL after Retry', async () => {
+  const player = await startLiveStream();
+  act(() => player.emitStatus('error'));
+  apiStub.state.cameras = [buildCamera({ streamUrl: 'https://media.test/fresh.m3u8' })];
+
+  await pressButton('Retry');
+
+  expect((await findVideoPlayer('fresh.m3u8')).playing).toBe(true);
+});
+
+it('keeps the same player across an access token refresh', async () => {
+  const player = await startLiveStream();
+  await apiStub.waitForSocket();
+
+  apiStub.state.tokens.accessToken = 'rotated-access-token';
+  apiStub.state.cameras = [buildCamera({ name: 'Car park' })];
+  await apiStub.emit('resource.changed', { resource: 'cameras' });
+
+  await screen.findByText('Car park');
+  expect(mountedVideoPlayers.has(player)).toBe(true);
+});
+
+it.each([
+  ['another screen covers it', () => act(() => router.push('/events'))],
+  ['the app goes to the background', () => setAppState('background')],
+  ['the phone goes offline', () => setNetworkConnected(false)],
+  ['a call rings', () => apiStub.emit('call.updated', buildCall())],
+])('releases the player when %s', async (_description, interruptPlayback) => {
+  await startLiveStream();
+
+  await interruptPlayback();
+
+  await waitFor(() => expect(mountedVideoPlayers.size).toBe(0));
+});
+
+it('resumes when the connection returns', async () => {
+  await startLiveStream();
+  setNetworkConnected(false);
+  await screen.findByText('Video resumes when you are back online.');
+
+  setNetworkConnected(true);
+
+  expect((await findVideoPlayer(LIVE_STREAM)).playing).toBe(true);
+});
+
+it('stops the stream when access is revoked', async () => {
+  await startLiveStream();
+
+  apiStub.state.cameras = [];
+  await apiStub.emit('access.revoked');
+
+  expect(await screen.findByText('You no longer have access to this camera.')).toBeOnTheScreen();
+  expect(mountedVideoPlayers.size).toBe(0);
+});
+
+it('keeps the same player in full screen', async () => {
+  const player = await startLiveStream();
+
+  await pressButton('Full screen');
+
+  expect(screen.getByRole('button', { name: 'Exit full screen' })).toBeOnTheScreen();
+  expect(mountedVideoPlayers.has(player)).toBe(true);
+});
+
+it('leaves full screen on the system back action', async () => {
+  await startLiveStream();
+  await pressButton('Full screen');
+
+  act(() => router.back());
+
+  expect(await screen.findByRole('button', { name: 'Full screen' })).toBeOnTheScreen();
+});
