@@ -4,6 +4,7 @@ export const addTagTypes = [
   "addresses",
   "auth",
   "sessions",
+  "barrier-log",
   "calls",
   "call-media",
   "cameras",
@@ -11,8 +12,12 @@ export const addTagTypes = [
   "events",
   "exports",
   "doors",
+  "faces",
+  "family",
   "profile",
   "device-token",
+  "passes",
+  "vehicles",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -23,24 +28,6 @@ const injectedRtkApi = api
       listAccounts: build.query<ListAccountsApiResponse, ListAccountsApiArg>({
         query: () => ({ url: `/accounts` }),
         providesTags: ["accounts"],
-      }),
-      sendLinkCode: build.mutation<SendLinkCodeApiResponse, SendLinkCodeApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/accounts/link-code`,
-            method: "POST",
-            body: queryArg.contractReference,
-          }),
-          invalidatesTags: ["accounts"],
-        },
-      ),
-      linkAccount: build.mutation<LinkAccountApiResponse, LinkAccountApiArg>({
-        query: (queryArg) => ({
-          url: `/accounts/link`,
-          method: "POST",
-          body: queryArg.linkAccountRequest,
-        }),
-        invalidatesTags: ["accounts"],
       }),
       listAddresses: build.query<ListAddressesApiResponse, ListAddressesApiArg>(
         {
@@ -95,6 +82,21 @@ const injectedRtkApi = api
       listSessions: build.query<ListSessionsApiResponse, ListSessionsApiArg>({
         query: () => ({ url: `/sessions` }),
         providesTags: ["sessions"],
+      }),
+      listBarrierEvents: build.query<
+        ListBarrierEventsApiResponse,
+        ListBarrierEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/barrier-log`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            addressId: queryArg.addressId,
+            source: queryArg.source,
+          },
+        }),
+        providesTags: ["barrier-log"],
       }),
       listCalls: build.query<ListCallsApiResponse, ListCallsApiArg>({
         query: (queryArg) => ({
@@ -285,6 +287,20 @@ const injectedRtkApi = api
         }),
         providesTags: ["exports"],
       }),
+      listDoorOpenings: build.query<
+        ListDoorOpeningsApiResponse,
+        ListDoorOpeningsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/door-log`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            addressId: queryArg.addressId,
+          },
+        }),
+        providesTags: ["doors"],
+      }),
       openDoor: build.mutation<OpenDoorApiResponse, OpenDoorApiArg>({
         query: (queryArg) => ({
           url: `/doors/${encodeURIComponent(String(queryArg.doorId))}/open`,
@@ -297,6 +313,74 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ["doors"],
+      }),
+      listFaces: build.query<ListFacesApiResponse, ListFacesApiArg>({
+        query: (queryArg) => ({
+          url: `/faces`,
+          params: {
+            addressId: queryArg.addressId,
+          },
+        }),
+        providesTags: ["faces"],
+      }),
+      enrolFace: build.mutation<EnrolFaceApiResponse, EnrolFaceApiArg>({
+        query: (queryArg) => ({
+          url: `/faces`,
+          method: "POST",
+          body: queryArg.enrolFaceRequest,
+        }),
+        invalidatesTags: ["faces"],
+      }),
+      deleteFace: build.mutation<DeleteFaceApiResponse, DeleteFaceApiArg>({
+        query: (queryArg) => ({
+          url: `/faces/${encodeURIComponent(String(queryArg.faceId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["faces"],
+      }),
+      listFamilyMembers: build.query<
+        ListFamilyMembersApiResponse,
+        ListFamilyMembersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/family`,
+          params: {
+            addressId: queryArg.addressId,
+          },
+        }),
+        providesTags: ["family"],
+      }),
+      inviteFamilyMember: build.mutation<
+        InviteFamilyMemberApiResponse,
+        InviteFamilyMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/family`,
+          method: "POST",
+          body: queryArg.inviteFamilyMemberRequest,
+        }),
+        invalidatesTags: ["family"],
+      }),
+      updateFamilyMember: build.mutation<
+        UpdateFamilyMemberApiResponse,
+        UpdateFamilyMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/family/${encodeURIComponent(String(queryArg.memberId))}`,
+          method: "PATCH",
+          body: queryArg.updateFamilyMemberRequest,
+        }),
+        invalidatesTags: ["family"],
+      }),
+      revokeFamilyMember: build.mutation<
+        RevokeFamilyMemberApiResponse,
+        RevokeFamilyMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/family/${encodeURIComponent(String(queryArg.memberId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["family"],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: () => ({ url: `/auth/sign-out`, method: "POST" }),
@@ -344,6 +428,24 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["profile"],
       }),
+      sendLinkCode: build.mutation<SendLinkCodeApiResponse, SendLinkCodeApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/accounts/link-code`,
+            method: "POST",
+            body: queryArg.contractReference,
+          }),
+          invalidatesTags: ["accounts"],
+        },
+      ),
+      linkAccount: build.mutation<LinkAccountApiResponse, LinkAccountApiArg>({
+        query: (queryArg) => ({
+          url: `/accounts/link`,
+          method: "POST",
+          body: queryArg.linkAccountRequest,
+        }),
+        invalidatesTags: ["accounts"],
+      }),
       getDeviceTokenStatus: build.query<
         GetDeviceTokenStatusApiResponse,
         GetDeviceTokenStatusApiArg
@@ -362,21 +464,82 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["device-token"],
       }),
+      listPasses: build.query<ListPassesApiResponse, ListPassesApiArg>({
+        query: (queryArg) => ({
+          url: `/passes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            addressId: queryArg.addressId,
+            state: queryArg.state,
+          },
+        }),
+        providesTags: ["passes"],
+      }),
+      createPass: build.mutation<CreatePassApiResponse, CreatePassApiArg>({
+        query: (queryArg) => ({
+          url: `/passes`,
+          method: "POST",
+          body: queryArg.createPassRequest,
+        }),
+        invalidatesTags: ["passes"],
+      }),
+      getPass: build.query<GetPassApiResponse, GetPassApiArg>({
+        query: (queryArg) => ({
+          url: `/passes/${encodeURIComponent(String(queryArg.passId))}`,
+        }),
+        providesTags: ["passes"],
+      }),
+      revokePass: build.mutation<RevokePassApiResponse, RevokePassApiArg>({
+        query: (queryArg) => ({
+          url: `/passes/${encodeURIComponent(String(queryArg.passId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["passes"],
+      }),
+      listPassUses: build.query<ListPassUsesApiResponse, ListPassUsesApiArg>({
+        query: (queryArg) => ({
+          url: `/passes/${encodeURIComponent(String(queryArg.passId))}/uses`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["passes"],
+      }),
+      listVehicles: build.query<ListVehiclesApiResponse, ListVehiclesApiArg>({
+        query: (queryArg) => ({
+          url: `/vehicles`,
+          params: {
+            addressId: queryArg.addressId,
+          },
+        }),
+        providesTags: ["vehicles"],
+      }),
+      addVehicle: build.mutation<AddVehicleApiResponse, AddVehicleApiArg>({
+        query: (queryArg) => ({
+          url: `/vehicles`,
+          method: "POST",
+          body: queryArg.addVehicleRequest,
+        }),
+        invalidatesTags: ["vehicles"],
+      }),
+      deleteVehicle: build.mutation<
+        DeleteVehicleApiResponse,
+        DeleteVehicleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["vehicles"],
+      }),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
 export type ListAccountsApiResponse = /** status 200 OK */ OperatorAccountPage;
 export type ListAccountsApiArg = void;
-export type SendLinkCodeApiResponse = unknown;
-export type SendLinkCodeApiArg = {
-  contractReference: ContractReference;
-};
-export type LinkAccountApiResponse =
-  /** status 201 Created */ LinkAccountResult;
-export type LinkAccountApiArg = {
-  linkAccountRequest: LinkAccountRequest;
-};
 export type ListAddressesApiResponse = /** status 200 OK */ AddressPage;
 export type ListAddressesApiArg = void;
 export type UpdateAddressApiResponse = /** status 200 OK */ Address;
@@ -398,6 +561,14 @@ export type RefreshAccessTokenApiArg = {
 };
 export type ListSessionsApiResponse = /** status 200 OK */ DeviceSessionPage;
 export type ListSessionsApiArg = void;
+export type ListBarrierEventsApiResponse =
+  /** status 200 OK */ BarrierEventPage;
+export type ListBarrierEventsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  addressId?: string | null;
+  source?: BarrierSource | null;
+};
 export type ListCallsApiResponse = /** status 200 OK */ CallPage;
 export type ListCallsApiArg = {
   cursor?: string | null;
@@ -496,12 +667,49 @@ export type GetExportApiResponse = /** status 200 OK */ ClipExport;
 export type GetExportApiArg = {
   exportId: string;
 };
+export type ListDoorOpeningsApiResponse = /** status 200 OK */ DoorOpeningPage;
+export type ListDoorOpeningsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  addressId?: string | null;
+};
 export type OpenDoorApiResponse = /** status 200 OK */ OpenDoorResult;
 export type OpenDoorApiArg = {
   doorId: string;
   addressId?: string | null;
   /** Random for each tap. A request that repeats it gets the first result. */
   "Idempotency-Key"?: string | null;
+};
+export type ListFacesApiResponse = /** status 200 OK */ FaceProfilePage;
+export type ListFacesApiArg = {
+  addressId?: string | null;
+};
+export type EnrolFaceApiResponse = /** status 201 Created */ FaceProfile;
+export type EnrolFaceApiArg = {
+  enrolFaceRequest: EnrolFaceRequest;
+};
+export type DeleteFaceApiResponse = unknown;
+export type DeleteFaceApiArg = {
+  faceId: string;
+};
+export type ListFamilyMembersApiResponse =
+  /** status 200 OK */ FamilyMemberPage;
+export type ListFamilyMembersApiArg = {
+  addressId?: string | null;
+};
+export type InviteFamilyMemberApiResponse =
+  /** status 201 Created */ FamilyMember;
+export type InviteFamilyMemberApiArg = {
+  inviteFamilyMemberRequest: InviteFamilyMemberRequest;
+};
+export type UpdateFamilyMemberApiResponse = /** status 200 OK */ FamilyMember;
+export type UpdateFamilyMemberApiArg = {
+  memberId: string;
+  updateFamilyMemberRequest: UpdateFamilyMemberRequest;
+};
+export type RevokeFamilyMemberApiResponse = unknown;
+export type RevokeFamilyMemberApiArg = {
+  memberId: string;
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
@@ -521,6 +729,15 @@ export type UpdateProfileApiResponse = /** status 200 OK */ User;
 export type UpdateProfileApiArg = {
   updateProfileRequest: UpdateProfileRequest;
 };
+export type SendLinkCodeApiResponse = unknown;
+export type SendLinkCodeApiArg = {
+  contractReference: ContractReference;
+};
+export type LinkAccountApiResponse =
+  /** status 201 Created */ LinkAccountResult;
+export type LinkAccountApiArg = {
+  linkAccountRequest: LinkAccountRequest;
+};
 export type GetDeviceTokenStatusApiResponse =
   /** status 200 OK */ DeviceTokenStatus;
 export type GetDeviceTokenStatusApiArg = void;
@@ -528,6 +745,43 @@ export type RegisterDeviceTokenApiResponse =
   /** status 200 OK */ DeviceTokenStatus;
 export type RegisterDeviceTokenApiArg = {
   registerDeviceTokenRequest: RegisterDeviceTokenRequest;
+};
+export type ListPassesApiResponse = /** status 200 OK */ GuestPassPage;
+export type ListPassesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  addressId?: string | null;
+  state?: PassFilter | null;
+};
+export type CreatePassApiResponse = /** status 201 Created */ GuestPass;
+export type CreatePassApiArg = {
+  createPassRequest: CreatePassRequest;
+};
+export type GetPassApiResponse = /** status 200 OK */ GuestPass;
+export type GetPassApiArg = {
+  passId: string;
+};
+export type RevokePassApiResponse = /** status 200 OK */ GuestPass;
+export type RevokePassApiArg = {
+  passId: string;
+};
+export type ListPassUsesApiResponse = /** status 200 OK */ PassUsePage;
+export type ListPassUsesApiArg = {
+  passId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListVehiclesApiResponse = /** status 200 OK */ VehiclePage;
+export type ListVehiclesApiArg = {
+  addressId?: string | null;
+};
+export type AddVehicleApiResponse = /** status 201 Created */ Vehicle;
+export type AddVehicleApiArg = {
+  addVehicleRequest: AddVehicleRequest;
+};
+export type DeleteVehicleApiResponse = unknown;
+export type DeleteVehicleApiArg = {
+  vehicleId: string;
 };
 export type OperatorId = "opA" | "opB";
 export type Role = "holder" | "family";
@@ -551,10 +805,6 @@ export type ErrorResponse = {
   } | null;
   retryAfterSeconds?: number | null;
 };
-export type ContractReference = {
-  operator: OperatorId;
-  contractNo: string;
-};
 export type DoorKind = "entrance" | "gate";
 export type Door = {
   id: string;
@@ -574,16 +824,6 @@ export type Address = {
   role: Role;
   callsMuted: boolean;
   doors: Door[];
-};
-export type LinkAccountResult = {
-  account: OperatorAccount;
-  addresses: Address[];
-};
-export type LinkAccountRequest = {
-  operator: OperatorId;
-  contractNo: string;
-  password?: string | null;
-  code?: string | null;
 };
 export type AddressPage = {
   items: Address[];
@@ -641,6 +881,31 @@ export type DeviceSession = {
 };
 export type DeviceSessionPage = {
   items: DeviceSession[];
+  nextCursor: string | null;
+};
+export type BarrierDirection = "in" | "out";
+export type BarrierSource = "resident" | "guest" | "emergency" | "denied";
+export type DenialReason =
+  | "pass_not_started"
+  | "pass_expired"
+  | "pass_revoked"
+  | "not_activated"
+  | "barrier_refused";
+export type BarrierEvent = {
+  id: string;
+  addressId: string;
+  doorName: string;
+  /** In any format for an emergency vehicle; null if unread. */
+  plate: string | null;
+  /** The vehicle's label or the guest's name. */
+  label: string | null;
+  at: string;
+  direction: BarrierDirection;
+  source: BarrierSource;
+  denialReason: DenialReason | null;
+};
+export type BarrierEventPage = {
+  items: BarrierEvent[];
   nextCursor: string | null;
 };
 export type CallState = "ringing" | "answered" | "missed" | "opened";
@@ -788,11 +1053,88 @@ export type ClipExportPage = {
   items: ClipExport[];
   nextCursor: string | null;
 };
+export type OpeningMethod = "app" | "call" | "face" | "guest";
 export type OpeningResult = "opened" | "unreachable" | "unknown";
+export type DoorOpening = {
+  id: string;
+  addressId: string;
+  doorId: string;
+  doorName: string;
+  isBarrier: boolean;
+  at: string;
+  method: OpeningMethod;
+  result: OpeningResult;
+  userName: string | null;
+  /** Null for a guest or a deleted user. */
+  userPhone: string | null;
+  isCurrentUser: boolean;
+  passId: string | null;
+  guestName: string | null;
+};
+export type DoorOpeningPage = {
+  items: DoorOpening[];
+  nextCursor: string | null;
+};
 export type OpenDoorResult = {
   id: string;
   at: string;
   result: OpeningResult;
+};
+export type FaceState = "none" | "pending" | "active" | "failed";
+export type SyncStatus = "synced" | "activating" | "revoking";
+export type FaceFailureReason = "no_face" | "poor_quality" | "timed_out";
+export type FaceProfile = {
+  /** Null until the first enrolment. */
+  id: string | null;
+  userId: string;
+  userName: string | null;
+  userPhone: string;
+  isCurrentUser: boolean;
+  addressId: string;
+  doorId: string;
+  doorName: string;
+  state: FaceState;
+  syncStatus: SyncStatus;
+  failureReason: FaceFailureReason | null;
+  /** The deadline while pending. */
+  expiresAt: string | null;
+  /** Only for the caller's active face. */
+  photoUrl: string | null;
+  consentedAt: string | null;
+  updatedAt: string | null;
+};
+export type FaceProfilePage = {
+  items: FaceProfile[];
+  nextCursor: string | null;
+};
+export type EnrolFaceRequest = {
+  addressId: string;
+  doorId: string;
+  /** The user agreed to biometric processing. */
+  consent: true;
+};
+export type FamilyMemberState = "invited" | "active" | "revoked";
+export type FamilyMember = {
+  id: string;
+  accountId: string;
+  phone: string;
+  userId: string | null;
+  name: string | null;
+  cameraIds: string[];
+  state: FamilyMemberState;
+  invitedAt: string;
+};
+export type FamilyMemberPage = {
+  items: FamilyMember[];
+  nextCursor: string | null;
+};
+export type InviteFamilyMemberRequest = {
+  accountId: string;
+  phone: string;
+  cameraIds: string[];
+};
+export type UpdateFamilyMemberRequest = {
+  cameraIds: string[];
 };
 export type UpdateProfileRequest = {
   name?: string | null;
@@ -800,6 +1142,20 @@ export type UpdateProfileRequest = {
   notifyCalls?: boolean | null;
   notifyEvents?: boolean | null;
   notifyBarrier?: boolean | null;
+};
+export type ContractReference = {
+  operator: OperatorId;
+  contractNo: string;
+};
+export type LinkAccountResult = {
+  account: OperatorAccount;
+  addresses: Address[];
+};
+export type LinkAccountRequest = {
+  operator: OperatorId;
+  contractNo: string;
+  password?: string | null;
+  code?: string | null;
 };
 export type DeviceTokenStatus = {
   hasPushToken: boolean;
@@ -811,16 +1167,80 @@ export type RegisterDeviceTokenRequest = {
   pushToken?: string | null;
   callToken?: string | null;
 };
+export type PassType = "door" | "barrier" | "both";
+export type PassState = "active" | "expired" | "revoked";
+export type GuestPass = {
+  id: string;
+  addressId: string;
+  type: PassType;
+  guestName: string;
+  plate: string | null;
+  validFrom: string;
+  validTo: string;
+  /** The door code. A barrier pass has none. */
+  code: string | null;
+  state: PassState;
+  syncStatus: SyncStatus;
+  linkUrl: string;
+  useCount: number;
+  lastUsedAt: string | null;
+  createdAt: string;
+  revokedAt: string | null;
+};
+export type GuestPassPage = {
+  items: GuestPass[];
+  nextCursor: string | null;
+  activeCount: number;
+  maxActiveCount: number;
+};
+export type PassFilter = "active" | "expired" | "revoked" | "ended";
+export type CreatePassRequest = {
+  addressId: string;
+  type: PassType;
+  guestName: string;
+  /** Required unless `type` is `door`. */
+  plate?: string | null;
+  validFrom: string;
+  /** In the future, and at most 7 days after `validFrom`. */
+  validTo: string;
+};
+export type PassUseKind =
+  "door_opened" | "barrier_opened" | "drove_in" | "drove_out";
+export type PassUse = {
+  id: string;
+  at: string;
+  doorName: string;
+  kind: PassUseKind;
+};
+export type PassUsePage = {
+  items: PassUse[];
+  nextCursor: string | null;
+};
+export type Vehicle = {
+  id: string;
+  addressId: string;
+  plate: string;
+  label: string | null;
+  syncStatus: SyncStatus;
+};
+export type VehiclePage = {
+  items: Vehicle[];
+  nextCursor: string | null;
+};
+export type AddVehicleRequest = {
+  addressId: string;
+  plate: string;
+  label?: string | null;
+};
 export const {
   useListAccountsQuery,
-  useSendLinkCodeMutation,
-  useLinkAccountMutation,
   useListAddressesQuery,
   useUpdateAddressMutation,
   useSendSignInCodeMutation,
   useVerifySignInCodeMutation,
   useRefreshAccessTokenMutation,
   useListSessionsQuery,
+  useListBarrierEventsQuery,
   useListCallsQuery,
   useListActiveCallsQuery,
   useGetCallQuery,
@@ -841,13 +1261,31 @@ export const {
   useCreateExportMutation,
   useListExportsQuery,
   useGetExportQuery,
+  useListDoorOpeningsQuery,
   useOpenDoorMutation,
+  useListFacesQuery,
+  useEnrolFaceMutation,
+  useDeleteFaceMutation,
+  useListFamilyMembersQuery,
+  useInviteFamilyMemberMutation,
+  useUpdateFamilyMemberMutation,
+  useRevokeFamilyMemberMutation,
   useSignOutMutation,
   useRevokeSessionMutation,
   useUnlinkAccountMutation,
   useDeleteProfileMutation,
   useGetProfileQuery,
   useUpdateProfileMutation,
+  useSendLinkCodeMutation,
+  useLinkAccountMutation,
   useGetDeviceTokenStatusQuery,
   useRegisterDeviceTokenMutation,
+  useListPassesQuery,
+  useCreatePassMutation,
+  useGetPassQuery,
+  useRevokePassMutation,
+  useListPassUsesQuery,
+  useListVehiclesQuery,
+  useAddVehicleMutation,
+  useDeleteVehicleMutation,
 } = injectedRtkApi;
