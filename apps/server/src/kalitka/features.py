@@ -13,6 +13,7 @@ from kalitka.calls.routes import blueprint as calls_blueprint
 from kalitka.cameras.routes import blueprint as cameras_blueprint
 from kalitka.clips.routes import blueprint as clips_blueprint
 from kalitka.core.task_queue import celery
+from kalitka.door_log.routes import blueprint as door_log_blueprint
 from kalitka.doors.routes import blueprint as doors_blueprint
 from kalitka.faces.routes import blueprint as faces_blueprint
 from kalitka.family.routes import blueprint as family_blueprint
@@ -32,6 +33,7 @@ BLUEPRINTS = (
     calls_blueprint,
     cameras_blueprint,
     clips_blueprint,
+    door_log_blueprint,
     doors_blueprint,
     faces_blueprint,
     family_blueprint,

@@ -9,7 +9,7 @@ from kalitka.accounts.contract_import import import_contract
 from kalitka.accounts.models import OperatorAccount
 from kalitka.addresses.service import list_addresses
 from kalitka.authorization.access import build_account_filter
-from kalitka.core.database import commit_transaction, db, release_connection
+from kalitka.core.database import db, release_connection
 from kalitka.core.errors import ApiError, ConflictError
 from kalitka.core.settings import OperatorId
 from kalitka.integrations.clients import get_operator_client
@@ -56,13 +56,13 @@ def send_link_code(request: schemas.ContractReference) -> None:
         get_operator_client(request.operator).send_contract_code(request.contract_no)
 
 
-def link_account(user_id: UUID, request: schemas.LinkAccountRequest) -> schemas.LinkAccountResult:
-    # Verification comes first, so only the contract's owner learns that it is already linked.
-    contract = verify_contract(request)
-    account = create_account(user_id, request.operator, contract)
+def add_account(
+    user_id: UUID, operator: OperatorId, contract: Contract
+) -> schemas.LinkAccountResult:
+    """Link a verified contract in the caller's transaction."""
+    account = create_account(user_id, operator, contract)
     import_contract(account, contract)
     announce_access_change([user_id])
-    commit_transaction()
     return schemas.LinkAccountResult(
         account=serialize_account(account, user_id),
         addresses=[

@@ -12,6 +12,7 @@ from kalitka.authorization.caller import (
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db
 from kalitka.core.localization import Language
+from kalitka.family.invitations import activate_invitations
 from kalitka.realtime.events import Resource, announce_change
 from kalitka.users.models import User
 
@@ -19,6 +20,7 @@ from kalitka.users.models import User
 def sign_in(request: schemas.VerifySignInCodeRequest) -> schemas.SignInResult:
     consume_code(request.phone, request.code)
     user = get_or_create_user(request.phone, request.language)
+    activate_invitations(user)
     session = DeviceSession(
         user_id=user.id, device_name=request.device_name, platform=request.platform
     )

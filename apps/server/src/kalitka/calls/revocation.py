@@ -16,6 +16,14 @@ def end_address_calls(address_ids: Ids) -> None:
     end_calls(CallRecord.address_id.in_(address_ids), reason=CallEndReason.HUNG_UP)
 
 
+def end_calls_from_other_doors(address_id: UUID, current_door_ids: Sequence[UUID]) -> None:
+    end_calls(
+        CallRecord.address_id == address_id,
+        CallRecord.door_id.not_in(current_door_ids),
+        reason=CallEndReason.HUNG_UP,
+    )
+
+
 def remove_user_from_calls(user_id: UUID, address_ids: Ids) -> None:
     is_at_address = CallRecord.address_id.in_(address_ids)
     decline_calls(user_id, is_at_address)

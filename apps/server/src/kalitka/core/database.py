@@ -18,6 +18,7 @@ CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 5
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 AFTER_COMMIT_CALLBACKS_KEY = "after_commit_callbacks"
+BLOCKING_CALLBACKS_KEY = "blocking_after_commit_callbacks"
 
 logger = structlog.get_logger()
 
@@ -70,9 +71,14 @@ def configure_database(app: Flask, settings: Settings) -> None:
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
 
 
-def run_after_commit(callback: Callable[[], object]) -> None:
-    """Defer a side effect, such as an emit or an enqueue, until `commit_transaction`."""
-    db.session.info.setdefault(AFTER_COMMIT_CALLBACKS_KEY, []).append(callback)
+def run_after_commit(callback: Callable[[], object], *, is_blocking: bool = False) -> None:
+    """Defer a side effect, such as an emit or an enqueue, until `commit_transaction`.
+
+    A blocking callback, such as an operator request, runs last so that it delays no other.
+    It may run transactions of its own.
+    """
+    key = BLOCKING_CALLBACKS_KEY if is_blocking else AFTER_COMMIT_CALLBACKS_KEY
+    db.session.info.setdefault(key, []).append(callback)
 
 
 def commit_transaction() -> None:
@@ -81,7 +87,11 @@ def commit_transaction() -> None:
     A failed callback is only logged, because the caller's write has already succeeded.
     """
     db.session.commit()
-    callbacks = db.session.info.get(AFTER_COMMIT_CALLBACKS_KEY, [])
+    run_callbacks(db.session.info.get(AFTER_COMMIT_CALLBACKS_KEY, []))
+    run_callbacks(db.session.info.pop(BLOCKING_CALLBACKS_KEY, []))
+
+
+def run_callbacks(callbacks: list[Callable[[], object]]) -> None:
     while callbacks:
         try:
             callbacks.pop(0)()
@@ -95,4 +105,5 @@ def release_connection() -> None:
     Loaded objects stay readable. Uncommitted changes and their callbacks are discarded.
     """
     db.session.info.pop(AFTER_COMMIT_CALLBACKS_KEY, None)
+    db.session.info.pop(BLOCKING_CALLBACKS_KEY, None)
     db.session.close()

@@ -7,8 +7,7 @@ from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import Row, Select, tuple_
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, select, tuple_, union_all
 
 from kalitka.core.database import db
 from kalitka.core.errors import InvalidInputError
@@ -50,22 +49,54 @@ def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
         ) from None
 
 
+def limit_to_page(
+    statement: AnySelect,
+    query: PageQuery,
+    time_column: SQLColumnExpression[datetime],
+    id_column: SQLColumnExpression[UUID],
+) -> AnySelect:
+    """Select one row more than the page, which shows whether another page follows."""
+    if query.cursor:
+        statement = statement.where(tuple_(time_column, id_column) < decode_cursor(query.cursor))
+    return statement.order_by(time_column.desc(), id_column.desc()).limit(query.limit + 1)
+
+
 def fetch_page(
     statement: AnySelect,
     query: PageQuery,
     *,
-    time_column: InstrumentedAttribute[datetime],
-    id_column: InstrumentedAttribute[UUID],
+    time_column: SQLColumnExpression[datetime],
+    id_column: SQLColumnExpression[UUID],
 ) -> tuple[Sequence[AnyRow], str | None]:
     """Return the rows after `query.cursor`, and the cursor of the next page if there is one."""
-    if query.cursor:
-        statement = statement.where(tuple_(time_column, id_column) < decode_cursor(query.cursor))
     rows = db.session.execute(
-        statement.add_columns(time_column.label("cursor_time"), id_column.label("cursor_id"))
-        .order_by(time_column.desc(), id_column.desc())
-        .limit(query.limit + 1)
+        limit_to_page(statement, query, time_column, id_column).add_columns(
+            time_column.label("cursor_time"), id_column.label("cursor_id")
+        )
     ).all()
     if len(rows) <= query.limit:
         return rows, None
     last_row = rows[query.limit - 1]
     return rows[: query.limit], encode_cursor(last_row.cursor_time, last_row.cursor_id)
+
+
+def fetch_merged_page(
+    statement: AnySelect,
+    query: PageQuery,
+    *,
+    partitions: Sequence[ColumnElement[bool]],
+    time_column: SQLColumnExpression[datetime],
+    id_column: SQLColumnExpression[UUID],
+) -> tuple[Sequence[AnyRow], str | None]:
+    """Like `fetch_page`, for the rows that match any of `partitions`, such as one per address.
+
+    Each partition reads one page from its index, where `address_id IN (...)` would sort all rows.
+    """
+    if not partitions:
+        return [], None
+    pages = [
+        limit_to_page(select(id_column).where(partition), query, time_column, id_column)
+        for partition in partitions
+    ]
+    candidates = statement.where(id_column.in_(union_all(*pages)))
+    return fetch_page(candidates, query, time_column=time_column, id_column=id_column)

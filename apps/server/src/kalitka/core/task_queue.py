@@ -3,13 +3,13 @@ from datetime import timedelta
 from enum import StrEnum
 from typing import Any, ParamSpec, TypeVar
 
-from celery import Celery, Task
+from celery import Celery, Signature, Task
 from flask import Flask
 from kombu import Queue
 
 from kalitka.core.database import run_after_commit
 from kalitka.core.redis_client import REDIS_TIMEOUT_OPTIONS
-from kalitka.core.settings import Settings
+from kalitka.core.settings import OperatorId, Settings
 
 Parameters = ParamSpec("Parameters")
 AnyTask = TypeVar("AnyTask", bound="Task[..., Any]")
@@ -68,10 +68,27 @@ def route_to_queue(queue: TaskQueue) -> Callable[[AnyTask], AnyTask]:
 def define_periodic_task(interval: timedelta) -> Callable[[Callable[[], None]], "Task[[], None]"]:
     def register_task(function: Callable[[], None]) -> "Task[[], None]":
         task = celery.task(function)
-        # Expiry keeps runs from accumulating while the worker is stopped.
-        celery.add_periodic_task(
-            interval.total_seconds(), task.s(), name=task.name, expires=2 * interval.total_seconds()
-        )
+        schedule_task(task.name, task.s(), interval)
         return task
 
     return register_task
+
+
+def define_periodic_operator_task(
+    interval: timedelta,
+) -> Callable[[Callable[[str], None]], "Task[[str], None]"]:
+    """Schedule a separate run for each operator, so that neither waits for the other."""
+
+    def register_task(function: Callable[[str], None]) -> "Task[[str], None]":
+        task = celery.task(function)
+        for operator in OperatorId:
+            schedule_task(f"{task.name}.{operator}", task.s(operator.value), interval)
+        return task
+
+    return register_task
+
+
+def schedule_task(name: str, signature: "Signature[None]", interval: timedelta) -> None:
+    # Expiry keeps runs from accumulating while the worker is stopped.
+    seconds = interval.total_seconds()
+    celery.add_periodic_task(seconds, signature, name=name, expires=2 * seconds)

@@ -60,17 +60,18 @@ class DoorOpening(Model):
     __table_args__ = (
         UniqueConstraint("address_id", "door_id", "idempotency_key"),
         Index(None, "address_id", "at", "id"),
+        Index(None, "user_id", "address_id", "at", "id"),
     )
 
     id: Mapped[PrimaryKey]
     address_id: Mapped[UUID] = mapped_column(ForeignKey("addresses.id", ondelete="CASCADE"))
     door_id: Mapped[UUID] = mapped_column(ForeignKey("doors.id"))
-    user_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    pass_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("guest_passes.id", ondelete="SET NULL"), index=True
     )
-    pass_id: Mapped[UUID | None] = mapped_column(index=True)
     idempotency_key: Mapped[str | None]
     method: Mapped[OpeningMethod]
     result: Mapped[OpeningResult]
-    at: Mapped[datetime]
+    at: Mapped[datetime] = mapped_column(index=True)
     completed_at: Mapped[datetime | None]

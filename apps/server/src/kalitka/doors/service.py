@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from kalitka.core.database import db
+from kalitka.core.settings import OperatorId
 from kalitka.doors import schemas
 from kalitka.doors.models import AddressDoor, Door
 
@@ -16,3 +17,7 @@ def list_doors(address_ids: Sequence[UUID]) -> list[schemas.Door]:
         .order_by(AddressDoor.sort_index)
     )
     return [schemas.Door.model_validate(row) for row in rows]
+
+
+def find_door(operator: OperatorId, external_id: str) -> Door | None:
+    return db.session.scalar(select(Door).filter_by(operator=operator, external_id=external_id))

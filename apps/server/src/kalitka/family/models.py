@@ -27,6 +27,7 @@ class FamilyMember(Model):
     )
     state: Mapped[FamilyMemberState]
     invited_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    revoked_at: Mapped[datetime | None] = mapped_column(index=True)
 
 
 class SharedCamera(Model):

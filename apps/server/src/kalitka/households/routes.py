@@ -2,12 +2,12 @@ from uuid import UUID
 
 from flask import Blueprint
 
-from kalitka.authorization.access import require_account_access
 from kalitka.authorization.caller import get_caller
 from kalitka.core.openapi import define_operation
-from kalitka.households import service, sessions
+from kalitka.households import link_routes, service, sessions
 
 blueprint = Blueprint("households", __name__)
+blueprint.register_blueprint(link_routes.blueprint)
 
 
 @blueprint.post("/auth/sign-out")
@@ -29,8 +29,14 @@ def revoke_session(session_id: UUID) -> None:
 @define_operation(tag="accounts")
 def unlink_account(account_id: UUID) -> None:
     """Unlink a contract. A holder deletes the household; a family member leaves it."""
-    user_id = get_caller().user_id
-    service.unlink_account(user_id, require_account_access(user_id, account_id))
+    service.unlink_account(get_caller().user_id, account_id)
+
+
+@blueprint.delete("/family/<uuid:member_id>")
+@define_operation(tag="family", errors=[403])
+def revoke_family_member(member_id: UUID) -> None:
+    """Revoke a member or an invitation, which ends the member's calls and face entry."""
+    service.revoke_member(get_caller().user_id, member_id)
 
 
 @blueprint.delete("/me")

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from kalitka.auth.models import DeviceSession
+from kalitka.calls.revocation import remove_sessions_from_calls
 from kalitka.core.database import commit_transaction, db, run_after_commit
 from kalitka.core.errors import NotFoundError
 from kalitka.realtime.events import Resource, SocketEvent, announce_change, emit_to_sessions
@@ -22,5 +23,6 @@ def revoke_session(user_id: UUID, session_id: UUID) -> None:
 
 
 def delete_sessions(session_ids: Sequence[UUID]) -> None:
+    remove_sessions_from_calls(session_ids)
     db.session.execute(delete(DeviceSession).where(DeviceSession.id.in_(session_ids)))
     run_after_commit(lambda: emit_to_sessions(SocketEvent.SESSION_REVOKED, {}, session_ids))

@@ -1,0 +1,91 @@
+"""Handles `contract.changed`, which names a contract without describing the change.
+
+The change is stored with the webhook's receipt and the contract is fetched after the commit.
+A periodic task repeats the fetch until it succeeds.
+"""
+
+import time
+from uuid import UUID, uuid4
+
+import structlog
+from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from kalitka.accounts.models import OperatorAccount
+from kalitka.authorization.locks import lock_accounts
+from kalitka.core.clock import get_current_time
+from kalitka.core.database import commit_transaction, db, release_connection, run_after_commit
+from kalitka.core.settings import OperatorId
+from kalitka.households.contract_updates import update_household
+from kalitka.households.models import ContractChange
+from kalitka.households.removal import remove_household
+from kalitka.integrations.clients import get_operator_client
+from kalitka.integrations.operator.errors import ContractNotFoundError, OperatorError
+from kalitka.integrations.operator.events import ContractChanged
+from kalitka.integrations.operator.schemas import Contract
+
+BATCH_SIZE = 50
+BATCH_TIME_LIMIT_SECONDS = 3
+
+logger = structlog.get_logger()
+
+
+def handle_contract_changed(operator: OperatorId, event: ContractChanged) -> None:
+    accounts = lock_accounts(
+        OperatorAccount.operator == operator, OperatorAccount.contract_no == event.contract_no
+    )
+    if not accounts:
+        return
+    change_id = uuid4()
+    db.session.execute(
+        insert(ContractChange)
+        .values(id=change_id, account_id=accounts[0].id)
+        .on_conflict_do_update(index_elements=["account_id"], set_={"id": change_id})
+    )
+    run_after_commit(
+        lambda: apply_pending_changes(operator, ContractChange.id == change_id), is_blocking=True
+    )
+
+
+def apply_pending_changes(operator: OperatorId, *conditions: ColumnElement[bool]) -> None:
+    changes = db.session.execute(
+        select(ContractChange.id, OperatorAccount)
+        .join(OperatorAccount)
+        .where(OperatorAccount.operator == operator, *conditions)
+        # A contract that keeps failing goes last, so it cannot block the others.
+        .order_by(ContractChange.failed_at.nulls_first())
+        .limit(BATCH_SIZE)
+    ).all()
+    release_connection()
+    deadline = time.monotonic() + BATCH_TIME_LIMIT_SECONDS
+    for change_id, account in changes:
+        try:
+            _apply_change(change_id, account, _fetch_contract(account))
+        except OperatorError as error:
+            logger.warning("contract_fetch_failed", account_id=str(account.id), error=repr(error))
+            db.session.execute(
+                update(ContractChange).filter_by(id=change_id).values(failed_at=get_current_time())
+            )
+        commit_transaction()
+        if time.monotonic() >= deadline:
+            return
+
+
+def _fetch_contract(account: OperatorAccount) -> Contract | None:
+    """Return None for a terminated contract."""
+    try:
+        return get_operator_client(account.operator).get_contract(account.contract_no)
+    except ContractNotFoundError:
+        return None
+
+
+def _apply_change(change_id: UUID, account: OperatorAccount, contract: Contract | None) -> None:
+    lock_accounts(OperatorAccount.id == account.id)
+    statement = delete(ContractChange).filter_by(id=change_id).returning(ContractChange.id)
+    # Without the row, `contract` may be stale: a newer change or an unlink has superseded it.
+    if db.session.scalar(statement) is None:
+        return
+    if contract is None or contract.owner_since != account.owner_since:
+        remove_household(account)
+    else:
+        update_household(account, contract)
