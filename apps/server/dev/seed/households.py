@@ -8,7 +8,6 @@ from dev.seed.logins import SEEDED_PHONE, UNLINKED_CONTRACT
 from dev.simulator.control_client import SimulatorControlClient
 from dev.simulator.state import ContractRecord
 from kalitka.accounts.schemas import LinkAccountRequest
-from kalitka.accounts.service import link_account
 from kalitka.addresses.models import Address
 from kalitka.cameras.models import Camera
 from kalitka.core.database import commit_transaction, db
@@ -16,6 +15,7 @@ from kalitka.core.localization import Language
 from kalitka.core.settings import OperatorId
 from kalitka.doors.models import Door
 from kalitka.family.models import FamilyMember, FamilyMemberState, SharedCamera
+from kalitka.households.service import link_account
 from kalitka.users.models import User
 
 
@@ -47,10 +47,14 @@ def seed_households(simulator: SimulatorControlClient) -> tuple[Household, House
         password=UNLINKED_CONTRACT.password,
         label="Studio",
     )
-    return (
-        _create_household(home_contract, holder=resident, member=partner),
-        _create_household(parents_contract, holder=mother, member=resident),
+    home = _create_household(home_contract, holder=resident, member=partner)
+    parents = _create_household(parents_contract, holder=mother, member=resident)
+    invitation = FamilyMember(
+        account_id=home.address.account_id, phone="+79160000050", state=FamilyMemberState.INVITED
     )
+    db.session.add(invitation)
+    commit_transaction()
+    return home, parents
 
 
 def _create_household(contract: ContractRecord, holder: User, member: User) -> Household:

@@ -18,7 +18,7 @@ from kalitka.core.settings import OperatorId
 from kalitka.credentials.models import IS_UNCONFIRMED, Credential, CredentialState
 from kalitka.integrations.clients import get_operator_client
 from kalitka.integrations.operator.errors import OperatorError, OperatorUnavailableError
-from kalitka.integrations.operator.schemas import OperatorCredential
+from kalitka.integrations.operator.schemas import CredentialKind, OperatorCredential
 from kalitka.realtime.events import Resource, announce_change
 
 BATCH_SIZE = 500

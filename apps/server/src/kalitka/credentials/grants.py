@@ -83,7 +83,10 @@ def grant_reserved_credential(credential_id: UUID) -> None:
 
 
 def update_credential_doors(address_id: UUID) -> None:
-    """Apply the current doors of the address to its codes and plates."""
+    """Apply the current doors of the address to its codes and plates.
+
+    A code is not extended to a new door where a neighbour's guest already has the same one.
+    """
     credentials = db.session.scalars(
         select(Credential)
         .filter_by(address_id=address_id, state=CredentialState.GRANTED)

@@ -73,3 +73,6 @@ class GuestPass(Model):
         """Apply `valid_to`, which holds even while no worker is running to store the expiry."""
         is_overdue = self.state is PassState.ACTIVE and self.valid_to <= now
         return PassState.EXPIRED if is_overdue else self.state
+
+    def is_valid_at(self, now: datetime) -> bool:
+        return self.get_state(now) is PassState.ACTIVE and self.valid_from <= now

@@ -1,0 +1,29 @@
+// The forms also work without this script. It adds the spinner and the offline state.
+const offlineBanner = document.getElementById('offline-banner');
+
+function updateOfflineBanner() {
+  offlineBanner.hidden = navigator.onLine;
+}
+
+function handleSubmit(event) {
+  // Submitting while offline would replace the door code with the browser's error page.
+  if (!navigator.onLine || document.querySelector('[aria-busy]')) {
+    event.preventDefault();
+    return;
+  }
+  event.target.querySelector('button').setAttribute('aria-busy', 'true');
+}
+
+function reloadRestoredPage(event) {
+  // A page from the back-forward cache holds a used idempotency key.
+  if (event.persisted) location.reload();
+}
+
+addEventListener('online', updateOfflineBanner);
+addEventListener('offline', updateOfflineBanner);
+addEventListener('submit', handleSubmit);
+addEventListener('pageshow', reloadRestoredPage);
+// With a fragment in the URL, the Refresh header would scroll instead of reloading.
+addEventListener('load', () => {
+  history.replaceState(null, '', `?lang=${document.documentElement.lang}`);
+});

@@ -1,0 +1,10 @@
+from datetime import timedelta
+
+from kalitka.core.settings import OperatorId
+from kalitka.core.task_queue import define_periodic_operator_task
+from kalitka.households.contract_changes import apply_pending_changes
+
+
+@define_periodic_operator_task(timedelta(seconds=15))
+def apply_contract_changes(operator: str) -> None:
+    apply_pending_changes(OperatorId(operator))
