@@ -9,8 +9,11 @@ from dev.ports import SIMULATOR_URL
 from dev.seed.calls import seed_calls
 from dev.seed.camera_events import seed_camera_events
 from dev.seed.door_openings import seed_door_openings
+from dev.seed.faces import seed_face
 from dev.seed.households import seed_households
 from dev.seed.logins import SEEDED_PHONE
+from dev.seed.passes import seed_passes
+from dev.seed.vehicles import seed_emergency_visit, seed_vehicles
 from dev.simulator.control_client import SimulatorControlClient
 from kalitka.core.database import commit_transaction, db
 from kalitka.users.models import User
@@ -23,6 +26,10 @@ def seed_database(simulator: SimulatorControlClient) -> None:
     seed_calls(home, parents)
     seed_door_openings(home, parents)
     commit_transaction()
+    seed_face(simulator, home)
+    seed_passes(simulator, home)
+    seed_vehicles(simulator, home, parents)
+    seed_emergency_visit(simulator, home)
     seed_camera_events(simulator, home)
     seed_camera_events(simulator, parents)
 

@@ -20,3 +20,33 @@ def test_resident_can_add_the_unlinked_contract_to_two_seeded_addresses(resident
         "Parents": "family",
         "Studio": "holder",
     }
+
+
+def test_seeded_credentials_open_at_the_simulator(resident_client, simulator):
+    contract_no = simulator.list_contracts()[0].contract_no
+    guest_pass = resident_client.list_items("/passes", state="active")[0]
+    vehicle = resident_client.list_items("/vehicles")[0]
+
+    assert simulator.enter_code(contract_no, guest_pass["code"])
+    assert simulator.scan_plate(contract_no, vehicle["plate"])
+    assert simulator.scan_face(contract_no)
+
+
+def test_seeded_history_has_every_kind_of_entry(resident_client):
+    def list_values(path, field):
+        return {item[field] for item in resident_client.list_items(path)}
+
+    assert list_values("/calls", "state") == {"answered", "missed", "opened"}
+    assert list_values("/events", "type") == {"motion", "person", "vehicle"}
+    assert list_values("/passes", "state") == {"active", "expired", "revoked"}
+    assert list_values("/door-log", "method") == {"app", "call", "face", "guest"}
+    assert list_values("/barrier-log", "source") == {"resident", "guest", "emergency", "denied"}
+
+
+def test_second_run_changes_nothing(app, resident_client, simulator):
+    expected = (resident_client.list_items("/calls"), simulator.list_contracts())
+
+    with app.app_context():
+        seed_database(simulator)
+
+    assert (resident_client.list_items("/calls"), simulator.list_contracts()) == expected
