@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import and_, or_, select, true
 
 from kalitka.accounts.models import OperatorAccount
 from kalitka.addresses.models import Address
@@ -23,7 +23,7 @@ from kalitka.calls.views import (
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db
 from kalitka.core.errors import NotFoundError
-from kalitka.core.pagination import fetch_page
+from kalitka.core.pagination import fetch_merged_page
 
 
 def require_call_access(user_id: UUID, call_id: UUID) -> CallRecord:
@@ -69,13 +69,15 @@ def list_active_calls(caller: Caller) -> schemas.CallPage:
 def list_calls(caller: Caller, query: schemas.CallQuery) -> schemas.CallPage:
     address_ids = list_address_ids(caller.user_id, query.address_id)
     _apply_deadlines(address_ids)
-    statement = select_call_views().where(
-        CallRecord.address_id.in_(address_ids), DeviceSession.id == caller.session_id
-    )
-    if query.state:
-        statement = statement.where(CallRecord.state == query.state)
-    rows, next_cursor = fetch_page(
-        statement, query, time_column=CallRecord.started_at, id_column=CallRecord.id
+    has_state = CallRecord.state == query.state if query.state else true()
+    rows, next_cursor = fetch_merged_page(
+        select_call_views().where(DeviceSession.id == caller.session_id),
+        query,
+        partitions=[
+            and_(CallRecord.address_id == address_id, has_state) for address_id in address_ids
+        ],
+        time_column=CallRecord.started_at,
+        id_column=CallRecord.id,
     )
     views = [CallView.from_row(row) for row in rows]
     return schemas.CallPage(items=serialize_calls(views), next_cursor=next_cursor)
