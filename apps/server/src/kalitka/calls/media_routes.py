@@ -7,6 +7,7 @@ from kalitka.calls.history import require_call_access
 from kalitka.calls.views import CALL_MEDIA_TYPE
 from kalitka.core.public_views import allow_anonymous
 from kalitka.core.rate_limits import limiter
+from kalitka.media.caching import RECORDED_MEDIA_MAX_AGE, allow_private_caching
 from kalitka.media.urls import authenticate_media_token
 
 LIVE_SNAPSHOT_LIMIT_PER_URL = "180/minute"
@@ -20,8 +21,7 @@ def get_snapshot(token: str) -> Response:
     media_request = authenticate_media_token(CALL_MEDIA_TYPE, token)
     call = require_call_access(media_request.caller.user_id, media_request.resource_id)
     response = Response(snapshots.read_snapshot(call.id), mimetype="image/jpeg")
-    response.headers["Cache-Control"] = "private, max-age=86400"
-    return response
+    return allow_private_caching(response, RECORDED_MEDIA_MAX_AGE)
 
 
 @blueprint.get("/<token>/live.jpg")
