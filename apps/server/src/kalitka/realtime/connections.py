@@ -11,6 +11,9 @@ from kalitka.realtime.events import REDIS_CHANNEL
 
 # Clients send only the handshake, which holds an access token.
 MAX_CLIENT_MESSAGE_BYTES = 4096
+# Android stops JavaScript timers in the background, so pings trigger a call's heartbeats. Two of
+# them fit in the 20 s heartbeat timeout.
+PING_INTERVAL_SECONDS = 8
 
 
 def configure_socket_server(app: Flask, settings: Settings) -> None:
@@ -24,6 +27,7 @@ def configure_socket_server(app: Flask, settings: Settings) -> None:
         # React Native sends the server's own URL as the Origin header.
         cors_allowed_origins=[settings.public_url, *settings.browser_origins],
         max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
+        ping_interval=PING_INTERVAL_SECONDS,
     )
     socket_server.on_event("connect", handle_connect)
 
