@@ -1,0 +1,6 @@
+SESSION_SECTION = "v=0\r\no=- 1 1 IN IP4 127.0.0.1\r\ns=-\r\nt=0 0\r\n"
+VIDEO_SECTION = "m=video 9 UDP/TLS/RTP/SAVPF 96\r\na=recvonly\r\na=rtpmap:96 H264/90000\r\n"
+AUDIO_SECTION = "m=audio 9 UDP/TLS/RTP/SAVPF 111\r\na=rtpmap:111 opus/48000/2\r\n"
+
+VIDEO_OFFER = {"sdp": SESSION_SECTION + VIDEO_SECTION}
+AUDIO_OFFER = {"sdp": SESSION_SECTION + AUDIO_SECTION}
