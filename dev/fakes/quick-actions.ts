@@ -1,13 +1,13 @@
-import type { QuickAction, QuickActions } from '@/platform/quick-actions';
+import type { QuickAction, QuickActionSelection, QuickActions } from '@/platform/quick-actions';
 import { createQueuedEmitter } from './emitter';
 
 export interface FakeQuickActions extends QuickActions {
   actions: QuickAction[];
-  selectAction(actionId: string): void;
+  selectAction(selection: QuickActionSelection): void;
 }
 
 export function createFakeQuickActions(): FakeQuickActions {
-  const selections = createQueuedEmitter<string>();
+  const selections = createQueuedEmitter<QuickActionSelection>();
   const quickActions: FakeQuickActions = {
     actions: [],
     async setActions(actions) {

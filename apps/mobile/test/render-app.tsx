@@ -29,7 +29,11 @@ let runningApp: (AppServices & { adapters: FakeAdapters }) | undefined;
 
 configure({ asyncUtilTimeout: 10_000 });
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(async () => {
+  // Responses and socket events arrive on their own schedule, so no act() scope can contain them.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  await AsyncStorage.clear();
+});
 
 afterEach(async () => {
   jest.useRealTimers();

@@ -17,7 +17,7 @@ function cacheAddress(address: Address) {
 }
 
 /** The generated endpoints, with what openapi.json cannot express: timeouts and related tags. */
-export const api = generatedApi.enhanceEndpoints({
+export const configuredApi = generatedApi.enhanceEndpoints({
   endpoints: {
     linkAccount: { invalidatesTags: (_result, error) => (error ? [] : API_TAGS) },
     updateAddress: {

@@ -1,4 +1,4 @@
-export { API_TAGS, type ApiTag, api } from './api';
+export { API_TAGS, type ApiTag } from './api';
 export { type ApiError, toApiError } from './api-error';
 export type { ApiDependencies, ApiState } from './base-api';
 export * from './generated/endpoints';

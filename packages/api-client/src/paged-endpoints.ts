@@ -1,4 +1,4 @@
-import { type ApiTag, api } from './api';
+import { type ApiTag, configuredApi } from './api';
 import type * as generated from './generated/endpoints';
 
 export interface Page<Item> {
@@ -9,7 +9,7 @@ export interface Page<Item> {
 type Cursor = string | null;
 
 /** The code generator has no infinite queries, so each keyset-paged log is declared here. */
-const pagedApi = api.injectEndpoints({
+export const api = configuredApi.injectEndpoints({
   endpoints(build) {
     function definePagedQuery<Item, Arguments>(url: string, tag: ApiTag) {
       return build.infiniteQuery<Page<Item>, Omit<Arguments, 'cursor'>, Cursor>({
@@ -40,4 +40,4 @@ export const {
   useCallPagesInfiniteQuery,
   useEventPagesInfiniteQuery,
   useExportPagesInfiniteQuery,
-} = pagedApi;
+} = api;

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { useLinkAccountRedirect } from '@/features/accounts/use-link-account-redirect';
 import { CallOverlay } from '@/features/calls/live/call-overlay';
-import { useDoorQuickActions } from '@/features/doors/use-door-quick-actions';
+import { DoorQuickActions } from '@/features/doors/door-quick-actions';
 import { usePushNotifications } from '@/features/notifications/use-push-notifications';
 import { useLanguageSync } from '@/features/settings/use-language-sync';
 import { SocketProvider } from '@/realtime/socket-provider';
@@ -12,6 +12,7 @@ export function SignedInLayout() {
   return (
     <SocketProvider>
       <SignedInStack />
+      <DoorQuickActions />
       <CallOverlay />
     </SocketProvider>
   );
@@ -22,7 +23,6 @@ function SignedInStack() {
   useLanguageSync();
   usePushNotifications();
   useLinkAccountRedirect();
-  useDoorQuickActions();
 
   return (
     <Stack screenOptions={STACK_OPTIONS}>

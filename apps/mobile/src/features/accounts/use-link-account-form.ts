@@ -53,6 +53,8 @@ export function useLinkAccountForm() {
     const { data, error } = await linkAccount({ linkAccountRequest: { ...contract, ...secret } });
     if (!data) return handleFailure(error);
 
+    // Marks the input as saved, so that leaving the screen asks no question.
+    form.reset(form.getValues());
     const [linkedAddress] = data.addresses;
     if (linkedAddress) dispatch(activeAddressSelected(linkedAddress.id));
     // Home must not open with the address list from before the link.

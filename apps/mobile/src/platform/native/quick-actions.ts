@@ -18,9 +18,13 @@ export function createNativeQuickActions(): QuickActions {
     },
 
     onActionSelected(listener) {
-      if (launchAction) listener(launchAction.id);
+      // Android delivers a task's launch intent again when it restores the app from Recents.
+      const needsConfirmation = Platform.OS === 'android';
+      if (launchAction) listener({ actionId: launchAction.id, needsConfirmation });
       launchAction = undefined;
-      const subscription = ExpoQuickActions.addListener((action) => listener(action.id));
+      const subscription = ExpoQuickActions.addListener((action) =>
+        listener({ actionId: action.id, needsConfirmation: false }),
+      );
       return () => subscription.remove();
     },
   };

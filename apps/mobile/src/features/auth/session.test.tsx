@@ -1,0 +1,65 @@
+import { buildError } from '@test/api-stub';
+import { setAppState } from '@test/app-state';
+import { apiStub, createFakeAdapters, renderApp, restartApp } from '@test/render-app';
+import { screen, waitFor } from '@testing-library/react-native';
+
+async function restartWithExpiredAccessToken() {
+  await renderApp();
+  await apiStub.waitForSocket();
+  apiStub.state.tokens.accessToken = 'next-access-token';
+  return restartApp();
+}
+
+it('stays signed in after a restart', async () => {
+  await renderApp();
+
+  await restartApp();
+
+  expect(await screen.findByText('Entrance 2')).toBeOnTheScreen();
+});
+
+it('shares one refresh between the requests and the socket that find the token expired', async () => {
+  const { adapters } = await restartWithExpiredAccessToken();
+
+  await waitFor(() => expect(adapters.tokenStorage.tokens).toEqual(apiStub.state.tokens));
+  await apiStub.waitForSocket();
+
+  expect(apiStub.getRequests('POST /auth/refresh')).toHaveLength(1);
+});
+
+it('stays signed in when the refresh request fails', async () => {
+  apiStub.setResponse('POST /auth/refresh', buildError(503, 'service_unavailable'));
+
+  const { adapters } = await restartWithExpiredAccessToken();
+
+  expect(await screen.findByText(/Couldn’t (load|refresh)/)).toBeOnTheScreen();
+  expect(adapters.tokenStorage.tokens).not.toBeNull();
+});
+
+it('signs out when the server refuses the refresh token', async () => {
+  apiStub.setResponse('POST /auth/refresh', buildError(401, 'unauthorized'));
+
+  await restartWithExpiredAccessToken();
+
+  expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
+});
+
+it('stays signed in while the keychain is locked, and loads once it is unlocked', async () => {
+  const { tokenStorage } = createFakeAdapters();
+  tokenStorage.isLocked = true;
+  await renderApp({ adapters: { tokenStorage } });
+  await screen.findByText('Couldn’t load');
+
+  tokenStorage.isLocked = false;
+  setAppState('active');
+
+  expect(await screen.findByText('Entrance 2')).toBeOnTheScreen();
+});
+
+it('signs out when another device revokes the session', async () => {
+  await renderApp();
+
+  await apiStub.emit('session.revoked');
+
+  expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
+});

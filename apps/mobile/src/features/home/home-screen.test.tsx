@@ -1,0 +1,59 @@
+import { buildError, buildParentsAddress } from '@test/api-stub';
+import { pressButton, selectOption } from '@test/interactions';
+import { apiStub, renderApp, restartApp } from '@test/render-app';
+import { screen } from '@testing-library/react-native';
+
+beforeEach(() => {
+  apiStub.state.addresses.push(buildParentsAddress({ role: 'family' }));
+});
+
+it('shows a skeleton while the addresses load', async () => {
+  apiStub.holdResponses('GET /addresses');
+
+  await renderApp();
+
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+it('loads the addresses on Retry after a failure', async () => {
+  apiStub.setResponse('GET /addresses', buildError(500, 'internal_server_error'));
+  await renderApp();
+  await apiStub.waitForSocket();
+  await screen.findByText('Something went wrong. Try again.');
+  const releaseResponses = apiStub.holdResponses('GET /addresses');
+
+  await pressButton('Retry');
+  apiStub.clearResponse('GET /addresses');
+  releaseResponses();
+
+  expect(await screen.findByText('Entrance 2')).toBeOnTheScreen();
+});
+
+it('keeps the tapped address active after a restart', async () => {
+  await renderApp();
+  await selectOption(/^Parents/);
+
+  await restartApp();
+
+  expect(await screen.findByRole('radio', { name: /^Parents/ })).toBeChecked();
+});
+
+it('activates the first address when access to the active one is revoked', async () => {
+  await renderApp();
+  await selectOption(/^Parents/);
+
+  apiStub.state.addresses.pop();
+  await apiStub.emit('access.revoked');
+
+  expect(await screen.findByRole('radio', { name: /^Home/, checked: true })).toBeOnTheScreen();
+  expect(screen.queryByText('Parents')).not.toBeOnTheScreen();
+});
+
+it('switches the active address from the overline of another tab', async () => {
+  await renderApp({ route: '/calls' });
+
+  await pressButton('Lesnaya 12, flat 48');
+  await selectOption(/^Parents/);
+
+  expect(await screen.findByRole('button', { name: 'Sadovaya 5, flat 17' })).toBeOnTheScreen();
+});

@@ -1,0 +1,26 @@
+import { pressButton } from '@test/interactions';
+import { createFakeAdapters, renderApp } from '@test/render-app';
+import { screen } from '@testing-library/react-native';
+
+it('leads from an unknown route to Home', async () => {
+  await renderApp({ route: '/no-such-page' });
+
+  await pressButton('Go to my addresses');
+
+  expect(await screen.findByText('Entrance 2')).toBeOnTheScreen();
+});
+
+it('recovers from a crash on Retry', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const { quickActions } = createFakeAdapters();
+  jest.spyOn(quickActions, 'onActionSelected').mockImplementationOnce(() => {
+    throw new Error('Native module failure');
+  });
+  await renderApp({ adapters: { quickActions } });
+  await screen.findByText('Something went wrong');
+  consoleError.mockRestore();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Entrance 2')).toBeOnTheScreen();
+});
