@@ -4,18 +4,14 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
-    DateTime,
-    Uuid,
+    ColumnElement,
+    and_,
     func,
-    literal,
     select,
     true,
-    tuple_,
     union,
 )
 from sqlalchemy.dialects.postgresql import distinct_on
-from sqlalchemy.orm import aliased
 
 from kalitka.authorization.access import (
     CameraAccess,
@@ -30,11 +26,12 @@ from kalitka.cameras.service import get_archive_start
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import db
 from kalitka.core.errors import NotFoundError
-from kalitka.core.pagination import decode_cursor, fetch_page
+from kalitka.core.pagination import fetch_merged_page
 from kalitka.media.urls import build_media_url
 
 EVENT_MEDIA_TYPE = "events"
 MAX_MARKER_COUNT = 2000
+MARKER_COLUMNS = (CameraEvent.id, CameraEvent.type, CameraEvent.at)
 
 
 def list_events(caller: Caller, query: schemas.EventQuery) -> schemas.CameraEventPage:
@@ -58,11 +55,8 @@ def list_event_markers(
 ) -> list[schemas.EventMarker]:
     """Return the window's events, evenly thinned, and the nearest event on each side of it."""
     now = get_current_time()
-    archive_start = get_archive_start(access, now)
-    start, end = query.start or archive_start, query.end or now
-    markers = select(CameraEvent.id, CameraEvent.type, CameraEvent.at).where(
-        CameraEvent.camera_id == access.camera.id, CameraEvent.at >= archive_start
-    )
+    start, end = query.start or get_archive_start(access, now), query.end or now
+    markers = select(*MARKER_COLUMNS).where(_build_visibility_filter(access))
     bucket = func.ntile(MAX_MARKER_COUNT).over(order_by=CameraEvent.at).label("bucket")
     window = markers.add_columns(bucket).where(CameraEvent.at.between(start, end)).subquery()
     thinned = (
@@ -88,20 +82,20 @@ def require_event_access(user_id: UUID, event_id: UUID) -> CameraEvent:
 def _fetch_event_page(
     caller: Caller, accesses: Sequence[CameraAccess], query: schemas.CameraEventQuery
 ) -> schemas.CameraEventPage:
-    # A camera that two of the user's addresses share must contribute its events once.
-    access_by_camera_id = {access.camera.id: access for access in accesses}
-    event = _select_page_candidates(list(access_by_camera_id.values()), query)
-    rows, next_cursor = fetch_page(
-        select(event.id, event.camera_id, event.type, event.at, event.has_thumbnail),
+    has_type = CameraEvent.type == query.type if query.type else true()
+    rows, next_cursor = fetch_merged_page(
+        select(*MARKER_COLUMNS, CameraEvent.camera_id, CameraEvent.has_thumbnail),
         query,
-        time_column=event.at,
-        id_column=event.id,
+        partitions=[_build_visibility_filter(access) & has_type for access in accesses],
+        time_column=CameraEvent.at,
+        id_column=CameraEvent.id,
     )
+    camera_names = {access.camera.id: access.camera.name for access in accesses}
     items = [
         schemas.CameraEvent(
             id=row.id,
             camera_id=row.camera_id,
-            camera_name=access_by_camera_id[row.camera_id].camera.name,
+            camera_name=camera_names[row.camera_id],
             type=row.type,
             at=row.at,
             thumb_url=_build_thumbnail_url(caller, row.id) if row.has_thumbnail else None,
@@ -111,30 +105,9 @@ def _fetch_event_page(
     return schemas.CameraEventPage(items=items, next_cursor=next_cursor)
 
 
-def _select_page_candidates(
-    accesses: Sequence[CameraAccess], query: schemas.CameraEventQuery
-) -> type[CameraEvent]:
-    """Select one page from each camera's index. `camera_id IN (...)` would sort all events."""
-    now = get_current_time()
-    camera_ids = literal([access.camera.id for access in accesses], ARRAY(Uuid))
-    archive_starts = literal(
-        [get_archive_start(access, now) for access in accesses], ARRAY(DateTime(timezone=True))
-    )
-    camera = (
-        func.unnest(camera_ids, archive_starts).table_valued("id", "archive_start").render_derived()
-    )
-    events = (
-        select(CameraEvent)
-        .where(CameraEvent.camera_id == camera.c.id, CameraEvent.at >= camera.c.archive_start)
-        .order_by(CameraEvent.at.desc(), CameraEvent.id.desc())
-        .limit(query.limit + 1)
-    )
-    if query.type:
-        events = events.where(CameraEvent.type == query.type)
-    if query.cursor:
-        events = events.where(tuple_(CameraEvent.at, CameraEvent.id) < decode_cursor(query.cursor))
-    page = events.lateral()
-    return aliased(CameraEvent, select(page).join_from(camera, page, true()).subquery())
+def _build_visibility_filter(access: CameraAccess) -> ColumnElement[bool]:
+    archive_start = get_archive_start(access, get_current_time())
+    return and_(CameraEvent.camera_id == access.camera.id, CameraEvent.at >= archive_start)
 
 
 def _build_thumbnail_url(caller: Caller, event_id: UUID) -> str:

@@ -1,6 +1,6 @@
 """Images and video behind signed URLs. Each request checks the viewer's current access."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 
 from flask import Blueprint, Response, send_file
 
@@ -11,9 +11,9 @@ from kalitka.cameras.time_ranges import TimeRange
 from kalitka.core.database import release_connection
 from kalitka.core.public_views import allow_anonymous
 from kalitka.integrations.clients import get_object_storage
+from kalitka.media.caching import RECORDED_MEDIA_MAX_AGE, allow_private_caching
 from kalitka.media.urls import authenticate_media_token
 
-RECORDED_MEDIA_MAX_AGE = timedelta(days=1)
 UNIX_TIME_CONVERTER = "int(fixed_digits=10)"
 
 blueprint = Blueprint("media", __name__, url_prefix="/media")
@@ -23,7 +23,7 @@ blueprint = Blueprint("media", __name__, url_prefix="/media")
 @allow_anonymous
 def get_snapshot(token: str) -> Response:
     snapshot = live.get_snapshot(_authorize_viewer(token).camera)
-    return _allow_private_caching(Response(snapshot, mimetype="image/jpeg"), live.SNAPSHOT_LIFETIME)
+    return allow_private_caching(Response(snapshot, mimetype="image/jpeg"), live.SNAPSHOT_LIFETIME)
 
 
 @blueprint.get("/cameras/<token>/live/<file_name>")
@@ -45,7 +45,7 @@ def get_archive_chunk(token: str, start: int, end: int) -> Response:
     path = archive.get_chunk_path(_authorize_viewer(token), chunk)
     # The cache touches the file on every read, so its modification time cannot be a validator.
     response = send_file(path.absolute(), "video/mp4", etag=path.stem, last_modified=chunk.end)
-    return _allow_private_caching(response, RECORDED_MEDIA_MAX_AGE)
+    return allow_private_caching(response, RECORDED_MEDIA_MAX_AGE)
 
 
 @blueprint.get("/events/<token>/thumbnail.jpg")
@@ -55,7 +55,7 @@ def get_event_thumbnail(token: str) -> Response:
     event = events.require_event_access(media_request.caller.user_id, media_request.resource_id)
     release_connection()
     response = Response(get_object_storage().get_object(event.thumbnail_key), mimetype="image/jpeg")
-    return _allow_private_caching(response, RECORDED_MEDIA_MAX_AGE)
+    return allow_private_caching(response, RECORDED_MEDIA_MAX_AGE)
 
 
 def _authorize_viewer(token: str) -> CameraAccess:
@@ -63,8 +63,3 @@ def _authorize_viewer(token: str) -> CameraAccess:
     access = require_camera_access(media_request.caller.user_id, media_request.resource_id)
     release_connection()
     return access
-
-
-def _allow_private_caching(response: Response, max_age: timedelta) -> Response:
-    response.headers["Cache-Control"] = f"private, max-age={max_age.total_seconds():.0f}"
-    return response

@@ -1,8 +1,9 @@
 from datetime import timedelta
 
-from sqlalchemy import or_, select, update
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
+from kalitka.addresses.device_status import update_device_status
 from kalitka.authorization.recipients import select_camera_viewer_ids
 from kalitka.cameras.event_alerts import send_event_alert
 from kalitka.cameras.models import Camera, CameraEvent
@@ -15,18 +16,7 @@ from kalitka.realtime.events import Resource, announce_change
 
 
 def handle_camera_status_changed(operator: OperatorId, event: CameraStatusChanged) -> None:
-    camera_id = db.session.scalar(
-        update(Camera)
-        .where(
-            Camera.operator == operator,
-            Camera.external_id == event.camera_id,
-            # Webhooks can arrive out of order.
-            or_(Camera.status_changed_at.is_(None), Camera.status_changed_at <= event.occurred_at),
-        )
-        .values(online=event.online, status_changed_at=event.occurred_at)
-        .returning(Camera.id)
-    )
-    if camera_id:
+    if camera_id := update_device_status(Camera, operator, event.camera_id, event):
         announce_change(Resource.CAMERAS, select_camera_viewer_ids(camera_id))
 
 

@@ -1,8 +1,6 @@
 """Probes and joins MP4 files without transcoding. PyAV blocks gevent: call it only in workers."""
 
-import os
-import struct
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from fractions import Fraction
@@ -12,14 +10,11 @@ import av
 from av.container import InputContainer, OutputContainer
 from av.stream import Stream
 
+from kalitka.integrations.mp4_boxes import InvalidMp4Error, list_box_types
+
 # Apple players refuse HEVC that is tagged `hev1`, which is FFmpeg's default.
 VIDEO_TAGS = {"h264": "avc1", "hevc": "hvc1"}
 AUDIO_CODEC = "aac"
-BOX_HEADER = struct.Struct(">I4s")
-
-
-class InvalidMp4Error(Exception):
-    """The file is not the video that it is expected to be."""
 
 
 @dataclass(frozen=True)
@@ -131,13 +126,5 @@ def _convert_to_seconds(timestamp: int | None, stream: Stream) -> Fraction:
 
 
 def _is_moov_first(path: Path) -> bool:
-    box_types = (box_type for box_type in _read_box_types(path) if box_type in (b"moov", b"mdat"))
-    return next(box_types, None) == b"moov"
-
-
-def _read_box_types(path: Path) -> Iterator[bytes]:
-    with path.open("rb") as file:
-        while len(header := file.read(BOX_HEADER.size)) == BOX_HEADER.size:
-            box_size, box_type = BOX_HEADER.unpack(header)
-            yield box_type
-            file.seek(max(box_size - BOX_HEADER.size, 0), os.SEEK_CUR)
+    box_types = [box_type for box_type in list_box_types(path) if box_type in (b"moov", b"mdat")]
+    return box_types == [b"moov", b"mdat"]

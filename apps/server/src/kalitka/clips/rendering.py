@@ -5,8 +5,9 @@ from datetime import timedelta
 from pathlib import Path
 
 from kalitka.cameras.time_ranges import TimeRange, sum_durations
-from kalitka.clips.mp4_files import InvalidMp4Error, Mp4Properties, join_mp4_files, probe_mp4
+from kalitka.clips.mp4_files import Mp4Properties, join_mp4_files, probe_mp4
 from kalitka.integrations.mediamtx import MediaMtxClient
+from kalitka.integrations.mp4_boxes import InvalidMp4Error
 
 # A shorter range may hold no frame, and MediaMTX then answers 404.
 MIN_PART_DURATION = timedelta(milliseconds=500)
