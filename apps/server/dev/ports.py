@@ -21,6 +21,20 @@ METRO_PORT = 8081 + PORT_OFFSET
 PREVIEW_PORT = 8082 + PORT_OFFSET
 SIMULATOR_PORT = 8090 + PORT_OFFSET
 
+TCP_PORTS = (
+    SERVER_PORT,
+    SMTP_PORT,
+    S3_PORT,
+    MEDIAMTX_RTSP_PORT,
+    MEDIAMTX_HLS_PORT,
+    MEDIAMTX_WEBRTC_PORT,
+    MEDIAMTX_PLAYBACK_PORT,
+    MEDIAMTX_API_PORT,
+    METRO_PORT,
+    PREVIEW_PORT,
+    SIMULATOR_PORT,
+)
+
 LOOPBACK_HOST = "127.0.0.1"
 LAN_HOST = os.environ.get("KALITKA_LAN_HOST") or None
 # Only listeners that a phone connects to bind to this address; the others stay on loopback.
