@@ -2,8 +2,6 @@
 
 import json
 import os
-import socket
-import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -11,15 +9,13 @@ from subprocess import Popen
 
 from dev.ports import LAN_HOST, LOOPBACK_HOST, PUBLIC_BIND_HOST
 from dev.recordings.segments import SEGMENT_DURATION
-from dev.simulator.media.processes import run_process
+from dev.simulator.media.processes import run_process, wait_for_port
 from dev.simulator.settings import HLS_SECRET, MEDIAMTX_PASSWORD, MEDIAMTX_USERNAME, MediaMtxPorts
 
 PUBLISHER_USERNAME = "publisher"
 PUBLISHER_PASSWORD = "development-only-publisher-password"
 RECORDINGS_DIRECTORY_NAME = "recordings"
 TIMECODE_PATH_PREFIX = "timecode-"
-START_TIMEOUT_SECONDS = 20
-START_POLL_SECONDS = 0.02
 
 
 def get_publish_url(ports: MediaMtxPorts, stream_path: str) -> str:
@@ -38,7 +34,7 @@ def run_mediamtx(directory: Path, ports: MediaMtxPorts) -> Iterator[Popen[bytes]
     environment = {**os.environ, "MTX_HLSCDNSECRET": HLS_SECRET, "MTX_MOQ": "no"}
     with run_process(["mediamtx", configuration_path.name], directory, environment) as process:
         # The API listener is the last one that MediaMTX opens.
-        _wait_for_port(process, ports.api)
+        wait_for_port(process, ports.api)
         yield process
 
 
@@ -93,13 +89,3 @@ def _build_configuration(ports: MediaMtxPorts) -> dict[str, object]:
             "all_others": {},
         },
     }
-
-
-def _wait_for_port(process: Popen[bytes], port: int) -> None:
-    deadline = time.monotonic() + START_TIMEOUT_SECONDS
-    while process.poll() is None and time.monotonic() < deadline:
-        with socket.socket() as probe:
-            if probe.connect_ex((LOOPBACK_HOST, port)) == 0:
-                return
-        time.sleep(START_POLL_SECONDS)
-    raise RuntimeError(f"MediaMTX did not listen on port={port}; exit code={process.returncode}")

@@ -1,12 +1,18 @@
 """Child processes whose lifetime is a `with` block."""
 
 import shutil
+import socket
 import subprocess
+import time
 from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from pathlib import Path
 
+from dev.ports import LOOPBACK_HOST
+
 VIDEO_PROGRAMS = ("mediamtx", "ffmpeg")
+START_TIMEOUT_SECONDS = 60
+START_POLL_SECONDS = 0.02
 STOP_TIMEOUT_SECONDS = 3
 
 
@@ -29,3 +35,13 @@ def run_process(
                 process.wait(STOP_TIMEOUT_SECONDS)
             except subprocess.TimeoutExpired:
                 process.kill()
+
+
+def wait_for_port(process: subprocess.Popen[bytes], port: int) -> None:
+    deadline = time.monotonic() + START_TIMEOUT_SECONDS
+    while process.poll() is None and time.monotonic() < deadline:
+        with socket.socket() as probe:
+            if probe.connect_ex((LOOPBACK_HOST, port)) == 0:
+                return
+        time.sleep(START_POLL_SECONDS)
+    raise RuntimeError(f"{process!r} did not listen on port={port}")
