@@ -3,13 +3,13 @@ from datetime import timedelta
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from kalitka.addresses.device_status import update_device_status
 from kalitka.authorization.recipients import select_camera_viewer_ids
 from kalitka.cameras.event_alerts import send_event_alert
 from kalitka.cameras.models import Camera, CameraEvent
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db, run_after_commit
 from kalitka.core.settings import OperatorId
+from kalitka.doors.device_status import update_device_status
 from kalitka.integrations.clients import get_object_storage
 from kalitka.integrations.operator.events import CameraEventDetected, CameraStatusChanged
 from kalitka.realtime.events import Resource, announce_change

@@ -1,6 +1,6 @@
-from kalitka.addresses.device_status import update_device_status
 from kalitka.authorization.recipients import select_door_user_ids
 from kalitka.core.settings import OperatorId
+from kalitka.doors.device_status import update_device_status
 from kalitka.doors.models import Door
 from kalitka.integrations.operator.events import DoorStatusChanged
 from kalitka.realtime.events import Resource, announce_change
