@@ -31,7 +31,9 @@ def render_pass(details: PassDetails, opening: DoorOpening | None) -> Response:
     )
     # A page that stays open reloads itself when the pass starts or ends.
     next_change_at = details.valid_to if details.has_started else details.valid_from
-    response.headers["Refresh"] = str(get_seconds_until(next_change_at))
+    response.headers["Refresh"] = (
+        f"{get_seconds_until(next_change_at)}; url=?lang={select_language()}"
+    )
     return response
 
 
@@ -41,8 +43,10 @@ def render_notice(notice: str, status: int) -> Response:
 
 
 def select_language() -> Language:
-    browser_language = request.accept_languages.best_match(list(Language), default=Language.RU)
-    return request.args.get("lang", type=Language) or Language(browser_language)
+    # Werkzeug's `best_match` prefers an exact tag, so it would answer `ru-RU,en;q=0.5` in English.
+    tags = [request.args.get("lang", ""), *request.accept_languages.values()]
+    codes = [tag.partition("-")[0].lower() for tag in tags]
+    return next((Language(code) for code in codes if code in TEXTS), Language.RU)
 
 
 def _render_page(template_name: str, status: int, **context: object) -> Response:

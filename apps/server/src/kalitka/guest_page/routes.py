@@ -4,6 +4,7 @@ from contextlib import suppress
 from http import HTTPStatus
 from uuid import UUID
 
+import structlog
 from flask import Blueprint, redirect, request, url_for
 from flask_limiter import RateLimitExceeded
 from pydantic import ValidationError
@@ -25,6 +26,7 @@ REQUEST_LIMIT_PER_CLIENT_ADDRESS = "600/minute"
 VIEW_LIMIT_PER_PASS = "60/minute"
 OPEN_LIMIT_PER_PASS = "10/minute;200/day"
 
+logger = structlog.get_logger()
 blueprint = Blueprint(
     "guest_page", __name__, url_prefix=GUEST_PAGE_PATH, template_folder="templates"
 )

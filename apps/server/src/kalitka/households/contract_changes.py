@@ -59,16 +59,23 @@ def apply_pending_changes(operator: OperatorId, *conditions: ColumnElement[bool]
     release_connection()
     deadline = time.monotonic() + BATCH_TIME_LIMIT_SECONDS
     for change_id, account in changes:
-        try:
-            _apply_change(change_id, account, _fetch_contract(account))
-        except OperatorError as error:
-            logger.warning("contract_fetch_failed", account_id=str(account.id), error=repr(error))
-            db.session.execute(
-                update(ContractChange).filter_by(id=change_id).values(failed_at=get_current_time())
-            )
-        commit_transaction()
+        _attempt_change(change_id, account)
         if time.monotonic() >= deadline:
             return
+
+
+def _attempt_change(change_id: UUID, account: OperatorAccount) -> None:
+    db.session.execute(
+        update(ContractChange).filter_by(id=change_id).values(failed_at=get_current_time())
+    )
+    commit_transaction()
+    try:
+        contract = _fetch_contract(account)
+    except OperatorError as error:
+        logger.warning("contract_fetch_failed", account_id=str(account.id), error=repr(error))
+        return
+    _apply_change(change_id, account, contract)
+    commit_transaction()
 
 
 def _fetch_contract(account: OperatorAccount) -> Contract | None:

@@ -75,7 +75,7 @@ main {
 }
 
 h1 {
-  font-size: 1.5rem;
+  font-size: clamp(1.25rem, 6.4vw, 1.5rem);
   font-weight: 800;
   line-height: 1.25;
   letter-spacing: -0.02em;
@@ -134,6 +134,7 @@ h1 {
 
 .badge {
   display: grid;
+  flex: none;
   place-items: center;
   width: 44px;
   height: 44px;

@@ -23,7 +23,7 @@ footer,
 }
 
 .banner {
-  grid-column: 1 / -1;
+  width: 100%;
   padding: 12px 16px;
   border-radius: 16px;
   font-size: 0.8125rem;
@@ -100,23 +100,33 @@ footer,
 }
 
 .door {
-  display: grid;
-  grid-template-columns: auto 1fr minmax(7rem, auto);
+  display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 12px;
   padding: 12px 0;
   scroll-margin-top: 60vh;
 }
 
+/* The name takes all the free width, so the button grows only when it wraps to its own line. */
 .door h2 {
+  display: flex;
+  flex: 999 1 auto;
+  align-items: center;
+  gap: 12px;
   font-size: 1rem;
   font-weight: 600;
   line-height: 1.3;
 }
 
+.action {
+  display: grid;
+  flex: 1 0 7.5rem;
+}
+
 .door .button {
   position: relative;
-  grid-area: 1 / 3;
+  grid-area: 1 / 1;
   padding: 0 8px;
 }
 
@@ -189,6 +199,12 @@ footer,
 
 .region small {
   font-size: 0.5rem;
+}
+
+@media (width < 23em) {
+  .door .badge {
+    display: none;
+  }
 }
 
 @media (prefers-reduced-motion: no-preference) {

@@ -17,13 +17,18 @@
   <form class="door" id="{{ door.id }}" method="post" action="?lang={{ language }}">
     <input type="hidden" name="doorId" value="{{ door.id }}">
     <input type="hidden" name="key" value="{{ form_key }}">
-    <span class="badge">{{ render_icon("barrier" if door.is_barrier else door.kind) }}</span>
-    <h2>{{ door.name }}</h2>
-    <button class="button" type="submit" aria-label="{{ texts.open }} {{ door.name }}"
-      {{ "disabled" if not details.has_started }}>{{ texts.open }}</button>
-    {%- if result == "opened" %}
-      <span class="button opened" role="status">{{ render_icon(result) }}{{ texts.opened }}</span>
-    {%- elif result %}
+    <h2>
+      <span class="badge">{{ render_icon("barrier" if door.is_barrier else door.kind) }}</span>
+      {{ door.name }}
+    </h2>
+    <div class="action">
+      <button class="button" type="submit" aria-label="{{ texts.open }} {{ door.name }}"
+        {{ "disabled" if not details.has_started }}>{{ texts.open }}</button>
+      {%- if result == "opened" %}
+        <span class="button opened" role="status">{{ render_icon(result) }}{{ texts.opened }}</span>
+      {%- endif %}
+    </div>
+    {%- if result in ("unreachable", "unknown") %}
       <p class="banner danger" role="alert">{{ texts[result] }}</p>
     {%- endif %}
   </form>

@@ -23,7 +23,3 @@ addEventListener('online', updateOfflineBanner);
 addEventListener('offline', updateOfflineBanner);
 addEventListener('submit', handleSubmit);
 addEventListener('pageshow', reloadRestoredPage);
-// With a fragment in the URL, the Refresh header would scroll instead of reloading.
-addEventListener('load', () => {
-  history.replaceState(null, '', `?lang=${document.documentElement.lang}`);
-});

@@ -1,0 +1,133 @@
+from datetime import timedelta
+
+import pytest
+
+from kalitka.barrier.tasks import delete_old_events
+from kalitka.core.clock import get_current_time
+from kalitka.integrations.push.sender import AlertMessage
+from tests.support.access import GUEST_PLATE, RESIDENT_PLATE, list_values, revoke_pass
+from tests.support.push import list_messages, register_device
+
+
+@pytest.fixture
+def event_of_each_source(holder_client, vehicle, guest_pass, scan_plate):
+    scan_plate(RESIDENT_PLATE)
+    scan_plate(None, is_emergency_vehicle=True)
+    scan_plate(GUEST_PLATE)
+    revoke_pass(holder_client, guest_pass)
+    scan_plate(GUEST_PLATE)
+
+
+@pytest.mark.parametrize("source", ["resident", "guest", "emergency", "denied"])
+def test_log_filters_by_source(holder_client, event_of_each_source, source):
+    assert list_values(holder_client, "/barrier-log", "source", source=source) == [source]
+
+
+def test_pages_merge_own_and_emergency_events(holder_client, event_of_each_source):
+    first_page = holder_client.get("/barrier-log?limit=2").json
+
+    remaining_events = holder_client.list_items("/barrier-log", cursor=first_page["nextCursor"])
+
+    sources = [event["source"] for event in first_page["items"] + remaining_events]
+    assert sources == ["denied", "guest", "emergency", "resident"]
+
+
+def test_member_reads_the_households_log(holder_client, member_client, event_of_each_source):
+    assert member_client.list_items("/barrier-log") == holder_client.list_items("/barrier-log")
+
+
+def test_user_with_two_flats_at_the_barrier_sees_an_emergency_vehicle_once(
+    holder_client, simulator, scan_plate
+):
+    holder_client.link_contract(simulator.create_contract())
+
+    scan_plate(None, is_emergency_vehicle=True)
+
+    assert len(holder_client.list_items("/barrier-log")) == 1
+
+
+def test_passage_refreshes_only_the_households_log(
+    member_client, neighbour_client, vehicle, socket_events, scan_plate
+):
+    scan_plate(RESIDENT_PLATE)
+
+    assert socket_events.list_changed_resources(member_client) == ["barrier-log"]
+    assert socket_events.list_changed_resources(neighbour_client) == []
+
+
+def test_emergency_vehicle_refreshes_the_log(holder_client, socket_events, scan_plate):
+    scan_plate(None, is_emergency_vehicle=True)
+
+    assert socket_events.list_changed_resources(holder_client) == ["barrier-log"]
+
+
+@pytest.mark.parametrize(
+    ("plate", "options", "expected_title"),
+    [
+        (RESIDENT_PLATE, {"direction": "in"}, "Your car drove in"),
+        (RESIDENT_PLATE, {"direction": "out"}, "Your car drove out"),
+        (GUEST_PLATE, {"direction": "in"}, "Your guest drove in"),
+        (GUEST_PLATE, {"direction": "out"}, "Your guest drove out"),
+        (GUEST_PLATE, {"opened": False}, "The barrier did not open"),
+    ],
+)
+def test_own_and_guest_cars_alert_the_holder(
+    holder_client,
+    vehicle,
+    guest_pass,
+    send_barrier_event,
+    push_sender,
+    plate,
+    options,
+    expected_title,
+):
+    register_device(holder_client)
+
+    send_barrier_event(plate, **options)
+
+    assert [alert.title for alert in push_sender.alerts] == [expected_title]
+
+
+def test_neighbours_car_sends_no_alert(neighbour_client, vehicle, scan_plate, push_sender):
+    register_device(neighbour_client)
+
+    scan_plate(RESIDENT_PLATE)
+
+    assert list_messages(push_sender, neighbour_client, AlertMessage) == []
+
+
+def test_emergency_vehicle_sends_no_alert(holder_client, scan_plate, push_sender):
+    register_device(holder_client)
+
+    scan_plate("О003МР77", is_emergency_vehicle=True)
+
+    assert push_sender.alerts == []
+
+
+def test_barrier_toggle_stops_the_alerts(holder_client, vehicle, scan_plate, push_sender):
+    register_device(holder_client)
+    holder_client.patch("/me", json={"notifyBarrier": False})
+
+    scan_plate(RESIDENT_PLATE)
+
+    assert push_sender.alerts == []
+
+
+def test_late_event_sends_no_alert(holder_client, vehicle, scan_plate, push_sender, advance_clock):
+    register_device(holder_client)
+    passage_time = get_current_time()
+    advance_clock(hours=1)
+
+    scan_plate(RESIDENT_PLATE, occurred_at=passage_time)
+
+    assert push_sender.alerts == []
+
+
+def test_events_are_deleted_after_ninety_days(holder_client, scan_plate):
+    now = get_current_time()
+    scan_plate("О091МР77", is_emergency_vehicle=True, occurred_at=now - timedelta(days=91))
+    scan_plate("О089МР77", is_emergency_vehicle=True, occurred_at=now - timedelta(days=89))
+
+    delete_old_events()
+
+    assert list_values(holder_client, "/barrier-log", "plate") == ["О089МР77"]

@@ -1,0 +1,153 @@
+from functools import partial
+
+import pytest
+from sqlalchemy import select
+
+from kalitka.core.database import db
+from kalitka.credentials.models import Credential
+from tests.support.access import (
+    RESIDENT_PLATE,
+    add_vehicle,
+    list_values,
+    post_face,
+    post_invitation,
+    post_pass,
+    post_vehicle,
+)
+from tests.support.concurrency import run_in_parallel
+
+
+@pytest.fixture(params=["unlink", "user deletion", "termination", "new owner"])
+def remove_household(request, holder_client, address, simulator, contract):
+    return {
+        "unlink": partial(holder_client.delete, f"/accounts/{address['accountId']}"),
+        "user deletion": partial(holder_client.delete, "/me"),
+        "termination": partial(simulator.terminate_contract, contract.contract_no),
+        "new owner": partial(simulator.change_owner, contract.contract_no),
+    }[request.param]
+
+
+@pytest.fixture(params=["/accounts/{accountId}", "/me"])
+def leave_family(request, member_client, address):
+    return partial(member_client.delete, request.param.format(**address))
+
+
+def test_removal_revokes_every_credential(
+    guest_pass, vehicle, face, member_face, remove_household, simulator
+):
+    remove_household()
+
+    assert (simulator.list_credentials(), simulator.list_faces()) == ([], [])
+
+
+def test_removal_ends_a_call_in_progress(answered_call, remove_household, simulator):
+    remove_household()
+
+    assert not simulator.get_call(answered_call.external_id).is_active
+
+
+def test_removal_revokes_the_members_access(member_client, remove_household, socket_events):
+    remove_household()
+
+    assert socket_events.list_payloads(member_client, "access.revoked") == [{}]
+    assert member_client.list_items("/addresses") == []
+
+
+def test_grants_concurrent_with_the_removal_leave_no_credential(
+    holder_client, address, door, remove_household, simulator, contract
+):
+    grants = [
+        partial(post_pass, holder_client, address),
+        partial(post_vehicle, holder_client, address),
+        partial(post_invitation, holder_client, address),
+        partial(post_face, holder_client, door),
+    ]
+
+    _, *responses = run_in_parallel([remove_household, *grants])
+
+    simulator.scan_face(contract.contract_no)
+    assert {response.status_code for response in responses} <= {201, 401, 404}
+    assert (simulator.list_credentials(), simulator.list_faces()) == ([], [])
+
+
+def test_unlink_invalidates_guest_links(holder_client, address, guest_pass, anonymous_client):
+    holder_client.delete(f"/accounts/{address['accountId']}")
+
+    assert anonymous_client.get(guest_pass["linkUrl"]).status_code == 404
+
+
+def test_unlink_erases_codes_and_plates(app, holder_client, address, guest_pass):
+    holder_client.delete(f"/accounts/{address['accountId']}")
+
+    with app.app_context():
+        assert set(db.session.scalars(select(Credential.value))) == {None}
+
+
+def test_unlink_keeps_a_neighbours_right_to_the_same_plate(
+    holder_client, address, vehicle, neighbour_client, neighbour_address, simulator, contract
+):
+    add_vehicle(neighbour_client, neighbour_address, RESIDENT_PLATE)
+
+    holder_client.delete(f"/accounts/{address['accountId']}")
+
+    assert simulator.scan_plate(contract.contract_no, RESIDENT_PLATE)
+
+
+def test_next_holder_inherits_no_data(
+    holder_client, address, member, guest_pass, vehicle, stranger_client, simulator, contract
+):
+    simulator.scan_plate(contract.contract_no, guest_pass["plate"])
+    simulator.enter_code(contract.contract_no, guest_pass["code"])
+    holder_client.delete(f"/accounts/{address['accountId']}")
+
+    stranger_client.link_contract(contract)
+
+    paths = ["/family", "/passes", "/vehicles", "/barrier-log", "/door-log"]
+    assert [path for path in paths if stranger_client.list_items(path)] == []
+
+
+def test_leaving_removes_the_member_from_the_holders_list(
+    holder_client, leave_family, socket_events
+):
+    leave_family()
+
+    assert "family" in socket_events.list_changed_resources(holder_client)
+    assert holder_client.list_items("/family") == []
+
+
+def test_leaving_revokes_only_the_members_credentials(
+    vehicle, member_face, leave_family, simulator
+):
+    leave_family()
+
+    assert [credential.kind for credential in simulator.list_credentials()] == ["plate"]
+
+
+def test_leaving_ends_the_members_call(member_client, family_call, leave_family, simulator):
+    member_client.post(f"{family_call.url}/accept")
+
+    leave_family()
+
+    assert not simulator.get_call(family_call.external_id).is_active
+
+
+def test_deleted_user_is_anonymous_in_the_door_log(holder_client, member_client, door):
+    member_client.post(f"/doors/{door['id']}/open")
+
+    member_client.delete("/me")
+
+    assert list_values(holder_client, "/door-log", "userPhone") == [None]
+
+
+def test_sign_out_ends_that_phones_call(holder_client, answered_call, simulator):
+    holder_client.post("/auth/sign-out")
+
+    assert not simulator.get_call(answered_call.external_id).is_active
+
+
+def test_sign_out_keeps_another_phones_call(holder_client, member_client, family_call, simulator):
+    member_client.post(f"{family_call.url}/accept")
+
+    holder_client.post("/auth/sign-out")
+
+    assert simulator.get_call(family_call.external_id).is_active
