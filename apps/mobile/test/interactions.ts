@@ -12,6 +12,10 @@ export async function toggleSwitch(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('switch', { name }));
 }
 
+export async function toggleCheckbox(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
 /** Replaces the text of the input named `label`. */
 export async function fillField(label: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);

@@ -15,11 +15,17 @@ import {
 import { accountRoutes } from './routes/accounts';
 import { addressRoutes } from './routes/addresses';
 import { publicRoutes, sessionRoutes } from './routes/auth';
+import { barrierLogRoutes } from './routes/barrier-log';
 import { callRoutes } from './routes/calls';
 import { cameraRoutes } from './routes/cameras';
 import { deviceTokenRoutes } from './routes/device-token';
+import { doorLogRoutes } from './routes/door-log';
 import { exportRoutes } from './routes/exports';
+import { faceRoutes } from './routes/faces';
+import { familyRoutes } from './routes/family';
+import { passRoutes } from './routes/passes';
 import { profileRoutes } from './routes/profile';
+import { vehicleRoutes } from './routes/vehicles';
 import { createInitialState } from './state';
 
 const routes: StubRoutes = {
@@ -32,6 +38,12 @@ const routes: StubRoutes = {
   ...deviceTokenRoutes,
   ...cameraRoutes,
   ...exportRoutes,
+  ...familyRoutes,
+  ...faceRoutes,
+  ...passRoutes,
+  ...vehicleRoutes,
+  ...barrierLogRoutes,
+  ...doorLogRoutes,
 };
 
 /** An in-memory HTTP and Socket.IO server with the app API's routes, on a free loopback port. */

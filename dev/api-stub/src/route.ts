@@ -21,6 +21,17 @@ export type StubHandler = (context: StubRequest & { state: StubState }) => StubR
 /** Handlers by method and Express path, such as `POST /doors/:id/open`. */
 export type StubRoutes = Record<string, StubHandler>;
 
+/** Keeps the items whose `fieldNames` equal the query parameters of the same names, if present. */
+export function filterByQuery<Item>(
+  items: Item[],
+  query: StubRequest['query'],
+  fieldNames: (keyof Item & string)[],
+): Item[] {
+  return items.filter((item) =>
+    fieldNames.every((name) => !query[name] || item[name] === query[name]),
+  );
+}
+
 export function buildPage<Item>(items: Item[], query: StubRequest['query'] = {}): Page<Item> {
   const startIndex = Number(query.cursor ?? 0);
   const endIndex = startIndex + Number(query.limit ?? DEFAULT_PAGE_SIZE);

@@ -1,8 +1,19 @@
-import type { Call, CameraEvent, ClipExport } from '@kalitka/api-client';
+import type {
+  BarrierEvent,
+  Call,
+  CameraEvent,
+  ClipExport,
+  DoorOpening,
+  FamilyMember,
+  GuestPass,
+  PassUse,
+  Vehicle,
+} from '@kalitka/api-client';
 import { buildAccount } from './routes/accounts';
 import { buildAddress } from './routes/addresses';
 import { buildSession, STUB_TOKENS } from './routes/auth';
 import { buildCamera, buildRecordings } from './routes/cameras';
+import { buildFace } from './routes/faces';
 import { buildUser } from './routes/profile';
 
 export type StubState = ReturnType<typeof createInitialState>;
@@ -21,5 +32,12 @@ export function createInitialState() {
     recordings: buildRecordings(),
     cameraEvents: [] as CameraEvent[],
     exports: [] as ClipExport[],
+    familyMembers: [] as FamilyMember[],
+    faces: [buildFace()],
+    passes: [] as GuestPass[],
+    passUses: [] as PassUse[],
+    vehicles: [] as Vehicle[],
+    barrierEvents: [] as BarrierEvent[],
+    doorOpenings: [] as DoorOpening[],
   };
 }

@@ -1,4 +1,10 @@
-import { type Address, addTagTypes, generatedApi, type User } from './generated/endpoints';
+import {
+  type Address,
+  addTagTypes,
+  type GuestPass,
+  generatedApi,
+  type User,
+} from './generated/endpoints';
 
 export const API_TAGS = addTagTypes;
 export type ApiTag = (typeof API_TAGS)[number];
@@ -14,6 +20,17 @@ function cacheAddress(address: Address) {
   return generatedApi.util.updateQueryData('listAddresses', undefined, (page) => {
     page.items = page.items.map((item) => (item.id === address.id ? address : item));
   });
+}
+
+// A created or listed pass is cached under its id, so its screen opens at once and offline.
+function cachePasses(passes: GuestPass[]) {
+  return generatedApi.util.upsertQueryEntries(
+    passes.map((pass) => ({
+      endpointName: 'getPass' as const,
+      arg: { passId: pass.id },
+      value: pass,
+    })),
+  );
 }
 
 /** The generated endpoints, with what openapi.json cannot express: timeouts and related tags. */
@@ -32,6 +49,18 @@ export const configuredApi = generatedApi.enhanceEndpoints({
       async onQueryStarted(_request, { dispatch, queryFulfilled }) {
         const response = await queryFulfilled.catch(() => null);
         if (response) dispatch(cacheProfile(response.data));
+      },
+    },
+    createPass: {
+      async onQueryStarted(_request, { dispatch, queryFulfilled }) {
+        const response = await queryFulfilled.catch(() => null);
+        if (response) dispatch(cachePasses([response.data]));
+      },
+    },
+    listPasses: {
+      async onQueryStarted(_request, { dispatch, queryFulfilled }) {
+        const response = await queryFulfilled.catch(() => null);
+        if (response) dispatch(cachePasses(response.data.items));
       },
     },
     openCallDoor: { extraOptions: DOOR_OPEN_OPTIONS },

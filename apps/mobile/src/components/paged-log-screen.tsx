@@ -30,6 +30,8 @@ interface PagedQueryResult<Item> extends QueryResult<{ pages: Page<Item>[] }> {
 
 interface PagedLogProps<Item> {
   query: PagedQueryResult<Item>;
+  /** Scrolls with the list, unlike `filters`. */
+  banner?: ReactNode;
   getTimestamp(item: Item): string;
   renderItem(item: Item): ReactNode;
 }
@@ -37,6 +39,7 @@ interface PagedLogProps<Item> {
 interface PagedLogScreenProps<Item> extends PagedLogProps<Item> {
   header: ReactNode;
   filters?: ReactNode;
+  footer?: ReactNode;
   emptyState: ReactNode;
   skeleton?: ReactNode;
 }
@@ -45,11 +48,12 @@ interface PagedLogScreenProps<Item> extends PagedLogProps<Item> {
 export function PagedLogScreen<Item extends { id: string }>({
   header,
   filters,
+  footer,
   emptyState,
   skeleton = <SkeletonList rowCount={5} hasThumbnails />,
   ...logProps
 }: PagedLogScreenProps<Item>) {
-  const { query } = logProps;
+  const { query, banner } = logProps;
   const refresh = useRefresh();
   const hasItems = getVisibleData(query)?.pages.some((page) => page.items.length > 0) ?? false;
   const headerWithFilters = (
@@ -60,13 +64,14 @@ export function PagedLogScreen<Item extends { id: string }>({
   );
 
   return (
-    <Screen header={headerWithFilters} isScrollable={!hasItems} onRefresh={refresh}>
+    <Screen header={headerWithFilters} footer={footer} isScrollable={!hasItems} onRefresh={refresh}>
       {hasItems ? (
         // The key resets the scroll position when the address or a filter changes.
         <PagedLog key={JSON.stringify(query.originalArgs)} {...logProps} />
       ) : (
         <>
           <StaleDataBanner query={query} />
+          {banner}
           <QueryContent query={query} skeleton={skeleton}>
             {() => emptyState}
           </QueryContent>
@@ -78,6 +83,7 @@ export function PagedLogScreen<Item extends { id: string }>({
 
 function PagedLog<Item extends { id: string }>({
   query,
+  banner,
   getTimestamp,
   renderItem,
 }: PagedLogProps<Item>) {
@@ -120,14 +126,19 @@ function PagedLog<Item extends { id: string }>({
       onEndReachedThreshold={1}
       contentContainerStyle={contentStyle}
       refreshControl={<PullToRefresh onRefresh={() => query.refetch()} />}
-      ListHeaderComponent={<StaleDataBanner query={query} style={styles.banner} />}
+      ListHeaderComponent={
+        <>
+          <StaleDataBanner query={query} style={styles.banner} />
+          {banner}
+        </>
+      }
       ListFooterComponent={<LogFooter query={query} />}
     />
   );
 }
 
 /** The button covers an end reached during a refetch or while offline, when no page was requested. */
-function LogFooter({ query }: { query: PagedQueryResult<unknown> }) {
+export function LogFooter({ query }: { query: PagedQueryResult<unknown> }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (!query.hasNextPage || !isOnline) return null;

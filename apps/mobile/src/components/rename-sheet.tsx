@@ -7,10 +7,10 @@ import { z } from 'zod';
 import { useIsOnline } from '@/connectivity/use-is-online';
 import { ErrorBanner } from './error-banner';
 import { FormTextField } from './form-text-field';
+import { nameSchema } from './name-schema';
 import { OfflineBanner } from './offline-banner';
 
-const MAX_NAME_LENGTH = 60;
-const renameSchema = z.object({ name: z.string().trim().max(MAX_NAME_LENGTH, 'string_too_long') });
+const renameSchema = z.object({ name: nameSchema });
 
 interface RenameSheetProps
   extends Pick<TextFieldProps, 'autoCapitalize' | 'autoComplete' | 'hint' | 'label'> {

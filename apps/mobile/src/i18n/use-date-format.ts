@@ -37,6 +37,9 @@ function createDateFormat(t: TFunction, language: string) {
     formatTime,
     /** `14:05:20` */
     formatTimeWithSeconds: (instant: Instant) => format(instant, 'HH:mm:ss'),
+    /** `14:05` today, and `7 Jan` on any other day */
+    formatTimeOrDate: (instant: Instant) =>
+      getRelativeDay(instant) === 'today' ? formatTime(instant) : format(instant, 'D MMM'),
     /** `Today` or `Thu 7 Jan` */
     formatDay,
     /** `Today` or `Thu 7` */

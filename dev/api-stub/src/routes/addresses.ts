@@ -21,6 +21,10 @@ export function buildDoor(overrides?: Partial<Door>): Door {
   };
 }
 
+export function buildBarrier(): Door {
+  return buildDoor({ id: 'door-barrier', name: 'Barrier', kind: 'gate', isBarrier: true });
+}
+
 export function buildAddress(overrides?: Partial<Address>): Address {
   return {
     id: HOME_ADDRESS_ID,

@@ -13,8 +13,7 @@ import type { Tone } from '../theme/colors';
 import { CONTROL_HEIGHT, spacing } from '../theme/tokens';
 import { useIsNarrowLayout } from '../theme/use-is-narrow-layout';
 
-/** `trailing` moves under the texts when it would leave them less than this width. */
-const MIN_TEXT_WIDTH = 88;
+const DEFAULT_MIN_TEXT_WIDTH = 88;
 
 export interface RowContentProps {
   title: ReactNode;
@@ -23,6 +22,8 @@ export interface RowContentProps {
   iconTone?: Tone;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** `trailing` moves under the texts when it would leave them less than this width. */
+  minTextWidth?: number;
   isDestructive?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -42,6 +43,7 @@ export function RowContent({
   iconTone = isDestructive ? 'danger' : 'accent',
   leading,
   trailing,
+  minTextWidth = DEFAULT_MIN_TEXT_WIDTH,
   accessory,
   isDisabled = false,
   style,
@@ -54,7 +56,7 @@ export function RowContent({
       {leading}
       {icon && <IconBadge icon={icon} size={badgeSize} tone={isDisabled ? 'neutral' : iconTone} />}
       <View style={styles.body}>
-        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <View style={[styles.texts, { flexBasis: minTextWidth * fontScale }]}>
           {typeof title === 'string' ? (
             <Text variant="rowTitle" color={isDisabled ? 'textSecondary' : titleColor}>
               {title}

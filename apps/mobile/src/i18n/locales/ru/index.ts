@@ -7,6 +7,7 @@ export { default as calls } from './calls.json';
 export { default as cameras } from './cameras.json';
 export { default as clips } from './clips.json';
 export { default as common } from './common.json';
+export { default as doorLog } from './door-log.json';
 export { default as doors } from './doors.json';
 export { default as errors } from './errors.json';
 export { default as faces } from './faces.json';

@@ -1,0 +1,1 @@
+export { BarrierLogScreen as default } from '@/features/barrier/barrier-log-screen';

@@ -1,0 +1,1 @@
+export { DoorLogScreen as default } from '@/features/door-log/door-log-screen';

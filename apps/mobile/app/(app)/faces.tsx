@@ -1,0 +1,1 @@
+export { FacesScreen as default } from '@/features/faces/faces-screen';

@@ -1,0 +1,1 @@
+export { NewPassScreen as default } from '@/features/passes/form/new-pass-screen';

@@ -1,0 +1,1 @@
+export { RepeatPassScreen as default } from '@/features/passes/form/repeat-pass-screen';

@@ -1,0 +1,39 @@
+import { type Address, useDoorLogPagesInfiniteQuery } from '@kalitka/api-client';
+import { EmptyState, SkeletonList, Text } from '@kalitka/ui';
+import { useTranslation } from 'react-i18next';
+import { PagedLogScreen } from '@/components/paged-log-screen';
+import { AddressBackHeader } from '@/features/addresses/address-back-header';
+import { RequireAddress } from '@/features/addresses/require-address';
+import { DoorOpeningRow } from './door-opening-row';
+
+export function DoorLogScreen() {
+  const { t } = useTranslation('doorLog');
+  return (
+    <RequireAddress title={t('title')}>{(address) => <DoorLog address={address} />}</RequireAddress>
+  );
+}
+
+function DoorLog({ address }: { address: Address }) {
+  const { t } = useTranslation('doorLog');
+  const query = useDoorLogPagesInfiniteQuery({ addressId: address.id });
+
+  return (
+    <PagedLogScreen
+      header={<AddressBackHeader title={t('title')} address={address} />}
+      filters={
+        address.role === 'family' && (
+          <Text variant="detail" color="textSecondary">
+            {t('memberNotice')}
+          </Text>
+        )
+      }
+      query={query}
+      getTimestamp={(opening) => opening.at}
+      renderItem={(opening) => <DoorOpeningRow opening={opening} />}
+      skeleton={<SkeletonList rowCount={6} />}
+      emptyState={
+        <EmptyState icon="time-outline" title={t('empty.title')} message={t('empty.message')} />
+      }
+    />
+  );
+}

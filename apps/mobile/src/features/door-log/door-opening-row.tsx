@@ -1,0 +1,44 @@
+import type { DoorOpening, OpeningMethod } from '@kalitka/api-client';
+import { type IconName, ListRow, StatusPill, type Tone } from '@kalitka/ui';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { formatUserName } from '@/features/auth/user-name';
+import { openPass } from '@/features/passes/open-pass';
+import { useDateFormat } from '@/i18n/use-date-format';
+
+const METHOD_BADGES: Record<OpeningMethod, { icon: IconName; iconTone: Tone }> = {
+  app: { icon: 'phone-portrait-outline', iconTone: 'accent' },
+  call: { icon: 'call-outline', iconTone: 'warning' },
+  face: { icon: 'scan-outline', iconTone: 'success' },
+  guest: { icon: 'keypad-outline', iconTone: 'info' },
+};
+
+function getOpenerName(opening: DoorOpening, t: TFunction<'doorLog'>) {
+  if (opening.method === 'guest') return opening.guestName ?? t('openers.guest');
+  if (opening.isCurrentUser) return t('openers.currentUser');
+  if (!opening.userPhone) return t('openers.deletedUser');
+  return formatUserName({ name: opening.userName, phone: opening.userPhone });
+}
+
+export function DoorOpeningRow({ opening }: { opening: DoorOpening }) {
+  const { t } = useTranslation('doorLog');
+  const { formatTime } = useDateFormat();
+  const { method, result, passId } = opening;
+
+  return (
+    <ListRow
+      {...METHOD_BADGES[method]}
+      title={getOpenerName(opening, t)}
+      subtitle={`${formatTime(opening.at)} · ${opening.doorName} · ${t(`methods.${method}`)}`}
+      trailing={
+        result !== 'opened' && (
+          <StatusPill
+            tone={result === 'unreachable' ? 'danger' : 'warning'}
+            label={t(`results.${result}`)}
+          />
+        )
+      }
+      onPress={passId ? () => openPass(passId) : undefined}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { RequireQueryData } from '@/components/require-query-data';
+import { usePassWithAddress } from '../use-pass-with-address';
+import { PassForm } from './pass-form';
+
+export function RepeatPassScreen() {
+  const { t } = useTranslation('passes');
+  const { id: passId } = useLocalSearchParams<{ id: string }>();
+  const query = usePassWithAddress(passId);
+
+  return (
+    <RequireQueryData title={t('form.title')} query={query}>
+      {({ pass, address }) => <PassForm address={address} template={pass} />}
+    </RequireQueryData>
+  );
+}
