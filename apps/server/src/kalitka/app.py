@@ -1,9 +1,8 @@
 from flask import Flask, Response
-from werkzeug.middleware.proxy_fix import ProxyFix
 
 from kalitka.authorization.caller import configure_authentication
 from kalitka.core.database import configure_database
-from kalitka.core.rate_limits import configure_rate_limits
+from kalitka.core.rate_limits import configure_proxy_headers, configure_rate_limits
 from kalitka.core.redis_client import configure_redis
 from kalitka.core.request_logging import configure_request_logging
 from kalitka.core.settings import Settings
@@ -30,18 +29,16 @@ def create_app(settings: Settings, push_sender: PushSender) -> Flask:
     configure_database(app, settings)
     configure_redis(app, settings)
     configure_authentication(app)
-    configure_rate_limits(app, settings)
+    configure_rate_limits(app)
     configure_task_queue(app, settings)
     configure_clients(app, settings, push_sender)
     configure_sms(app, settings)
-    configure_event_emitter(app, settings)
+    configure_event_emitter(app)
     configure_socket_server(app, settings)
     register_error_handlers(app)
     register_features(app)
     app.after_request(add_security_headers)
-    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]  # Flask's documented middleware hook.
-        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
-    )
+    configure_proxy_headers(app, settings)
     return app
 
 

@@ -6,7 +6,9 @@ import time
 import structlog
 from flask import Flask, Response, jsonify
 from flask_limiter import RateLimitExceeded
+from psycopg.errors import ForeignKeyViolation
 from sqlalchemy import exc as sqlalchemy_errors
+from sqlalchemy.orm.exc import StaleDataError
 from werkzeug.exceptions import HTTPException
 
 from kalitka.core.errors import (
@@ -32,6 +34,9 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ObjectNotFoundError, handle_missing_object)
     app.register_error_handler(sqlalchemy_errors.OperationalError, handle_database_error)
     app.register_error_handler(sqlalchemy_errors.TimeoutError, handle_database_error)
+    app.register_error_handler(sqlalchemy_errors.IntegrityError, handle_integrity_error)
+    app.register_error_handler(sqlalchemy_errors.NoResultFound, handle_concurrent_deletion)
+    app.register_error_handler(StaleDataError, handle_concurrent_deletion)
     # Flask logs any other exception and passes it here as InternalServerError.
     app.register_error_handler(HTTPException, handle_http_error)
 
@@ -57,7 +62,11 @@ def handle_api_error(error: ApiError) -> Response:
 def handle_http_error(error: HTTPException) -> Response:
     code = error.name.lower().replace(" ", "_")
     body = ErrorResponse(code=code, message=error.description or error.name)
-    return build_error_response(error.code or 500, body)
+    response = build_error_response(error.code or 500, body)
+    # Status 405 needs its Allow header, and 416 its Content-Range.
+    for name, value in error.get_headers():
+        response.headers.setdefault(name, value)
+    return response
 
 
 def handle_rate_limit_error(error: RateLimitExceeded) -> Response:
@@ -82,6 +91,18 @@ def handle_storage_error(error: ObjectStorageError) -> Response:
 
 def handle_missing_object(_error: ObjectNotFoundError) -> Response:
     return handle_api_error(NotFoundError("The stored file was not found"))
+
+
+def handle_integrity_error(error: sqlalchemy_errors.IntegrityError) -> Response:
+    if not isinstance(error.orig, ForeignKeyViolation):
+        raise error
+    return handle_concurrent_deletion(error)
+
+
+def handle_concurrent_deletion(error: sqlalchemy_errors.SQLAlchemyError) -> Response:
+    """An unlink or a sign-out can delete a row between the access check and the row's use."""
+    logger.warning("row_deleted_during_request", exc_info=error)
+    return handle_api_error(NotFoundError("The resource was deleted during the request"))
 
 
 def handle_database_error(error: sqlalchemy_errors.SQLAlchemyError) -> Response:

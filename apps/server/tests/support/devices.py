@@ -13,7 +13,7 @@ class DeviceClient(FlaskClient):
         self.phone = sign_in_result["user"]["phone"]
         self.access_token = sign_in_result["accessToken"]
         self.refresh_token = sign_in_result["refreshToken"]
-        with app.app_context():
+        with app.test_request_context():
             self.caller = authenticate_token(self.access_token, "access")
         self.user_id = str(self.caller.user_id)
         self.session_id = str(self.caller.session_id)
@@ -33,6 +33,13 @@ class DeviceClient(FlaskClient):
         response = self.post("/accounts/link", json=build_link_body(contract))
         assert response.status_code == 201, response.json
         return response.json["addresses"][0]
+
+
+def sign_in_device(app, simulator, phone, language="en"):
+    client = app.test_client(use_cookies=False)
+    client.post("/auth/code", json={"phone": phone})
+    body = {"phone": phone, "code": read_sms_code(simulator, phone), "language": language}
+    return DeviceClient(app, client.post("/auth/verify", json=body).json)
 
 
 def build_link_body(contract, **overrides):

@@ -3,7 +3,7 @@
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import ScalarSelect, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from kalitka.accounts.models import OperatorAccount
@@ -18,7 +18,7 @@ from kalitka.integrations.operator.schemas import Contract
 def import_contract(account: OperatorAccount, contract: Contract) -> None:
     """Add or update each address of `contract`. Addresses that it no longer lists are kept."""
     door_ids = upsert_doors(account.operator, contract)
-    camera_ids = upsert_cameras(account.operator, contract, door_ids)
+    camera_ids = upsert_cameras(account.operator, contract)
     for address in contract.addresses:
         address_id = upsert_row(
             Address,
@@ -42,9 +42,7 @@ def upsert_doors(operator: OperatorId, contract: Contract) -> dict[str, UUID]:
     }
 
 
-def upsert_cameras(
-    operator: OperatorId, contract: Contract, door_ids: Mapping[str, UUID]
-) -> dict[str, UUID]:
+def upsert_cameras(operator: OperatorId, contract: Contract) -> dict[str, UUID]:
     cameras = {camera.id: camera for address in contract.addresses for camera in address.cameras}
     return {
         external_id: upsert_row(
@@ -52,11 +50,16 @@ def upsert_cameras(
             key={"operator": operator, "external_id": external_id},
             values={
                 **camera.model_dump(by_alias=False, exclude={"id"}),
-                "door_id": door_ids.get(camera.door_id) if camera.door_id else None,
+                "door_id": select_door_id(operator, camera.door_id) if camera.door_id else None,
             },
         )
         for external_id, camera in sorted(cameras.items())
     }
+
+
+def select_door_id(operator: OperatorId, external_id: str) -> ScalarSelect[UUID]:
+    """A shared camera may cover a door that only a neighbour's contract lists."""
+    return select(Door.id).filter_by(operator=operator, external_id=external_id).scalar_subquery()
 
 
 def upsert_row(

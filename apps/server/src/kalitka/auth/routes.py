@@ -3,7 +3,7 @@ from flask import Blueprint
 from kalitka.auth import challenges, schemas, service
 from kalitka.authorization.caller import get_caller
 from kalitka.core.openapi import define_operation
-from kalitka.core.rate_limits import limiter
+from kalitka.core.rate_limits import limit_by_key, limiter
 
 CODE_LIMIT_PER_PHONE = "10/hour;20/day"
 # Carrier NAT puts thousands of phones behind one client address.
@@ -18,7 +18,8 @@ blueprint = Blueprint("auth", __name__)
 @limiter.limit(CODE_LIMIT_PER_CLIENT_ADDRESS)
 def send_sign_in_code(json: schemas.SendSignInCodeRequest) -> schemas.SentCode:
     """Send a one-time code by SMS. The response is the same for known and unknown phones."""
-    with limiter.limit(CODE_LIMIT_PER_PHONE, key_func=lambda: json.phone):
+    # Only sent codes count, or a burst of refused requests would block the phone for an hour.
+    with limit_by_key(CODE_LIMIT_PER_PHONE, json.phone, count_failures=False):
         challenges.send_code(json.phone, json.language)
     return schemas.SentCode(resend_after_seconds=challenges.RESEND_INTERVAL.seconds)
 

@@ -15,9 +15,12 @@ from kalitka.auth.models import DeviceSession
 from kalitka.core.database import db
 from kalitka.core.errors import UnauthorizedError
 from kalitka.core.public_views import public_views
+from kalitka.core.rate_limits import limit_by_key
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 SESSION_ID_CLAIM = "sid"
+# Each route counts separately, so a flood of thumbnail requests cannot block a door.
+REQUEST_LIMIT_PER_SESSION = "1200/minute"
 
 
 @dataclass(frozen=True)
@@ -47,7 +50,8 @@ def issue_refresh_token(caller: Caller) -> str:
 
 
 def authenticate_session(session_id: UUID) -> Caller:
-    user_id = db.session.scalar(select(DeviceSession.user_id).where(DeviceSession.id == session_id))
+    with limit_by_key(REQUEST_LIMIT_PER_SESSION, session_id):
+        user_id = db.session.scalar(select(DeviceSession.user_id).filter_by(id=session_id))
     if user_id is None:
         raise UnauthorizedError(f"session_id={session_id} is revoked")
     return Caller(user_id=user_id, session_id=session_id)
@@ -56,7 +60,7 @@ def authenticate_session(session_id: UUID) -> Caller:
 def authenticate_token(token: str, token_type: Literal["access", "refresh"]) -> Caller:
     try:
         claims = decode_token(token)
-    except (PyJWTError, JWTExtendedException):
+    except (PyJWTError, JWTExtendedException, UnicodeEncodeError):
         raise UnauthorizedError(f"The {token_type} token is invalid or expired") from None
     if claims["type"] != token_type:
         raise UnauthorizedError(f"Expected token type={token_type}, got type={claims['type']}")

@@ -41,11 +41,21 @@ def select_door_user_ids(door_id: UUID) -> CompoundSelect[UUID | None]:
     return select_resident_ids(select(AddressDoor.address_id).where(AddressDoor.door_id == door_id))
 
 
-def select_camera_viewer_ids(camera_id: UUID) -> CompoundSelect[UUID | None]:
-    address_ids = select(AddressCamera.address_id).where(AddressCamera.camera_id == camera_id)
-    member_ids = (
-        select_member_ids(address_ids)
+def select_camera_address_ids(camera_id: UUID) -> Select[UUID]:
+    return select(AddressCamera.address_id).where(AddressCamera.camera_id == camera_id)
+
+
+def select_camera_holder_ids(camera_id: UUID) -> Select[UUID]:
+    return select_holder_ids(select_camera_address_ids(camera_id))
+
+
+def select_camera_member_ids(camera_id: UUID) -> Select[UUID | None]:
+    return (
+        select_member_ids(select_camera_address_ids(camera_id))
         .join(SharedCamera, SharedCamera.member_id == FamilyMember.id)
         .where(SharedCamera.camera_id == camera_id)
     )
-    return union(select_holder_ids(address_ids), member_ids)
+
+
+def select_camera_viewer_ids(camera_id: UUID) -> CompoundSelect[UUID | None]:
+    return union(select_camera_holder_ids(camera_id), select_camera_member_ids(camera_id))

@@ -17,13 +17,14 @@ from kalitka.integrations.operator.errors import CallGoneError, OperatorRejected
 
 
 def negotiate_video(caller: Caller, call_id: UUID, offer_sdp: str) -> str:
-    call = require_call_access(caller.user_id, call_id)
-    if not call.has_participant(caller.user_id, caller.session_id):
-        raise build_conflict_error(call, caller.session_id)
+    call = _require_participation(caller, call_id)
     with _open_negotiation(call) as client:
-        return client.negotiate_call_video(
+        answer_sdp = client.negotiate_call_video(
             call.external_id, peer_id=caller.session_id, offer_sdp=offer_sdp
         )
+    # A revocation during the negotiation found no connection to close, so the answer is withheld.
+    _require_participation(caller, call_id)
+    return answer_sdp
 
 
 def negotiate_audio(caller: Caller, call_id: UUID, offer_sdp: str) -> str:
@@ -43,6 +44,13 @@ def get_live_snapshot(caller: Caller, call_id: UUID) -> bytes:
     door = db.session.get_one(Door, call.door_id)
     release_connection()
     return get_operator_client(door.operator).get_door_snapshot(door.external_id)
+
+
+def _require_participation(caller: Caller, call_id: UUID) -> CallRecord:
+    call = require_call_access(caller.user_id, call_id)
+    if not call.has_participant(caller.user_id, caller.session_id):
+        raise build_conflict_error(call, caller.session_id)
+    return call
 
 
 @contextmanager

@@ -1,16 +1,16 @@
 """A call's pictures behind signed URLs. Each request checks the viewer's current access."""
 
-from flask import Blueprint, Response, request
+from flask import Blueprint, Response
 
 from kalitka.calls import media, snapshots
 from kalitka.calls.history import require_call_access
 from kalitka.calls.views import CALL_MEDIA_TYPE
 from kalitka.core.public_views import allow_anonymous
-from kalitka.core.rate_limits import limiter
+from kalitka.core.rate_limits import limit_by_key
 from kalitka.media.caching import RECORDED_MEDIA_MAX_AGE, allow_private_caching
 from kalitka.media.urls import authenticate_media_token
 
-LIVE_SNAPSHOT_LIMIT_PER_URL = "180/minute"
+LIVE_SNAPSHOT_LIMIT_PER_SESSION = "180/minute"
 
 blueprint = Blueprint("media", __name__, url_prefix=f"/media/{CALL_MEDIA_TYPE}")
 
@@ -26,8 +26,8 @@ def get_snapshot(token: str) -> Response:
 
 @blueprint.get("/<token>/live.jpg")
 @allow_anonymous
-@limiter.limit(LIVE_SNAPSHOT_LIMIT_PER_URL, key_func=lambda: request.path)
 def get_live_snapshot(token: str) -> Response:
     media_request = authenticate_media_token(CALL_MEDIA_TYPE, token)
-    snapshot = media.get_live_snapshot(media_request.caller, media_request.resource_id)
+    with limit_by_key(LIVE_SNAPSHOT_LIMIT_PER_SESSION, media_request.caller.session_id):
+        snapshot = media.get_live_snapshot(media_request.caller, media_request.resource_id)
     return Response(snapshot, mimetype="image/jpeg")

@@ -85,6 +85,8 @@ def _insert_call(operator: OperatorId, event: events.CallStarted) -> CallRecord 
             OperatorAccount.contract_no == event.contract_no,
             Address.external_id == event.address_id,
             Door.external_id == event.door_id,
+            # A delayed webhook must not show the previous owner's visitor to the new owner.
+            func.least(OperatorAccount.owner_since, OperatorAccount.linked_at) <= event.occurred_at,
         )
     )
     if address_door is None:

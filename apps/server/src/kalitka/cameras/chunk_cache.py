@@ -11,6 +11,8 @@ from uuid import uuid4
 PARTIAL_SUFFIX = ".partial"
 # A partial file that is not written for this long belongs to a killed process.
 ABANDONED_AFTER_SECONDS = 60
+# A cache that never fills must not keep video after the operator has deleted it.
+MAX_IDLE_SECONDS = 24 * 60 * 60
 
 
 @dataclass(frozen=True)
@@ -42,7 +44,7 @@ class ChunkCache:
         files = sorted(self._stat_files(), key=lambda file: file[1].st_mtime_ns)
         total_bytes = sum(status.st_size for _, status in files)
         for path, status in files:
-            if total_bytes <= self.max_bytes:
+            if total_bytes <= self.max_bytes and _get_idle_seconds(status) < MAX_IDLE_SECONDS:
                 return
             if path != kept_path and not _is_being_written(path, status):
                 path.unlink(missing_ok=True)
@@ -55,6 +57,9 @@ class ChunkCache:
                 yield path, path.stat()
 
 
+def _get_idle_seconds(status: os.stat_result) -> float:
+    return time.time() - status.st_mtime
+
+
 def _is_being_written(path: Path, status: os.stat_result) -> bool:
-    idle_seconds = time.time() - status.st_mtime
-    return path.suffix == PARTIAL_SUFFIX and idle_seconds < ABANDONED_AFTER_SECONDS
+    return path.suffix == PARTIAL_SUFFIX and _get_idle_seconds(status) < ABANDONED_AFTER_SECONDS

@@ -8,11 +8,7 @@ from sqlalchemy import or_, select, union, update
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from kalitka.addresses.models import Address
-from kalitka.authorization.recipients import (
-    select_camera_viewer_ids,
-    select_holder_ids,
-    select_member_ids,
-)
+from kalitka.authorization.recipients import select_camera_holder_ids, select_camera_member_ids
 from kalitka.cameras.models import AddressCamera, Camera, CameraEvent
 from kalitka.cameras.service import build_notification_switch
 from kalitka.core.clock import get_current_time
@@ -54,17 +50,15 @@ def _start_alert_interval(camera_id: UUID) -> bool:
 
 
 def _group_subscribers_by_address(camera_id: UUID) -> dict[UUID, list[UUID]]:
-    address_ids = select(AddressCamera.address_id).where(AddressCamera.camera_id == camera_id)
     residents = union(
-        select_holder_ids(address_ids).add_columns(Address.id.label("address_id")),
-        select_member_ids(address_ids).add_columns(Address.id),
+        select_camera_holder_ids(camera_id).add_columns(Address.id.label("address_id")),
+        select_camera_member_ids(camera_id).add_columns(Address.id),
     ).subquery()
     subscribers = db.session.execute(
         select(residents)
         .join(AddressCamera, AddressCamera.address_id == residents.c.address_id)
         .join(Camera)
-        .where(Camera.id == camera_id, residents.c.user_id.in_(select_camera_viewer_ids(camera_id)))
-        .where(build_notification_switch(residents.c.user_id))
+        .where(Camera.id == camera_id, build_notification_switch(residents.c.user_id))
         # A user who sees the camera from two addresses is alerted once.
         .ext(distinct_on(residents.c.user_id))
     )

@@ -10,10 +10,12 @@ from kalitka.cameras.service import CAMERA_MEDIA_TYPE
 from kalitka.cameras.time_ranges import TimeRange
 from kalitka.core.database import release_connection
 from kalitka.core.public_views import allow_anonymous
+from kalitka.core.rate_limits import limit_by_key
 from kalitka.integrations.clients import get_object_storage
 from kalitka.media.caching import RECORDED_MEDIA_MAX_AGE, allow_private_caching
-from kalitka.media.urls import authenticate_media_token
+from kalitka.media.urls import MediaRequest, authenticate_media_token
 
+ARCHIVE_LIMIT_PER_USER = "300/minute"
 UNIX_TIME_CONVERTER = "int(fixed_digits=10)"
 
 blueprint = Blueprint("media", __name__, url_prefix="/media")
@@ -42,7 +44,10 @@ def get_live_file(token: str, file_name: str) -> Response:
 @allow_anonymous
 def get_archive_chunk(token: str, start: int, end: int) -> Response:
     chunk = TimeRange(datetime.fromtimestamp(start, UTC), datetime.fromtimestamp(end, UTC))
-    path = archive.get_chunk_path(_authorize_viewer(token), chunk)
+    media_request = authenticate_media_token(CAMERA_MEDIA_TYPE, token)
+    access = _require_camera(media_request)
+    with limit_by_key(ARCHIVE_LIMIT_PER_USER, media_request.caller.user_id):
+        path = archive.get_chunk_path(access, chunk)
     # The cache touches the file on every read, so its modification time cannot be a validator.
     response = send_file(path.absolute(), "video/mp4", etag=path.stem, last_modified=chunk.end)
     return allow_private_caching(response, RECORDED_MEDIA_MAX_AGE)
@@ -59,7 +64,10 @@ def get_event_thumbnail(token: str) -> Response:
 
 
 def _authorize_viewer(token: str) -> CameraAccess:
-    media_request = authenticate_media_token(CAMERA_MEDIA_TYPE, token)
+    return _require_camera(authenticate_media_token(CAMERA_MEDIA_TYPE, token))
+
+
+def _require_camera(media_request: MediaRequest) -> CameraAccess:
     access = require_camera_access(media_request.caller.user_id, media_request.resource_id)
     release_connection()
     return access

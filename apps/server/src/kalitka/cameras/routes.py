@@ -4,7 +4,7 @@ from uuid import UUID
 from flask import Blueprint
 
 from kalitka.authorization.access import require_camera_access
-from kalitka.authorization.caller import get_caller
+from kalitka.authorization.caller import get_caller, get_user_rate_limit_key
 from kalitka.cameras import archive, events, media_routes, service
 from kalitka.cameras.schemas import (
     Camera,
@@ -19,7 +19,10 @@ from kalitka.cameras.schemas import (
 )
 from kalitka.core.database import release_connection
 from kalitka.core.openapi import define_operation
+from kalitka.core.rate_limits import limiter
 from kalitka.core.schemas import AddressQuery
+
+TIMELINE_LIMIT_PER_USER = "240/minute"
 
 blueprint = Blueprint("cameras", __name__)
 blueprint.register_blueprint(media_routes.blueprint)
@@ -49,6 +52,7 @@ def update_camera(camera_id: UUID, json: UpdateCameraRequest) -> Camera:
 
 @blueprint.get("/cameras/<uuid:camera_id>/recordings")
 @define_operation(tag="recordings", response=Recordings, errors=[HTTPStatus.BAD_GATEWAY])
+@limiter.limit(TIMELINE_LIMIT_PER_USER, key_func=get_user_rate_limit_key)
 def get_recordings(camera_id: UUID) -> Recordings:
     """Get the recorded ranges of a camera's archive."""
     access = require_camera_access(get_caller().user_id, camera_id)
@@ -72,6 +76,7 @@ def list_camera_events(camera_id: UUID, query: CameraEventQuery) -> CameraEventP
 
 @blueprint.get("/cameras/<uuid:camera_id>/event-markers")
 @define_operation(tag="events", response=EventMarkerPage)
+@limiter.limit(TIMELINE_LIMIT_PER_USER, key_func=get_user_rate_limit_key)
 def list_event_markers(camera_id: UUID, query: EventMarkerQuery) -> EventMarkerPage:
     """List a timeline window's events and the nearest event on each side, oldest first."""
     access = require_camera_access(get_caller().user_id, camera_id)

@@ -6,8 +6,11 @@ from werkzeug.exceptions import RequestedRangeNotSatisfiable
 from kalitka.clips import service
 from kalitka.core.database import release_connection
 from kalitka.core.public_views import allow_anonymous
+from kalitka.core.rate_limits import limit_by_key
 from kalitka.integrations.clients import get_object_storage
 from kalitka.media.urls import authenticate_media_token
+
+DOWNLOAD_LIMIT_PER_USER = "120/minute"
 
 blueprint = Blueprint("media", __name__, url_prefix="/media")
 
@@ -16,7 +19,9 @@ blueprint = Blueprint("media", __name__, url_prefix="/media")
 @allow_anonymous
 def get_export_file(token: str) -> Response:
     media_request = authenticate_media_token(service.EXPORT_MEDIA_TYPE, token)
-    export = service.require_ready_export(media_request.caller.user_id, media_request.resource_id)
+    user_id = media_request.caller.user_id
+    with limit_by_key(DOWNLOAD_LIMIT_PER_USER, user_id):
+        export = service.require_ready_export(user_id, media_request.resource_id)
     release_connection()
     byte_range = _parse_byte_range(export.size_bytes)
     stream = get_object_storage().open_object(export.object_key, byte_range)

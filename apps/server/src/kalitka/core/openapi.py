@@ -11,7 +11,7 @@ from pydantic.alias_generators import to_camel
 from spectree import Response as ResponseSpecification
 from spectree import SpecTree
 
-from kalitka.core.errors import ErrorResponse, convert_validation_error
+from kalitka.core.errors import ApiError, ErrorResponse, InvalidInputError, convert_validation_error
 from kalitka.core.public_views import allow_anonymous
 
 COMMON_ERROR_STATUSES = (400, 401, 404, 413, 415, 422, 429, 503)
@@ -37,6 +37,16 @@ api = SpecTree(
     security_schemes=[{"name": "accessToken", "data": {"type": "http", "scheme": "bearer"}}],
     security={"accessToken": []},
 )
+
+
+def require_json_object() -> None:
+    """spectree would skip a form body, and read malformed JSON, `null` or `[]` as `{}`."""
+    try:
+        body = request.get_json()
+    except RecursionError:
+        raise ApiError("The JSON body is nested too deeply") from None
+    if not isinstance(body, dict):
+        raise InvalidInputError("The JSON body is not an object", fields={"body": "model_type"})
 
 
 def define_operation(
@@ -73,8 +83,7 @@ def define_operation(
         @wraps(call_view)
         def handle_request(**path_parameters: object) -> Response:
             if has_body:
-                # Raises 415 or 400. spectree would skip a form body and read bad JSON as `{}`.
-                request.get_json()
+                require_json_object()
             http_response: Response = call_view(**path_parameters)
             return http_response
 

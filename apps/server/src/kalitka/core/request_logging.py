@@ -1,6 +1,7 @@
 """JSON logs, with one line and one id for each request."""
 
 import logging
+import re
 from datetime import datetime
 from uuid import uuid4
 
@@ -9,6 +10,15 @@ from flask import Flask, Response, g, request
 from structlog.typing import Processor
 
 from kalitka.core.clock import get_current_time
+
+PATH_TOKEN_PATTERN = re.compile(r"(/guest/|/media/\w+/)[^/\s?]+")
+# Without a level, the Socket.IO loggers also add plain-text handlers of their own.
+VERBOSE_LOGGER_NAMES = (
+    "socketio.server",
+    "engineio.server",
+    "celery.beat",
+    "celery.worker.strategy",
+)
 
 logger = structlog.get_logger()
 
@@ -37,13 +47,27 @@ def configure_log_output(renderer: Processor, level: int = logging.INFO) -> None
     handler = logging.StreamHandler()
     handler.setFormatter(formatter)
     logging.basicConfig(level=level, handlers=[handler], force=True)
+    logging.captureWarnings(True)
+    for logger_name in VERBOSE_LOGGER_NAMES:
+        logging.getLogger(logger_name).setLevel(logging.WARNING)
     # httpx logs each URL at INFO level, and an APNs URL contains the device token.
     logging.getLogger("httpx").setLevel(logging.WARNING)
+    # Flask-Limiter logs each exceeded key at INFO level, and a key may be a phone number.
+    logging.getLogger("flask-limiter").setLevel(logging.WARNING)
 
 
 def configure_request_logging(app: Flask) -> None:
     app.before_request(start_request)
     app.after_request(log_request)
+    # Flask and gunicorn name the path when they log an unhandled exception.
+    for logger_name in (app.name, "gunicorn.error"):
+        logging.getLogger(logger_name).addFilter(redact_path_tokens)
+
+
+def redact_path_tokens(record: logging.LogRecord) -> bool:
+    record.msg = PATH_TOKEN_PATTERN.sub(r"\1<token>", record.getMessage())
+    record.args = ()
+    return True
 
 
 def start_request() -> None:

@@ -1,5 +1,6 @@
 """Base classes and field types of the API's requests and responses."""
 
+import re
 from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
@@ -17,6 +18,8 @@ from pydantic_core import PydanticCustomError
 
 MAX_NAME_LENGTH = 60
 SUPPORTED_YEARS = range(2000, 2200)
+# Includes the bidirectional controls, which would reorder the text around a name.
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x01-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]")
 
 
 class ResponseSchema(BaseModel):
@@ -47,8 +50,11 @@ def has_surrogate(text: str) -> bool:
     return text.encode(errors="replace").decode() != text
 
 
-def collapse_whitespace(text: str) -> str:
-    return " ".join(text.split())
+def normalize_name(text: str) -> str:
+    words = CONTROL_CHARACTER_PATTERN.sub(" ", text).split()
+    if not any(character.isprintable() for character in "".join(words)):
+        raise PydanticCustomError("string_too_short", "Text has no printable character")
+    return " ".join(words)
 
 
 def normalize_instant(instant: datetime) -> datetime:
@@ -61,7 +67,7 @@ def normalize_instant(instant: datetime) -> datetime:
 Name = Annotated[
     str,
     StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH),
-    AfterValidator(collapse_whitespace),
+    AfterValidator(normalize_name),
 ]
 Instant = Annotated[AwareDatetime, AfterValidator(normalize_instant)]
 

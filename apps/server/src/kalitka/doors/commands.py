@@ -7,8 +7,9 @@ from uuid import UUID
 
 import structlog
 from prometheus_client import Counter
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import SQLAlchemyError
 
 from kalitka.authorization.recipients import select_holder_and_user_ids
 from kalitka.core.clock import get_current_time
@@ -48,6 +49,13 @@ class OpenCommand:
     user_id: UUID | None = None
     pass_id: UUID | None = None
 
+    @property
+    def scoped_idempotency_key(self) -> str | None:
+        """One user's key must not return another's result instead of opening the door."""
+        if self.user_id and self.idempotency_key:
+            return f"user/{self.user_id}/{self.idempotency_key}"
+        return self.idempotency_key
+
 
 def open_door(command: OpenCommand) -> DoorOpening:
     """Return the successful opening, or raise a 502 error. Commits before and after the command."""
@@ -74,7 +82,7 @@ def insert_opening(command: OpenCommand) -> DoorOpening | None:
             door_id=command.door.id,
             user_id=command.user_id,
             pass_id=command.pass_id,
-            idempotency_key=command.idempotency_key,
+            idempotency_key=command.scoped_idempotency_key,
             method=command.method,
             result=OpeningResult.UNKNOWN,
             at=get_request_time(),
@@ -98,8 +106,17 @@ def send_command(opening: DoorOpening, door: Door) -> OpeningResult:
 
 def record_result(opening: DoorOpening, door: Door, result: OpeningResult) -> None:
     door_open_counter.labels(operator=door.operator, result=result).inc()
+    # A failure in the session's own transaction would expire the objects that the response needs.
+    db.session.expunge(opening)
     opening.result = result
-    opening.completed_at = get_current_time()
+    statement = update(DoorOpening).filter_by(id=opening.id)
+    try:
+        with db.engine.begin() as connection:
+            connection.execute(statement.values(result=result, completed_at=get_current_time()))
+    except SQLAlchemyError:
+        # The row stays `unknown`. An error response would make the user open the door again.
+        logger.exception("door_result_not_stored", opening_id=str(opening.id), result=result)
+        return
     announce_opening(opening)
     commit_transaction()
 
@@ -114,7 +131,7 @@ def wait_for_first_attempt(command: OpenCommand) -> DoorOpening:
     statement = select(DoorOpening).filter_by(
         address_id=command.address_id,
         door_id=command.door.id,
-        idempotency_key=command.idempotency_key,
+        idempotency_key=command.scoped_idempotency_key,
     )
     while True:
         opening = db.session.scalars(statement).one()

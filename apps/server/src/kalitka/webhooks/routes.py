@@ -1,12 +1,20 @@
 from http import HTTPStatus
 
+import structlog
 from flask import Blueprint, Response, request
 from pydantic import ValidationError
+from sqlalchemy.exc import IntegrityError
 from standardwebhooks.webhooks import Webhook, WebhookVerificationError
 
-from kalitka.core.errors import InvalidInputError, UnauthorizedError, convert_validation_error
+from kalitka.core.errors import (
+    InvalidInputError,
+    ServiceUnavailableError,
+    UnauthorizedError,
+    convert_validation_error,
+)
 from kalitka.core.public_views import allow_anonymous
 from kalitka.core.settings import OperatorId, get_settings
+from kalitka.error_handlers import handle_api_error
 from kalitka.integrations.operator.events import parse_event
 from kalitka.webhooks import service
 
@@ -14,6 +22,7 @@ from kalitka.webhooks import service
 MAX_WEBHOOK_BODY_BYTES = 1024 * 1024
 MAX_WEBHOOK_ID_LENGTH = 200
 
+logger = structlog.get_logger()
 blueprint = Blueprint("webhooks", __name__)
 
 
@@ -32,6 +41,13 @@ def receive_webhook(operator_id: str) -> Response:
         raise convert_validation_error(error) from None
     service.process_webhook(operator, webhook_id, event)
     return Response(status=HTTPStatus.NO_CONTENT)
+
+
+@blueprint.errorhandler(IntegrityError)
+def request_redelivery(error: IntegrityError) -> Response:
+    """One of the event's addresses was unlinked meanwhile, and the others still need the event."""
+    logger.warning("webhook_conflict", exc_info=error)
+    return handle_api_error(ServiceUnavailableError("The event conflicts with a concurrent change"))
 
 
 def verify_signature(operator: OperatorId) -> None:

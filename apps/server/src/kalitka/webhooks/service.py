@@ -12,6 +12,7 @@ from kalitka.webhooks.models import WebhookReceipt
 
 # Longer than the period in which an operator may repeat a webhook.
 RECEIPT_RETENTION = timedelta(days=3)
+MAX_CLOCK_SKEW = timedelta(minutes=5)
 
 
 def process_webhook(operator: OperatorId, webhook_id: str, event: OperatorEvent) -> None:
@@ -22,8 +23,16 @@ def process_webhook(operator: OperatorId, webhook_id: str, event: OperatorEvent)
         .returning(WebhookReceipt.webhook_id)
     )
     if inserted_id is not None:
-        dispatch_event(operator, event)
+        dispatch_event(operator, clamp_future_time(event))
         commit_transaction()
+
+
+def clamp_future_time(event: OperatorEvent) -> OperatorEvent:
+    """A far-future time would pin a log entry, outlast its retention or freeze a status."""
+    now = get_current_time()
+    if event.occurred_at <= now + MAX_CLOCK_SKEW:
+        return event
+    return event.model_copy(update={"occurred_at": now})
 
 
 def delete_expired_receipts() -> None:
