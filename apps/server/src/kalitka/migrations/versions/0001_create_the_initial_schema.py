@@ -116,6 +116,20 @@ def upgrade() -> None:
         sa.UniqueConstraint("operator", "external_id", name=op.f("uq_doors_operator_external_id")),
     )
     op.create_table(
+        "panel_commands",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "operator",
+            sa.Enum("opA", "opB", name="operatorid", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("external_call_id", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_panel_commands")),
+    )
+    op.create_table(
         "sign_in_challenges",
         sa.Column("phone", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=True),
@@ -1018,6 +1032,7 @@ def downgrade() -> None:
     op.drop_table("webhook_receipts")
     op.drop_table("users")
     op.drop_table("sign_in_challenges")
+    op.drop_table("panel_commands")
     op.drop_table("doors")
     op.drop_index(op.f("ix_credentials_value"), table_name="credentials")
     op.drop_index(
