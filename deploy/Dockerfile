@@ -15,7 +15,9 @@ RUN useradd --uid 10001 --create-home --home-dir /var/lib/kalitka kalitka \
     && install --directory --owner kalitka /var/cache/kalitka
 COPY --from=build /opt/kalitka /opt/kalitka
 ENV PATH=/opt/kalitka/bin:$PATH PYTHONUNBUFFERED=1
+# A container's processes share their metrics through this tmpfs, which is empty at each start.
+ENV PROMETHEUS_MULTIPROC_DIR=/dev/shm WORKER_METRICS_HOST=0.0.0.0 WORKER_METRICS_PORT=9100
 USER kalitka
 WORKDIR /var/lib/kalitka
-EXPOSE 8000
+EXPOSE 8000 9100
 CMD ["gunicorn", "--config", "python:kalitka.gunicorn_config", "--bind", "0.0.0.0:8000"]

@@ -14,8 +14,6 @@ x-server-environment: &server-environment
   S3__ACCESS_KEY_ID: kalitka
   APNS__PRIVATE_KEY_FILE: /run/secrets/apns-key
   FCM__SERVICE_ACCOUNT_FILE: /run/secrets/fcm-service-account
-  METRICS_ADDRESS: 0.0.0.0:9100
-  PROMETHEUS_MULTIPROC_DIR: /run/metrics
 
 x-server: &server
   <<: *service
@@ -23,7 +21,6 @@ x-server: &server
   env_file: .env
   environment: *server-environment
   secrets: [apns-key, fcm-service-account]
-  tmpfs: ["/run/metrics:mode=1777"]
   init: true
   cap_drop: [ALL]
   security_opt: ["no-new-privileges:true"]
@@ -120,8 +117,10 @@ services:
   s3:
     <<: *service
     image: chrislusf/seaweedfs:4.18
-    # Only the authenticated S3 API listens on the network; the internal APIs stay on loopback.
-    command: server -ip=127.0.0.1 -s3 -s3.ip.bind=0.0.0.0
+    # The master, volume and filer APIs have no authentication, so they stay on loopback.
+    command: >-
+      server -dir=/data -volume.max=0 -master.volumeSizeLimitMB=1024 -master.telemetry=false
+      -ip=127.0.0.1 -s3 -s3.ip.bind=0.0.0.0 -s3.port.iceberg=0
     environment:
       AWS_ACCESS_KEY_ID: kalitka
       AWS_SECRET_ACCESS_KEY: ${S3__SECRET_ACCESS_KEY:?}

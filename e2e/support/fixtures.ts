@@ -6,7 +6,7 @@ import { buildStorageState, createResident, type Resident, type SignedInUser } f
 interface Fixtures {
   /** A new user with a linked contract in a building of their own, signed in on `page`. */
   resident: Resident;
-  /** Opens another phone, with separate storage, on which `user` is signed in. */
+  /** Opens another phone in `user`'s session. Only one page of a session receives call video. */
   openPhone(user: SignedInUser): Promise<Page>;
 }
 
