@@ -1,5 +1,9 @@
 """gunicorn settings of the production web processes. WEB_CONCURRENCY sets the process count."""
 
+import json
+import logging
+from datetime import UTC, datetime
+
 wsgi_app = "kalitka.wsgi:app"
 worker_class = "gevent"
 # Each socket takes one connection, so the limit leaves room for HTTP beside 2,000 sockets.
@@ -9,3 +13,18 @@ keepalive = 75
 # Long enough for a door command to finish. Open sockets never finish by themselves.
 graceful_timeout = 8
 control_socket_disable = True
+loglevel = "warning"
+
+
+class JsonFormatter(logging.Formatter):
+    """structlog imports ssl, which the master must not load before gevent patches it."""
+
+    def format(self, record: logging.LogRecord) -> str:
+        timestamp = datetime.fromtimestamp(record.created, UTC).isoformat()
+        level = record.levelname.lower()
+        return json.dumps({"event": super().format(record), "level": level, "timestamp": timestamp})
+
+
+def on_starting(_arbiter: object) -> None:
+    for handler in logging.getLogger("gunicorn.error").handlers:
+        handler.setFormatter(JsonFormatter())

@@ -15,7 +15,7 @@ def test_query_count_does_not_grow_with_the_list(
     holder_client.link_contract(simulator.create_contract(OperatorId.OP_B))
     detect_event()
     detect_event(FLOOR_CAMERA_KEY)
-    with patch.object(process_export, "delay"):
+    with patch.object(process_export, "apply_async"):
         post_export(holder_client, floor_camera, past_minute, 60)
 
     assert count_queries(lambda: holder_client.list_items(path)) == initial_count > 0

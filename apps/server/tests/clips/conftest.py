@@ -17,7 +17,7 @@ def export_range(holder_client, personal_camera, archive_directory, s3_bucket):
 def queued_export(record_video, export_range, past_minute):
     """An export whose task no worker has received."""
     record_video(past_minute, 5)
-    with patch.object(process_export, "delay"):
+    with patch.object(process_export, "apply_async"):
         return export_range(past_minute, 5)
 
 

@@ -13,7 +13,7 @@ from tests.support.concurrency import run_in_parallel
 
 @pytest.fixture(autouse=True)
 def stopped_worker(monkeypatch):
-    monkeypatch.setattr(process_export, "delay", lambda _export_id: None)
+    monkeypatch.setattr(process_export, "apply_async", lambda *_args, **_options: None)
 
 
 @pytest.fixture

@@ -47,5 +47,5 @@ def stop_ringing(call: CallRecord, user_ids: Sequence[UUID]) -> None:
     ).all()
     for session_id in session_ids:
         enqueue_task(push_call_ended, call.id, session_id)
-    if session_ids and call.ended_at is None:
-        enqueue_task(close_session_media, call.operator, call.external_id, list(session_ids))
+    if call.ended_at is None:
+        close_session_media(call, session_ids)

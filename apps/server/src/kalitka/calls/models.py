@@ -94,6 +94,22 @@ class CallSnapshot(Model):
         return f"call-snapshots/{self.id}.jpg"
 
 
+class PanelCommand(Model):
+    """An unconfirmed command to close one phone's media or, without `session_id`, to hang up.
+
+    It has no foreign key, because it must outlive an unlinked address and a revoked session.
+    """
+
+    __tablename__ = "panel_commands"
+
+    id: Mapped[PrimaryKey]
+    operator: Mapped[OperatorId]
+    external_call_id: Mapped[str]
+    session_id: Mapped[UUID | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    failed_at: Mapped[datetime | None]
+
+
 class CallWebhookState(Model):
     """Both webhooks of a call lock this row, and it keeps a `call.ended` that arrives first."""
 

@@ -8,7 +8,7 @@ from kalitka.calls.models import CallRecord
 from kalitka.calls.views import IS_SESSION_RINGING, list_call_views
 from kalitka.core.clock import get_current_time
 from kalitka.core.localization import Language
-from kalitka.core.task_queue import TaskQueue, celery, route_to_queue
+from kalitka.core.task_queue import TaskQueue, celery, publish_task, route_to_queue
 from kalitka.integrations.push.sender import CallMessage, SilentMessage
 from kalitka.notifications.alerts import Alert, AlertChannel, AlertType, send_alert
 from kalitka.notifications.delivery import deliver_push
@@ -26,7 +26,7 @@ MISSED_CALL_TITLE = {Language.EN: "Missed call", Language.RU: "Пропущен�
 def dispatch_call_pushes(call_id: UUID) -> None:
     """Start one task for each phone, so that a slow or retried push delays no other."""
     for view in list_call_views(CallRecord.id == call_id, IS_SESSION_RINGING):
-        push_incoming_call.delay(call_id, view.session.id)
+        publish_task(push_incoming_call, call_id, view.session.id)
 
 
 @route_to_queue(TaskQueue.CALLS)

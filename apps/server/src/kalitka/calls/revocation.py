@@ -9,7 +9,6 @@ from kalitka.calls.models import CallEndReason, CallRecord
 from kalitka.calls.panel_commands import close_session_media
 from kalitka.calls.transitions import IS_IN_PROGRESS, decline_calls, end_calls
 from kalitka.calls.views import IS_SESSION_RINGING, list_call_views
-from kalitka.core.task_queue import enqueue_task
 
 
 def end_address_calls(address_ids: Ids) -> None:
@@ -38,5 +37,4 @@ def remove_sessions_from_calls(session_ids: Sequence[UUID]) -> None:
     for view in list_call_views(
         IS_IN_PROGRESS, DeviceSession.id.in_(session_ids), IS_SESSION_RINGING
     ):
-        call = view.call
-        enqueue_task(close_session_media, call.operator, call.external_id, [view.session.id])
+        close_session_media(view.call, [view.session.id])

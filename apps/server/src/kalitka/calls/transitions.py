@@ -17,7 +17,6 @@ from kalitka.calls.panel_commands import hang_up_panel
 from kalitka.calls.pushes import send_missed_call_alerts
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import db
-from kalitka.core.task_queue import enqueue_task
 
 RING_TIMEOUT = timedelta(seconds=60)
 HEARTBEAT_TIMEOUT = timedelta(seconds=20)
@@ -138,6 +137,6 @@ def _finish_call(call: CallRecord) -> None:
     stop_ringing(call, rung_user_ids)
     announce_call(call)
     if call.end_reason not in PANEL_END_REASONS:
-        enqueue_task(hang_up_panel, call.operator, call.external_id)
+        hang_up_panel(call)
     if call.state is CallState.MISSED and call.end_reason in MISSED_CALL_ALERT_REASONS:
         send_missed_call_alerts(call.id, rung_user_ids)

@@ -6,7 +6,7 @@ from datetime import timedelta
 import structlog
 from redis import RedisError
 
-from kalitka.core.redis_client import get_redis
+from kalitka.core.redis_client import get_circuit_breaker, get_redis
 
 LOCK_TIMEOUT_SECONDS = 10
 LOCK_POLL_SECONDS = 0.02
@@ -36,5 +36,6 @@ def get_or_fetch(key: str, lifetime: timedelta, fetch_value: Callable[[], bytes]
 
 
 def _read_value(key: str) -> bytes | None:
-    value = get_redis().get(key)
+    with get_circuit_breaker().guard_commands():
+        value = get_redis().get(key)
     return value if isinstance(value, bytes) else None

@@ -14,7 +14,16 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 from kalitka.core.settings import Settings
 
-CONNECT_TIMEOUT_SECONDS = 3
+CONNECTION_PARAMETERS = {
+    "connect_timeout": 3,
+    # By default, a query to a host that has lost power blocks for 15 minutes to 2 hours.
+    "keepalives_idle": 5,
+    "keepalives_interval": 2,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 10_000,
+    # The timeout releases the row locks of a frozen process.
+    "options": "-c timezone=UTC -c idle_in_transaction_session_timeout=2min",
+}
 POOL_TIMEOUT_SECONDS = 5
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 AFTER_COMMIT_CALLBACKS_KEY = "after_commit_callbacks"
@@ -65,7 +74,7 @@ def configure_database(app: Flask, settings: Settings) -> None:
         "pool_pre_ping": True,
         # Statement parameters include codes and tokens, and exceptions are logged.
         "hide_parameters": True,
-        "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        "connect_args": CONNECTION_PARAMETERS,
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
@@ -97,6 +106,8 @@ def run_callbacks(callbacks: list[Callable[[], object]]) -> None:
             callbacks.pop(0)()
         except Exception:
             logger.exception("after_commit_callback_failed")
+            # The callback's own transaction may have failed, which blocks the session.
+            db.session.rollback()
 
 
 def release_connection() -> None:

@@ -124,17 +124,6 @@ class Settings(BaseSettings):
     s3: S3Settings
     sms: SmsSettings
 
-    @field_validator("operator_b")
-    @classmethod
-    def require_distinct_webhook_secrets(
-        cls, operator_b: OperatorSettings, info: ValidationInfo
-    ) -> OperatorSettings:
-        # With a shared secret, one operator could sign events for the other's equipment.
-        operator_a = info.data.get("operator_a")
-        if operator_a and operator_a.webhook_secret == operator_b.webhook_secret:
-            raise ValueError("WEBHOOK_SECRET must differ from OPERATOR_A__WEBHOOK_SECRET")
-        return operator_b
-
     def get_operator(self, operator: OperatorId) -> OperatorSettings:
         return self.operator_a if operator is OperatorId.OP_A else self.operator_b
 
@@ -150,6 +139,17 @@ class ProductionSettings(Settings):
     fcm: FcmSettings
     worker_metrics_host: str = "127.0.0.1"
     worker_metrics_port: int | None = None
+
+    @field_validator("operator_b")
+    @classmethod
+    def require_distinct_webhook_secrets(
+        cls, operator_b: OperatorSettings, info: ValidationInfo
+    ) -> OperatorSettings:
+        # With a shared secret, one operator could sign events for the other's equipment.
+        operator_a = info.data.get("operator_a")
+        if operator_a and operator_a.webhook_secret == operator_b.webhook_secret:
+            raise ValueError("WEBHOOK_SECRET must differ from OPERATOR_A__WEBHOOK_SECRET")
+        return operator_b
 
     @model_validator(mode="before")
     @classmethod

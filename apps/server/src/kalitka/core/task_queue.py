@@ -3,12 +3,13 @@ from datetime import timedelta
 from enum import StrEnum
 from typing import Any, ParamSpec, TypeVar
 
-from celery import Celery, Signature, Task
+import structlog
+from celery import Celery, Signature, Task, signals
 from flask import Flask
 from kombu import Queue
 
 from kalitka.core.database import run_after_commit
-from kalitka.core.redis_client import REDIS_TIMEOUT_OPTIONS
+from kalitka.core.redis_client import REDIS_TIMEOUT_OPTIONS, get_circuit_breaker
 from kalitka.core.settings import OperatorId, Settings
 
 Parameters = ParamSpec("Parameters")
@@ -25,12 +26,20 @@ class TaskQueue(StrEnum):
 
 class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in its type stubs.
     def __call__(self, *args: object, **kwargs: object) -> object:
+        # A periodic task has no request, so its own id groups its log lines.
+        request_id = (self.request.headers or {}).get("request_id") or self.request.id
+        structlog.contextvars.bind_contextvars(request_id=request_id, task=self.name)
         with self.app.conf["flask_app"].app_context():
             return self.run(*args, **kwargs)
 
 
 celery = Celery("kalitka", task_cls=AppContextTask)
 task_routes: dict[str, dict[str, str]] = {}
+
+
+@signals.setup_logging.connect
+def skip_celery_log_setup(**_arguments: object) -> None:
+    """With a receiver on this signal, Celery keeps the entry point's log configuration."""
 
 
 def configure_task_queue(app: Flask, settings: Settings) -> None:
@@ -45,7 +54,6 @@ def configure_task_queue(app: Flask, settings: Settings) -> None:
         task_routes=task_routes,
         task_ignore_result=True,
         task_publish_retry=False,
-        worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
     )
 
@@ -54,7 +62,15 @@ def enqueue_task(
     task: "Task[Parameters, Any]", *args: Parameters.args, **kwargs: Parameters.kwargs
 ) -> None:
     """Enqueue `task` when the current transaction commits."""
-    run_after_commit(lambda: task.delay(*args, **kwargs))
+    run_after_commit(lambda: publish_task(task, *args, **kwargs))
+
+
+def publish_task(
+    task: "Task[Parameters, Any]", *args: Parameters.args, **kwargs: Parameters.kwargs
+) -> None:
+    """Enqueue `task` now or, during a short Redis outage, after it."""
+    headers = {"request_id": structlog.contextvars.get_contextvars().get("request_id")}
+    get_circuit_breaker().submit_write(lambda: task.apply_async(args, kwargs, headers=headers))
 
 
 def route_to_queue(queue: TaskQueue) -> Callable[[AnyTask], AnyTask]:

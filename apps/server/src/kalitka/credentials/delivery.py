@@ -4,7 +4,6 @@ The request that changed a credential sends it, so a change needs neither Redis 
 A periodic task resends the rest. The operator ignores older versions, so runs may overlap.
 """
 
-import time
 from collections.abc import Iterable
 from uuid import UUID
 
@@ -12,6 +11,7 @@ import structlog
 from sqlalchemy import ColumnElement, select, update
 
 from kalitka.authorization.recipients import select_holder_ids, select_resident_ids
+from kalitka.core.batches import iterate_until_timeout
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db, release_connection, run_after_commit
 from kalitka.core.settings import OperatorId
@@ -35,8 +35,8 @@ def send_after_commit(credential_ids: Iterable[UUID]) -> None:
 
 
 def send_unconfirmed_credentials(operator: OperatorId, *conditions: ColumnElement[bool]) -> None:
-    deadline = time.monotonic() + BATCH_TIME_LIMIT_SECONDS
-    for credential in _list_unconfirmed_credentials(operator, *conditions):
+    credentials = _list_unconfirmed_credentials(operator, *conditions)
+    for credential in iterate_until_timeout(credentials, BATCH_TIME_LIMIT_SECONDS):
         try:
             _send_credential(credential)
         except OperatorError as error:
@@ -45,8 +45,6 @@ def send_unconfirmed_credentials(operator: OperatorId, *conditions: ColumnElemen
                 return
         else:
             _record_confirmation(credential)
-        if time.monotonic() >= deadline:
-            return
 
 
 def _send_changed_credentials() -> None:

@@ -1,7 +1,6 @@
 from datetime import timedelta
 
-from prometheus_client import Gauge
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete
 
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db
@@ -16,21 +15,10 @@ RESEND_INTERVAL = timedelta(seconds=5)
 EXPIRED_CREDENTIAL_RETENTION = timedelta(days=1)
 REVOKED_CREDENTIAL_RETENTION = timedelta(days=90)
 
-unconfirmed_credential_gauge = Gauge(
-    "kalitka_unconfirmed_credentials",
-    "Credentials whose latest version the operator has not confirmed.",
-    ["operator"],
-    multiprocess_mode="mostrecent",
-)
-
 
 @define_periodic_operator_task(RESEND_INTERVAL)
 def resend_credentials(operator: str) -> None:
     send_unconfirmed_credentials(OperatorId(operator))
-    unconfirmed_count = db.session.scalars(
-        select(func.count()).where(Credential.operator == operator, IS_UNCONFIRMED)
-    ).one()
-    unconfirmed_credential_gauge.labels(operator=operator).set(unconfirmed_count)
 
 
 @define_periodic_task(timedelta(minutes=10))

@@ -7,7 +7,7 @@ from kalitka.accounts.models import OperatorAccount
 from kalitka.addresses.models import Address
 from kalitka.core.database import db, run_after_commit
 from kalitka.core.localization import Language, LocalizedText
-from kalitka.core.task_queue import celery
+from kalitka.core.task_queue import celery, publish_task
 from kalitka.integrations.sms import SmsUnavailableError, send_sms
 from kalitka.notifications.alerts import Alert, AlertChannel, AlertType, send_alert
 from kalitka.users.models import User
@@ -36,7 +36,7 @@ def send_invitation(holder: User, phone: str, language: Language) -> None:
         try:
             send_sms(phone, text)
         except SmsUnavailableError:
-            resend_invitation.delay(phone, text)
+            publish_task(resend_invitation, phone, text)
 
     run_after_commit(send_or_enqueue, is_blocking=True)
 

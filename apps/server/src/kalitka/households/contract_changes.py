@@ -4,7 +4,6 @@ The change is stored with the webhook's receipt and the contract is fetched afte
 A periodic task repeats the fetch until it succeeds.
 """
 
-import time
 from uuid import UUID, uuid4
 
 import structlog
@@ -13,6 +12,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from kalitka.accounts.models import OperatorAccount
 from kalitka.authorization.locks import lock_accounts
+from kalitka.core.batches import iterate_until_timeout
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db, release_connection, run_after_commit
 from kalitka.core.settings import OperatorId
@@ -53,20 +53,17 @@ def apply_pending_changes(operator: OperatorId, *conditions: ColumnElement[bool]
         .join(OperatorAccount)
         .where(OperatorAccount.operator == operator, *conditions)
         # A contract that keeps failing goes last, so it cannot block the others.
-        .order_by(ContractChange.failed_at.nulls_first())
+        .order_by(ContractChange.attempted_at.nulls_first())
         .limit(BATCH_SIZE)
     ).all()
     release_connection()
-    deadline = time.monotonic() + BATCH_TIME_LIMIT_SECONDS
-    for change_id, account in changes:
+    for change_id, account in iterate_until_timeout(changes, BATCH_TIME_LIMIT_SECONDS):
         _attempt_change(change_id, account)
-        if time.monotonic() >= deadline:
-            return
 
 
 def _attempt_change(change_id: UUID, account: OperatorAccount) -> None:
     db.session.execute(
-        update(ContractChange).filter_by(id=change_id).values(failed_at=get_current_time())
+        update(ContractChange).filter_by(id=change_id).values(attempted_at=get_current_time())
     )
     commit_transaction()
     try:

@@ -1,13 +1,15 @@
 """The Socket.IO endpoint. Each connection joins the room of its device session."""
 
+import structlog
 from flask import Flask
 from flask_socketio import SocketIO, join_room
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
+from sqlalchemy.exc import SQLAlchemyError
 
 from kalitka.authorization.caller import authenticate_token
-from kalitka.core.errors import UnauthorizedError
+from kalitka.core.errors import ServiceUnavailableError, UnauthorizedError
 from kalitka.core.settings import Settings
-from kalitka.realtime.events import REDIS_CHANNEL
+from kalitka.realtime.redis_manager import RedisEventManager
 
 # Clients send only the handshake, which holds an access token.
 MAX_CLIENT_MESSAGE_BYTES = 4096
@@ -15,13 +17,14 @@ MAX_CLIENT_MESSAGE_BYTES = 4096
 # them fit in the 20 s heartbeat timeout.
 PING_INTERVAL_SECONDS = 8
 
+logger = structlog.get_logger()
+
 
 def configure_socket_server(app: Flask, settings: Settings) -> None:
     socket_server = SocketIO(  # type: ignore[call-arg]  # The stubs omit `transports`.
         app,
         async_mode="gevent",
-        message_queue=settings.redis_url,
-        channel=REDIS_CHANNEL,
+        client_manager=RedisEventManager(app),
         # Long polling would need sticky sessions across web processes.
         transports=["websocket"],
         # React Native sends the server's own URL as the Origin header.
@@ -40,4 +43,8 @@ def handle_connect(auth: object = None) -> None:
         caller = authenticate_token(token, "access")
     except UnauthorizedError as error:
         raise SocketRefusedError(error.code) from None
+    except SQLAlchemyError:
+        # Any other exception leaves the handshake unanswered, and the app would never retry.
+        raise SocketRefusedError(ServiceUnavailableError.code) from None
     join_room(str(caller.session_id))
+    logger.info("socket_connected", user_id=str(caller.user_id))

@@ -5,16 +5,12 @@ from enum import StrEnum
 from uuid import UUID
 
 from flask import Flask, current_app
-from socketio import RedisManager
 from sqlalchemy import select
 
 from kalitka.auth.models import DeviceSession
 from kalitka.authorization.recipients import Ids
 from kalitka.core.database import db, run_after_commit
-from kalitka.core.redis_client import REDIS_TIMEOUT_OPTIONS
-from kalitka.core.settings import Settings
-
-REDIS_CHANNEL = "flask-socketio"
+from kalitka.realtime.redis_manager import RedisEventManager
 
 
 class SocketEvent(StrEnum):
@@ -43,15 +39,8 @@ class Resource(StrEnum):
     VEHICLES = "vehicles"
 
 
-def configure_event_emitter(app: Flask, settings: Settings) -> None:
-    # The emitter has its own connection: a timeout on the socket server's would make its idle
-    # listener unsubscribe and lose events.
-    app.extensions["event_emitter"] = RedisManager(
-        settings.redis_url,
-        channel=REDIS_CHANNEL,
-        write_only=True,
-        redis_options=REDIS_TIMEOUT_OPTIONS,
-    )
+def configure_event_emitter(app: Flask) -> None:
+    app.extensions["event_emitter"] = RedisEventManager(app, write_only=True)
 
 
 def emit_to_sessions(

@@ -31,6 +31,8 @@ POOL_TIMEOUT_SECONDS = 0.25
 REPLY_TIMEOUT_SECONDS = 4.0
 # Longer than the command's 6 s lifetime and shorter than the app's 8 s timeout.
 DOOR_REPLY_TIMEOUT_SECONDS = 6.5
+# A resident's request waits for a hang-up, and an unconfirmed one is resent.
+HANG_UP_TIMEOUT_SECONDS = 1.0
 MAX_CONNECTION_COUNT = 100
 MAX_REPLY_BYTES = 2 * 1024 * 1024
 
@@ -97,11 +99,12 @@ class OperatorClient:
 
     def close_call_media(self, call_id: str, *, peer_id: UUID) -> None:
         """Close one phone's video and audio while the call continues for the others."""
-        self._send_command("DELETE", f"/calls/{call_id}/peers/{peer_id}")
+        path = f"/calls/{call_id}/peers/{peer_id}"
+        self._send_command("DELETE", path, timeout_seconds=HANG_UP_TIMEOUT_SECONDS)
 
     def end_call(self, call_id: str) -> None:
         """Hang up the panel and close all media. Succeeds for a call that has already ended."""
-        self._send_command("DELETE", f"/calls/{call_id}")
+        self._send_command("DELETE", f"/calls/{call_id}", timeout_seconds=HANG_UP_TIMEOUT_SECONDS)
 
     def arm_face_enrolment(self, door_id: str, enrolment: FaceEnrolment) -> None:
         self._send_command("POST", f"/doors/{door_id}/face-enrolments", enrolment)
