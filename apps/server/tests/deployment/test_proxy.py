@@ -10,7 +10,7 @@ import httpx
 import pytest
 
 from dev.ports import LOOPBACK_HOST
-from dev.production_proxy import CERTIFICATE_FILE_NAME, run_proxy
+from dev.production.proxy import CERTIFICATE_FILE_NAME, run_proxy
 from tests.support.concurrency import wait_until
 from tests.support.network import find_free_port
 

@@ -5,7 +5,22 @@ from flask.testing import FlaskClient
 from kalitka.authorization.caller import authenticate_token, issue_access_token
 
 
-class DeviceClient(FlaskClient):
+class DeviceActions:
+    """A mixin for clients with `get` and `post` methods."""
+
+    def list_items(self, path, **query):
+        response = self.get(path, query_string=query)
+        assert response.status_code == 200, response.json
+        return response.json["items"]
+
+    def link_contract(self, contract):
+        """Link the simulator's contract and return its first address."""
+        response = self.post("/accounts/link", json=build_link_body(contract))
+        assert response.status_code == 201, response.json
+        return response.json["addresses"][0]
+
+
+class DeviceClient(DeviceActions, FlaskClient):
     """A signed-in phone. Its access token is always fresh, so tests can move the clock."""
 
     def __init__(self, app, sign_in_result):
@@ -22,17 +37,6 @@ class DeviceClient(FlaskClient):
         with self.application.app_context():
             self.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {issue_access_token(self.caller)}"
         return super().open(*args, **kwargs)
-
-    def list_items(self, path, **query):
-        response = self.get(path, query_string=query)
-        assert response.status_code == 200, response.json
-        return response.json["items"]
-
-    def link_contract(self, contract):
-        """Link the simulator's contract and return its first address."""
-        response = self.post("/accounts/link", json=build_link_body(contract))
-        assert response.status_code == 201, response.json
-        return response.json["addresses"][0]
 
 
 def sign_in_device(app, simulator, phone, language="en"):

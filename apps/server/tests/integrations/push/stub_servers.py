@@ -12,7 +12,8 @@ from h2.config import H2Configuration
 from h2.connection import H2Connection
 from h2.events import DataReceived, RequestReceived, StreamEnded
 
-OAUTH_PATH = "/token"
+from dev.production.environment import OAUTH_PATH
+
 ACCESS_TOKEN = "stub-access-token"
 
 

@@ -1,0 +1,1 @@
+"""Runs the production process model on loopback, for the fault tests and the benchmarks."""
