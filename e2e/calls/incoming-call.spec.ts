@@ -77,3 +77,18 @@ test('a call not answered for 60 s is missed, with its snapshot', async ({ page,
   await expect(getCallScreen(page)).toBeHidden();
   await expect(row.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
 });
+
+test('heartbeats continue while JavaScript timers are suspended', async ({ page, resident }) => {
+  await page.clock.install();
+  await simulator.startCall(resident.contract);
+  await clickCallButton(page, 'Accept');
+  await expect(getCallScreen(page)).toContainText('Talking');
+
+  // Pausing skips one heartbeat interval ahead, which fires the timer for the last time.
+  const lastTimerHeartbeat = page.waitForResponse('**/heartbeat');
+  await page.clock.pauseAt(Date.now() + 6000);
+  await lastTimerHeartbeat;
+
+  const heartbeat = await page.waitForResponse('**/heartbeat');
+  expect(await heartbeat.json()).toMatchObject({ endedAt: null });
+});

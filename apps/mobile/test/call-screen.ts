@@ -1,5 +1,5 @@
 import type { Call } from '@kalitka/api-client';
-import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { apiStub, buildCall } from './api-stub';
 import { renderApp } from './render-app';
 
@@ -33,12 +33,12 @@ export function storeCall(call: Call): void {
 
 export async function publishCall(call: Call): Promise<void> {
   storeCall(call);
-  await act(() => apiStub.emit('call.updated', call));
+  await apiStub.emit('call.updated', call);
 }
 
 export async function pressCallButton(name: string): Promise<void> {
   const callScreen = within(screen.getByTestId('call-screen'));
-  await userEvent.press(await callScreen.findByLabelText(name));
+  await userEvent.press(await callScreen.findByRole(/button|switch/, { name }));
 }
 
 export function waitForCallScreenToClose(): Promise<void> {

@@ -33,6 +33,8 @@ interface PagedLogProps<Item> {
   /** Scrolls with the list, unlike `filters`. */
   banner?: ReactNode;
   getTimestamp(item: Item): string;
+  /** Replaces the default heading of a day, such as `Today`. */
+  formatDayTitle?(timestamp: string): string;
   renderItem(item: Item): ReactNode;
 }
 
@@ -85,6 +87,7 @@ function PagedLog<Item extends { id: string }>({
   query,
   banner,
   getTimestamp,
+  formatDayTitle,
   renderItem,
 }: PagedLogProps<Item>) {
   const { formatDay } = useDateFormat();
@@ -100,7 +103,7 @@ function PagedLog<Item extends { id: string }>({
     if (row.type === 'day') {
       return (
         <SectionHeader
-          title={formatDay(row.timestamp)}
+          title={formatDayTitle?.(row.timestamp) ?? formatDay(row.timestamp)}
           style={[styles.day, index > 0 && styles.laterDay]}
         />
       );

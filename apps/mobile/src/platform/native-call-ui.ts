@@ -1,6 +1,5 @@
 export interface NativeCall {
   callId: string;
-  doorId: string;
   displayName: string;
 }
 

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import type { CallSession, IncomingCallEvent } from 'expo-callkit-telecom';
+import type { CallParticipant, CallSession, IncomingCallEvent } from 'expo-callkit-telecom';
 
 // A mock of expo-callkit-telecom that emits the events that its documentation describes.
 
@@ -15,15 +15,15 @@ function createListenerAdder(eventName: string) {
   };
 }
 
-function addSession(incomingCallEvent: IncomingCallEvent): string {
+function addSession(participant: CallParticipant, incomingCallEvent?: IncomingCallEvent): string {
   sessionCount += 1;
   const session: CallSession = {
     id: `session-${sessionCount}`,
-    options: { hasVideo: incomingCallEvent.hasVideo },
-    origin: 'incoming',
-    remoteParticipants: [incomingCallEvent.caller],
+    options: { hasVideo: false },
+    origin: incomingCallEvent ? 'incoming' : 'outgoingApp',
+    remoteParticipants: [participant],
     incomingCallEvent,
-    status: 'ringing',
+    status: incomingCallEvent ? 'ringing' : 'requesting',
     isMuted: false,
     isOnHold: false,
   };
@@ -47,7 +47,13 @@ export const callLibrary = {
   getAudioSession: () => ({ currentRoute: { outputs: [{ portType: outputPortType }] } }),
   getVoIPPushToken: jest.fn(),
   registerVoIPPush: jest.fn(),
-  reportIncomingCall: jest.fn(async (event: IncomingCallEvent) => void addSession(event)),
+  reportIncomingCall: jest.fn(
+    async (event: IncomingCallEvent) => void addSession(event.caller, event),
+  ),
+  async startOutgoingCall(recipient: CallParticipant) {
+    events.emit('outgoingStarted', { id: addSession(recipient) });
+  },
+  reportOutgoingCallConnected: jest.fn(),
   reportCallEnded: jest.fn(async (id: string) => removeSession(id)),
   answerCall: async (id: string) => answerSession(id),
   fulfillIncomingCallConnected: jest.fn(),
@@ -56,6 +62,7 @@ export const callLibrary = {
   addCallSessionAddedListener: createListenerAdder('sessionAdded'),
   addCallSessionRemovedListener: createListenerAdder('sessionRemoved'),
   addCallAnsweredListener: createListenerAdder('answered'),
+  addOutgoingCallStartedListener: createListenerAdder('outgoingStarted'),
   addCallEndedListener: createListenerAdder('ended'),
   addSetMutedActionListener: createListenerAdder('muted'),
   addAudioRouteChangedListener: createListenerAdder('routeChanged'),
@@ -66,8 +73,10 @@ export const callLibrary = {
 /** The operating system's side of the library. */
 export const callSystem = {
   /** Returns the id of the new session. */
-  receivePush: (callId: string) =>
-    addSession({ eventId: callId, serverCallId: callId, hasVideo: false, caller: { id: 'door' } }),
+  receivePush(callId: string) {
+    const caller = { id: 'door-1' };
+    return addSession(caller, { eventId: callId, serverCallId: callId, hasVideo: false, caller });
+  },
   answerSession,
   endSession(id: string) {
     events.emit('ended', { id, session: sessions.find((session) => session.id === id) });

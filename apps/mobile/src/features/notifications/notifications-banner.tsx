@@ -1,9 +1,10 @@
 import { Banner } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useNotificationPermission } from './use-notification-permission';
 
 /** Renders nothing while notifications are allowed. */
-export function NotificationsBanner() {
+export function NotificationsBanner({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation(['notifications', 'common']);
   const { status, requestAccess } = useNotificationPermission();
   if (status === undefined || status === 'granted') return null;
@@ -15,6 +16,7 @@ export function NotificationsBanner() {
       title={t('banner.title')}
       message={t('banner.message')}
       action={{ label, onPress: requestAccess }}
+      style={style}
     />
   );
 }

@@ -5,6 +5,11 @@ export interface CallSessionRegistry {
   findCallId(sessionId: string): Promise<string | undefined>;
 }
 
+/** Returns the server's call id. An outgoing session carries it as the id of its participant. */
+export function getCallId(session: Calls.CallSession): string | undefined {
+  return session.incomingCallEvent?.serverCallId ?? session.remoteParticipants[0]?.id;
+}
+
 /** Maps the system's session ids to the server's call ids, and keeps one session per call. */
 export function createCallSessionRegistry(): CallSessionRegistry {
   const callIdsBySessionId = new Map<string, string>();
@@ -14,7 +19,7 @@ export function createCallSessionRegistry(): CallSessionRegistry {
   }
 
   function addSession(session: Calls.CallSession | null) {
-    const callId = session?.incomingCallEvent?.serverCallId;
+    const callId = session && getCallId(session);
     if (!callId || callIdsBySessionId.has(session.id)) return;
 
     if (getSessionId(callId)) {

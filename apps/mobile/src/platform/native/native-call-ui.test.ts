@@ -4,7 +4,7 @@ import { createNativeCallUi } from './native-call-ui';
 
 jest.mock('expo-callkit-telecom', () => require('@test/mocks/call-library').callLibrary);
 
-const CALL = { callId: 'call-1', doorId: 'door-1', displayName: 'Entrance 2 · Home' };
+const CALL = { callId: 'call-1', displayName: 'Entrance 2 · Home' };
 
 function createSubscribedCallUi() {
   const callUi = createNativeCallUi();
@@ -24,7 +24,7 @@ describe('ringing', () => {
     expect(callLibrary.reportIncomingCall).toHaveBeenCalledWith({
       eventId: 'call-1',
       serverCallId: 'call-1',
-      caller: { id: 'door-1', displayName: 'Entrance 2 · Home' },
+      caller: { id: 'call-1', displayName: 'Entrance 2 · Home' },
       hasVideo: false,
     });
   });
@@ -35,6 +35,12 @@ describe('ringing', () => {
     await createNativeCallUi().reportRinging(CALL);
 
     expect(callLibrary.reportIncomingCall).not.toHaveBeenCalled();
+  });
+
+  it('tolerates a refusal by Do Not Disturb', async () => {
+    callLibrary.reportIncomingCall.mockRejectedValueOnce(new Error('filteredByDoNotDisturb'));
+
+    await expect(createNativeCallUi().reportRinging(CALL)).resolves.toBeUndefined();
   });
 
   it('ends the duplicate session of a late push', async () => {
@@ -71,15 +77,31 @@ describe('answering', () => {
 
   it('connects a call accepted in the app without echoing the answer', async () => {
     const { callUi, handleAction } = createSubscribedCallUi();
+    callSystem.receivePush(CALL.callId);
 
     await callUi.reportAccepted(CALL);
 
     await waitFor(() => expect(callLibrary.fulfillIncomingCallConnected).toHaveBeenCalled());
     expect(handleAction).not.toHaveBeenCalled();
   });
+
+  it('connects an outgoing system call for an accepted call that never rang', async () => {
+    await createNativeCallUi().reportAccepted(CALL);
+
+    expect(callLibrary.reportOutgoingCallConnected).toHaveBeenCalledWith('session-1');
+  });
 });
 
 describe('ending', () => {
+  it('ends the outgoing system call of an accepted call', async () => {
+    const callUi = createNativeCallUi();
+    await callUi.reportAccepted(CALL);
+
+    await callUi.reportEnded(CALL.callId, 'remoteEnded');
+
+    expect(callLibrary.reportCallEnded).toHaveBeenCalledWith('session-1', 'remoteEnded');
+  });
+
   it('reports a hang-up in the system interface', () => {
     const { handleAction } = createSubscribedCallUi();
 

@@ -1,7 +1,10 @@
 import * as Calls from 'expo-callkit-telecom';
 import { AppState, Platform } from 'react-native';
-import type { AudioControls, NativeCall, NativeCallAction, NativeCallUi } from '../native-call-ui';
-import { createCallSessionRegistry } from './call-session-registry';
+import type { AudioControls, NativeCallAction, NativeCallUi } from '../native-call-ui';
+import { createCallSessionRegistry, getCallId } from './call-session-registry';
+
+/** With `hasVideo: true` the library never routes audio to the earpiece. */
+const CALL_OPTIONS = { hasVideo: false };
 
 type ActionHandler = (action: NativeCallAction) => void;
 
@@ -37,16 +40,7 @@ export function createNativeCallUi(): NativeCallUi {
   let pendingAnswer: { callId: string; requestId: string } | undefined;
   let acceptedCallId: string | undefined;
 
-  async function reportRinging({ callId, doorId, displayName }: NativeCall) {
-    if (await sessions.findSessionId(callId)) return;
-    await Calls.reportIncomingCall({
-      eventId: callId,
-      serverCallId: callId,
-      caller: { id: doorId, displayName },
-      // With `hasVideo: true` the library never routes audio to the earpiece.
-      hasVideo: false,
-    });
-  }
+  Calls.addOutgoingCallStartedListener(({ id }) => void Calls.reportOutgoingCallConnected(id));
 
   async function handleAnswer({ id, requestId }: Calls.CallAnsweredEvent, handler: ActionHandler) {
     const callId = await sessions.findCallId(id);
@@ -61,18 +55,30 @@ export function createNativeCallUi(): NativeCallUi {
   }
 
   return {
-    reportRinging,
+    async reportRinging({ callId, displayName }) {
+      if (await sessions.findSessionId(callId)) return;
+      const event = { eventId: callId, serverCallId: callId, caller: { id: callId, displayName } };
+      try {
+        await Calls.reportIncomingCall({ ...event, ...CALL_OPTIONS });
+      } catch {
+        // CallKit refuses a call in Do Not Disturb mode. The call screen shows it silently.
+      }
+    },
 
-    async reportAccepted(call) {
-      acceptedCallId = call.callId;
-      if (pendingAnswer?.callId === call.callId) {
+    async reportAccepted({ callId, displayName }) {
+      acceptedCallId = callId;
+      if (pendingAnswer?.callId === callId) {
         await Calls.fulfillIncomingCallConnected(pendingAnswer.requestId);
         return;
       }
-      // iOS enables WebRTC audio only inside a CallKit call, and the push may not have arrived.
-      await reportRinging(call);
-      const sessionId = await sessions.findSessionId(call.callId);
-      if (sessionId) await Calls.answerCall(sessionId);
+      const sessionId = await sessions.findSessionId(callId);
+      if (sessionId) {
+        await Calls.answerCall(sessionId);
+        return;
+      }
+      // WebRTC audio needs a system call, and this one has not rung there. Unlike an incoming
+      // call, an outgoing one is silent and is allowed in Do Not Disturb mode.
+      await Calls.startOutgoingCall({ id: callId, displayName }, CALL_OPTIONS);
     },
 
     async reportEnded(callId, reason) {
@@ -91,7 +97,7 @@ export function createNativeCallUi(): NativeCallUi {
       // The library queues an answer until its first listener, so none is added before `handler`.
       const answered = Calls.addCallAnsweredListener((event) => void handleAnswer(event, handler));
       const ended = Calls.addCallEndedListener(({ session }) => {
-        const callId = session.incomingCallEvent?.serverCallId;
+        const callId = getCallId(session);
         if (callId) handler({ type: 'hangUp', callId });
       });
       return () => {

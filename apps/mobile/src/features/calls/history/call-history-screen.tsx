@@ -1,7 +1,8 @@
 import { useCallPagesInfiniteQuery } from '@kalitka/api-client';
-import { ChipGroup, EmptyState } from '@kalitka/ui';
+import { ChipGroup, EmptyState, spacing } from '@kalitka/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { PagedLogScreen } from '@/components/paged-log-screen';
 import { AddressHeader } from '@/features/addresses/address-header';
 import { RequireAddress } from '@/features/addresses/require-address';
@@ -29,16 +30,14 @@ function CallHistory({ addressId }: { addressId: string }) {
   return (
     <PagedLogScreen
       header={<AddressHeader title={t('history.title')} />}
+      banner={<NotificationsBanner style={styles.banner} />}
       filters={
-        <>
-          <NotificationsBanner />
-          <ChipGroup
-            aria-label={t('history.filterLabel')}
-            options={FILTERS.map((value) => ({ value, label: t(`history.filters.${value}`) }))}
-            value={filter}
-            onChange={setFilter}
-          />
-        </>
+        <ChipGroup
+          aria-label={t('history.filterLabel')}
+          options={FILTERS.map((value) => ({ value, label: t(`history.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
       }
       query={query}
       getTimestamp={(call) => call.startedAt}
@@ -54,3 +53,7 @@ function CallHistory({ addressId }: { addressId: string }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.lg },
+});

@@ -3,16 +3,17 @@ import { Button, ListCard, ListRow } from '@kalitka/ui';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { formatUserName } from '@/features/auth/user-name';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { useCallAddressLine } from '../use-call-address-line';
 import { CallStatePill } from './call-state-pill';
-import { formatMemberName, formatTalkDuration } from './call-summary';
 import { RecordSnapshot } from './record-snapshot';
+import { formatTalkDuration } from './talk-duration';
 
 function getAnswererName({ answeredBy, endReason }: Call, t: TFunction<'calls'>): string | null {
   if (endReason === 'answered_on_handset') return t('record.handset');
   if (!answeredBy) return null;
-  return answeredBy.isCurrentUser ? t('record.you') : formatMemberName(answeredBy);
+  return answeredBy.isCurrentUser ? t('record.you') : formatUserName(answeredBy);
 }
 
 export function CallRecord({ call }: { call: Call }) {

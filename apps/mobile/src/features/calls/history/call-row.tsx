@@ -4,15 +4,19 @@ import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatUserName } from '@/features/auth/user-name';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { CallStatePill } from './call-state-pill';
-import { formatMemberName, formatTalkDuration } from './call-summary';
+import { formatTalkDuration } from './talk-duration';
+
+/** On a 320-point screen this moves every state's pill under the text, not only the long ones. */
+const MIN_TEXT_WIDTH = 110;
 
 function describeAnswerer({ answeredBy, endReason }: Call, t: TFunction<'calls'>): string | null {
   if (endReason === 'answered_on_handset') return t('history.onHandset');
   if (!answeredBy) return null;
   if (answeredBy.isCurrentUser) return t('history.byYou');
-  return t('history.byMember', { name: formatMemberName(answeredBy) });
+  return t('history.byMember', { name: formatUserName(answeredBy) });
 }
 
 export function CallRow({ call }: { call: Call }) {
@@ -26,6 +30,7 @@ export function CallRow({ call }: { call: Call }) {
     <ListRow
       title={call.doorName}
       subtitle={subtitle}
+      minTextWidth={MIN_TEXT_WIDTH}
       leading={
         <ImageTile
           uri={call.snapshotUrl}

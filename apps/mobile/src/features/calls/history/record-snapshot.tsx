@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 const DEFAULT_ASPECT_RATIO = 16 / 9;
-const ENLARGED_ASPECT_RATIO = 4 / 5;
+const ENLARGED_ASPECT_RATIO = 1;
 
-/** The whole snapshot, uncropped. Enlarging it zooms in on the centre, where the visitor stands. */
+/** Starts enlarged on the centre, where the visitor stands. Its button shows the whole frame. */
 export function RecordSnapshot({ url }: { url: string | null }) {
   const { t } = useTranslation('calls');
   const [imageAspectRatio, setImageAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
-  const [isEnlarged, setIsEnlarged] = useState(false);
+  const [isEnlarged, setIsEnlarged] = useState(true);
 
   return (
     <View>

@@ -13,11 +13,12 @@ interface CallLayoutProps {
   snapshotUrl: string | null;
   header: ReactNode;
   picture: ReactNode;
-  /** The notices and controls. */
+  notices: ReactNode;
+  /** The controls, or the outcome that replaces them. */
   children: ReactNode;
 }
 
-export function CallLayout({ snapshotUrl, header, picture, children }: CallLayoutProps) {
+export function CallLayout({ snapshotUrl, header, picture, notices, children }: CallLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { gap, padding, buttonSize, isLandscape } = useCallDimensions();
@@ -30,7 +31,8 @@ export function CallLayout({ snapshotUrl, header, picture, children }: CallLayou
   const controlsSpacing = { gap, minHeight: CONTROLS_BASE_HEIGHT + gap + buttonSize };
 
   return (
-    <View testID="call-screen" aria-modal style={styles.screen}>
+    // `tabIndex` gives the initial keyboard focus to the screen rather than to its first button.
+    <View testID="call-screen" aria-modal tabIndex={-1} style={styles.screen}>
       <Image source={snapshotUrl} blurRadius={BACKDROP_BLUR_RADIUS} style={styles.backdrop} />
       <View style={[styles.content, isLandscape && styles.landscapeContent, contentSpacing]}>
         {!isLandscape && header}
@@ -38,10 +40,11 @@ export function CallLayout({ snapshotUrl, header, picture, children }: CallLayou
         <ScrollView
           alwaysBounceVertical={false}
           style={isLandscape ? styles.content : styles.portraitPanel}
-          contentContainerStyle={[styles.controls, controlsSpacing]}
+          contentContainerStyle={[styles.panelContent, { gap }]}
         >
           {isLandscape && header}
-          {children}
+          {notices}
+          <View style={[styles.controls, controlsSpacing]}>{children}</View>
         </ScrollView>
       </View>
     </View>
@@ -49,10 +52,17 @@ export function CallLayout({ snapshotUrl, header, picture, children }: CallLayou
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  screen: {
+    flex: 1,
+    overflow: 'hidden',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    backgroundColor: colors.background,
+  },
   backdrop: { ...StyleSheet.absoluteFill, opacity: 0.2 },
   content: { flex: 1 },
   landscapeContent: { flexDirection: 'row' },
   portraitPanel: { flexGrow: 0 },
-  controls: { flexGrow: 1, justifyContent: 'center' },
+  panelContent: { flexGrow: 1, justifyContent: 'center' },
+  controls: { justifyContent: 'center' },
 }));

@@ -45,10 +45,11 @@ describe('ringing', () => {
 
   it('stops by itself when the timeout event never arrives', async () => {
     const { store } = await renderIdleApp();
-    jest.useFakeTimers();
+    await screen.findByText('No calls yet');
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
     act(() => void store.dispatch(callUpdated(buildCall())));
 
-    await act(async () => jest.advanceTimersByTime(65_000));
+    act(() => jest.advanceTimersByTime(65_000));
 
     expect(screen.getByText('Missed call')).toBeOnTheScreen();
   });

@@ -34,26 +34,28 @@ export function CallScreen({ call, coordinator }: CallScreenProps) {
       snapshotUrl={call.snapshotUrl}
       header={<CallHeader call={call} phase={phase} isConnecting={audio.status === 'connecting'} />}
       picture={<CallPicture call={call} isLive={phase !== 'ended'} />}
-    >
-      <WaitingCallBanner />
-      {outcome ? (
-        <CallOutcomeMessage outcome={outcome} />
-      ) : (
+      notices={
         <>
+          <WaitingCallBanner />
           <CallNotice
-            openError={openError}
+            openError={outcome ? undefined : openError}
             hasAcceptFailed={phase === 'ringing' && acceptStatus === 'failed'}
             audio={phase === 'talking' ? audio : undefined}
           />
-          <Button
-            label={t('live.open')}
-            icon="lock-open"
-            variant="contrast"
-            size="large"
-            isLoading={isOpening}
-            onPress={openDoor}
-          />
         </>
+      }
+    >
+      {outcome ? (
+        <CallOutcomeMessage outcome={outcome} />
+      ) : (
+        <Button
+          label={t('live.open')}
+          icon="lock-open"
+          variant="contrast"
+          size="large"
+          isLoading={isOpening}
+          onPress={openDoor}
+        />
       )}
       {phase === 'ringing' && (
         <RingingControls

@@ -32,12 +32,9 @@ export function useCallLifecycle(
   const { nativeCallUi } = useAdapters();
 
   const phase = getCallPhase(call, outcome);
-  const { id: callId, doorId } = call;
+  const callId = call.id;
   const displayName = `${call.doorName} · ${call.addressLabel}`;
-  const nativeCall = useMemo(
-    () => ({ callId, doorId, displayName }),
-    [callId, doorId, displayName],
-  );
+  const nativeCall = useMemo(() => ({ callId, displayName }), [callId, displayName]);
 
   useEffect(() => {
     if (phase !== 'ringing') return undefined;
