@@ -66,16 +66,15 @@ def test_signed_in_user_joins_at_once(holder_client, address, stranger_client, s
 
 
 def test_invitation_concurrent_with_the_first_sign_in_activates(
-    holder_client, address, anonymous_client, simulator
+    holder_client, address, anonymous_client, simulator, interleave_actions
 ):
     anonymous_client.post("/auth/code", json={"phone": INVITED_PHONE})
     body = {"phone": INVITED_PHONE, "code": read_sms_code(simulator, INVITED_PHONE)}
 
-    run_in_parallel(
-        [
-            partial(anonymous_client.post, "/auth/verify", json=body),
-            partial(invite_member, holder_client, address),
-        ]
+    interleave_actions(
+        partial(invite_member, holder_client, address),
+        partial(anonymous_client.post, "/auth/verify", json=body),
+        pause_after="kalitka.family.invitations.send_invitation",
     )
 
     assert list_values(holder_client, "/family", "state") == ["active"]

@@ -4,7 +4,6 @@ import pytest
 
 from kalitka.family.tasks import delete_revoked_members
 from tests.support.access import RESIDENT_PLATE, invite_member, list_values, post_face, read_error
-from tests.support.concurrency import run_in_parallel
 from tests.support.push import register_device
 
 
@@ -119,14 +118,16 @@ def test_revoking_keeps_the_members_face_at_their_own_flat(member_client, revoke
     assert simulator.scan_face(own_contract.contract_no)
 
 
-def test_enrolment_concurrent_with_the_revocation_leaves_no_face(
-    member_client, door, revoke_member, simulator, contract
+def test_enrolment_during_the_revocation_is_refused(
+    member_client, door, revoke_member, interleave_actions
 ):
-    run_in_parallel([partial(post_face, member_client, door), revoke_member])
+    response = interleave_actions(
+        revoke_member,
+        partial(post_face, member_client, door),
+        pause_after="kalitka.households.removal.delete_faces",
+    )
 
-    simulator.scan_face(contract.contract_no)
-
-    assert simulator.list_faces() == []
+    assert response.status_code == 404
 
 
 def test_revoking_purges_the_members_cache(member_client, revoke_member, socket_events):

@@ -16,4 +16,4 @@ class ContractChange(Model):
     account_id: Mapped[UUID] = mapped_column(
         ForeignKey("operator_accounts.id", ondelete="CASCADE"), unique=True
     )
-    failed_at: Mapped[datetime | None]
+    attempted_at: Mapped[datetime | None]
