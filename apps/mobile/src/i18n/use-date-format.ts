@@ -32,6 +32,8 @@ function createDateFormat(t: TFunction, language: string) {
 
   const formatDay = (instant: Instant) => capitalize(formatDayName(instant, t('dates.dayPattern')));
 
+  const formatInlineDay = (instant: Instant) => formatDayName(instant, 'D MMMM');
+
   return {
     /** `14:05` */
     formatTime,
@@ -39,7 +41,7 @@ function createDateFormat(t: TFunction, language: string) {
     formatTimeWithSeconds: (instant: Instant) => format(instant, 'HH:mm:ss'),
     /** `14:05` today, and `7 Jan` on any other day */
     formatTimeOrDate: (instant: Instant) =>
-      getRelativeDay(instant) === 'today' ? formatTime(instant) : format(instant, 'D MMM'),
+      getRelativeDay(instant) === 'today' ? formatTime(instant) : format(instant, 'D\u00a0MMM'),
     /** `Today` or `Thu 7 Jan` */
     formatDay,
     /** `Today` or `Thu 7` */
@@ -50,9 +52,11 @@ function createDateFormat(t: TFunction, language: string) {
       `${capitalize(format(instant, t('dates.dayPattern')))}, ${formatTime(instant)}`,
     /** `Today, 13:47` or `Thu 7 Jan, 13:47` */
     formatRelativeDateTime: (instant: Instant) => `${formatDay(instant)}, ${formatTime(instant)}`,
+    /** For the middle of a sentence: `today` or `7 January` */
+    formatInlineDay,
     /** For the middle of a sentence: `today at 13:47` or `7 January at 13:47` */
     formatInlineDateTime: (instant: Instant) =>
-      t('dates.dayAtTime', { day: formatDayName(instant, 'D MMMM'), time: formatTime(instant) }),
+      t('dates.dayAtTime', { day: formatInlineDay(instant), time: formatTime(instant) }),
   };
 }
 

@@ -51,7 +51,6 @@ export function FaceRow({ faces = [] }: { faces?: FaceProfile[] }) {
       icon="scan-outline"
       title={t('faces:title')}
       subtitle={face?.doorName ?? t('face.description')}
-      minTextWidth={120}
       trailing={face && <FaceStatusPill face={face} />}
       onPress={() => router.navigate('/faces')}
     />

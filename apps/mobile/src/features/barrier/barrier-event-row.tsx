@@ -1,5 +1,5 @@
 import type { BarrierEvent, BarrierSource } from '@kalitka/api-client';
-import { ListRow, StatusPill, spacing, type Tone } from '@kalitka/ui';
+import { ListRow, StatusPill, spacing, type Tone, useIsNarrowLayout } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_PLATE_WIDTH, NumberPlate } from '@/features/vehicles/number-plate';
@@ -15,12 +15,14 @@ const SOURCE_TONES: Record<BarrierSource, Tone> = {
 export function BarrierEventRow({ event }: { event: BarrierEvent }) {
   const { t } = useTranslation('barrier');
   const { formatTime } = useDateFormat();
+  const isNarrowLayout = useIsNarrowLayout();
   const { plate, direction, denialReason, source } = event;
   const outcome = denialReason ? t(`denialReasons.${denialReason}`) : t(`directions.${direction}`);
+  const icon = direction === 'in' ? 'enter-outline' : 'exit-outline';
 
   return (
     <ListRow
-      icon={direction === 'in' ? 'enter-outline' : 'exit-outline'}
+      icon={isNarrowLayout ? undefined : icon}
       iconTone="neutral"
       title={
         plate ? (

@@ -1,9 +1,17 @@
+import type { BarrierEvent } from '@kalitka/api-client';
 import { buildBarrierEvent } from '@test/api-stub';
 import { pressButton, selectOption } from '@test/interactions';
 import { apiStub, renderApp } from '@test/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
 const renderLog = () => renderApp({ route: '/barrier-log' });
+
+/** Adds `events` to the empty log on screen, as the server does after a webhook. */
+async function publishEvents(events: BarrierEvent[]) {
+  await screen.findByText('No cars yet');
+  apiStub.state.barrierEvents = events;
+  await apiStub.emit('resource.changed', { resource: 'barrier-log' });
+}
 
 it('shows the plate, direction, time and label of a passage', async () => {
   const at = new Date('2027-01-09T08:14').toISOString();
@@ -61,18 +69,15 @@ it('offers the whole log when a filter matches nothing', async () => {
 
 it('shows a new passage without a refresh', async () => {
   await renderLog();
-  await screen.findByText('No cars yet');
 
-  apiStub.state.barrierEvents = [buildBarrierEvent()];
-  await apiStub.emit('resource.changed', { resource: 'barrier-log' });
+  await publishEvents([buildBarrierEvent()]);
 
   expect(await screen.findByRole('img', { name: 'К456ЕН799' })).toBeOnTheScreen();
 });
 
 it('requests the next page with the cursor of the last one', async () => {
-  apiStub.state.barrierEvents = Array.from({ length: 31 }, () => buildBarrierEvent());
   await renderLog();
-  await apiStub.waitForSocket();
+  await publishEvents(Array.from({ length: 31 }, () => buildBarrierEvent()));
   await screen.findByRole('button', { name: 'Show earlier', busy: false });
 
   await pressButton('Show earlier');

@@ -1,6 +1,7 @@
 import { type Address, useDoorLogPagesInfiniteQuery } from '@kalitka/api-client';
-import { EmptyState, SkeletonList, Text } from '@kalitka/ui';
+import { Banner, EmptyState, SkeletonList, spacing } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { PagedLogScreen } from '@/components/paged-log-screen';
 import { AddressBackHeader } from '@/features/addresses/address-back-header';
 import { RequireAddress } from '@/features/addresses/require-address';
@@ -20,11 +21,9 @@ function DoorLog({ address }: { address: Address }) {
   return (
     <PagedLogScreen
       header={<AddressBackHeader title={t('title')} address={address} />}
-      filters={
+      banner={
         address.role === 'family' && (
-          <Text variant="detail" color="textSecondary">
-            {t('memberNotice')}
-          </Text>
+          <Banner tone="info" title={t('memberNotice')} style={styles.banner} />
         )
       }
       query={query}
@@ -37,3 +36,7 @@ function DoorLog({ address }: { address: Address }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.lg },
+});

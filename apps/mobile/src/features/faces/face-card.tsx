@@ -20,7 +20,12 @@ export function FaceCard({ face }: { face: FaceProfile }) {
   useEnrolmentFeedback(face.state);
 
   return (
-    <Card isHighlighted={face.state === 'pending'} style={styles.card}>
+    <Card
+      role="group"
+      aria-label={face.doorName}
+      isHighlighted={face.state === 'pending'}
+      style={styles.card}
+    >
       <View style={styles.header}>
         <Text role="heading" variant="rowTitle" style={styles.doorName}>
           {face.doorName}

@@ -9,9 +9,7 @@ const RING_RADIUS = 77;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const VIEWFINDER_PATH =
   'M-36-18v-6a12 12 0 0 1 12-12h6M18-36h6a12 12 0 0 1 12 12v6M36 18v6a12 12 0 0 1-12 12h-6M-18 36h-6a12 12 0 0 1-12-12v-6';
-const EYES_AND_NOSE_PATH = 'M-14-12v5M14-12v5M1-11v13q0 3-4 3';
-const SMILE_PATH = 'M-13 15q13 11 26 0';
-const FROWN_PATH = 'M-12 20q12-8 24 0';
+const SHOULDERS_PATH = 'M-20 24c2-9 10-13 20-13s18 4 20 13';
 
 const STATE_COLORS: Record<FaceState, { foreground: ColorName; background: ColorName }> = {
   none: { foreground: 'accent', background: 'accentSurface' },
@@ -47,8 +45,8 @@ export function FaceIllustration({ state, progress = 0, photoUrl }: FaceIllustra
             />
           )}
           <Path d={VIEWFINDER_PATH} />
-          <Path d={EYES_AND_NOSE_PATH} />
-          <Path d={state === 'failed' ? FROWN_PATH : SMILE_PATH} />
+          <Circle cy={-10} r={13} />
+          <Path d={SHOULDERS_PATH} />
         </G>
       </Svg>
       {photoUrl && (

@@ -49,12 +49,12 @@ describe("a member's screen", () => {
     expect(await screen.findByRole('button', { name: /2 cameras/ })).toBeOnTheScreen();
   });
 
-  it('disables Save once a change is undone', async () => {
+  it('hides Save once a change is undone', async () => {
     await toggleCheckbox('Playground');
 
     await toggleCheckbox('Playground');
 
-    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
   });
 
   it('keeps the selection when saving fails', async () => {

@@ -53,12 +53,13 @@ export function MemberForm({ address, member }: { address: Address; member: Fami
       footer={
         <>
           <ErrorBanner error={update.error} />
-          <OnlineButton
-            label={t('common:actions.save')}
-            isLoading={update.isLoading}
-            isDisabled={!hasUnsavedChanges}
-            onPress={saveCameras}
-          />
+          {hasUnsavedChanges && (
+            <OnlineButton
+              label={t('common:actions.save')}
+              isLoading={update.isLoading}
+              onPress={saveCameras}
+            />
+          )}
           <RevokeMemberButton member={member} />
         </>
       }

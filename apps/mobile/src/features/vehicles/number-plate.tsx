@@ -3,7 +3,7 @@ import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { splitPlate } from './plate';
 
 /** The width of the widest national plate at the regular size. */
-export const MAX_PLATE_WIDTH = 152;
+export const MAX_PLATE_WIDTH = 140;
 
 const SIZE_SCALES = { regular: 1, large: 1.5 };
 /** The largest scale at which a plate fits a card on a 320-point screen. */

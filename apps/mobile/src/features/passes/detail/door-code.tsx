@@ -5,7 +5,7 @@ import { copyText } from './copy-text';
 export function DoorCode({ code, isActive }: { code: string; isActive: boolean }) {
   const { t } = useTranslation('passes');
   const styles = useStyles();
-  const hint = t(isActive ? 'code.copyHint' : 'code.endedHint');
+  const hint = isActive ? t('code.copyHint') : undefined;
 
   return (
     <ScalePressable
@@ -28,9 +28,11 @@ export function DoorCode({ code, isActive }: { code: string; isActive: boolean }
       >
         {`${code.slice(0, 3)} ${code.slice(3)}`}
       </Text>
-      <Text variant="detail" color="textSecondary" align="center">
-        {hint}
-      </Text>
+      {hint && (
+        <Text variant="detail" color="textSecondary" align="center">
+          {hint}
+        </Text>
+      )}
     </ScalePressable>
   );
 }

@@ -1,4 +1,4 @@
-import type { GuestPass } from '@kalitka/api-client';
+import type { GuestPass, PassUse } from '@kalitka/api-client';
 import {
   buildError,
   buildParentsAddress,
@@ -21,6 +21,12 @@ async function renderPass(overrides?: Partial<GuestPass>) {
   const { adapters } = await renderApp({ route: `/passes/${pass.id}` });
   await screen.findByText(pass.guestName);
   return { pass, sharedTexts: adapters.textSharing.sharedTexts };
+}
+
+async function publishUses(pass: GuestPass, uses: PassUse[]) {
+  pass.useCount = uses.length;
+  apiStub.state.passUses = uses;
+  await apiStub.emit('resource.changed', { resource: 'passes' });
 }
 
 it('shares the link together with the door code', async () => {
@@ -100,17 +106,15 @@ it("keeps the server's state when the phone's clock is past the end", async () =
 it("shows the guest's arrival without a refresh", async () => {
   const { pass } = await renderPass();
 
-  pass.useCount = 1;
-  apiStub.state.passUses = [buildPassUse({ kind: 'drove_in' })];
-  await apiStub.emit('resource.changed', { resource: 'passes' });
+  await publishUses(pass, [buildPassUse({ kind: 'drove_in' })]);
 
   expect(await screen.findByText('Drove in')).toBeOnTheScreen();
 });
 
 it('loads earlier uses on request', async () => {
   const recentUses = Array.from({ length: 30 }, () => buildPassUse());
-  apiStub.state.passUses = [...recentUses, buildPassUse({ kind: 'drove_in' })];
-  await renderPass({ useCount: 31 });
+  const { pass } = await renderPass();
+  await publishUses(pass, [...recentUses, buildPassUse({ kind: 'drove_in' })]);
   await screen.findByRole('button', { name: 'Show earlier', busy: false });
 
   await pressButton('Show earlier');

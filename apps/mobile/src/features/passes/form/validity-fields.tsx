@@ -3,8 +3,8 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '@/components/date-time-field';
 import {
+  applyPreset,
   changeWindowStart,
-  createPresetWindow,
   DURATION_PRESETS,
   findMatchingPreset,
   type ValidityWindow,
@@ -31,7 +31,7 @@ export function ValidityFields({ value, error, onChange }: ValidityFieldsProps) 
             label: t(`form.presets.${preset}`),
           }))}
           value={findMatchingPreset(value)}
-          onChange={(preset) => onChange(createPresetWindow(preset, value.validFrom))}
+          onChange={(preset) => onChange(applyPreset(value, preset))}
         />
       </Field>
       <DateTimeField

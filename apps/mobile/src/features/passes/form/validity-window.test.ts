@@ -1,4 +1,5 @@
 import {
+  applyPreset,
   changeWindowStart,
   createPresetWindow,
   findMatchingPreset,
@@ -39,6 +40,17 @@ describe('createPresetWindow', () => {
 
   it('moves a start on another day to the present for "today"', () => {
     expect(createPresetWindow('today', new Date('2027-01-12T09:00')).validFrom).toEqual(NOW);
+  });
+});
+
+describe('applyPreset', () => {
+  it.each([
+    ['keeps a future start', '2027-01-09T18:00', new Date('2027-01-09T18:00')],
+    ['moves a past start to the present', '2027-01-09T09:00', NOW],
+  ])('%s', (_name, validFrom, expectedStart) => {
+    const validity = buildWindow(validFrom, '2027-01-09T22:00');
+
+    expect(applyPreset(validity, 'twoHours').validFrom).toEqual(expectedStart);
   });
 });
 

@@ -39,6 +39,12 @@ export function createPresetWindow(preset: DurationPreset, validFrom: Date): Val
   };
 }
 
+/** A start that has passed, as in a form left open, moves to the present. */
+export function applyPreset({ validFrom }: ValidityWindow, preset: DurationPreset) {
+  const now = getCurrentMinute();
+  return createPresetWindow(preset, validFrom < now ? now : validFrom);
+}
+
 export function findMatchingPreset({ validFrom, validTo }: ValidityWindow) {
   return DURATION_PRESETS.find((preset) =>
     dayjs(validTo).isSame(createPresetWindow(preset, validFrom).validTo),

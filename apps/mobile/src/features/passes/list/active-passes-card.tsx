@@ -37,6 +37,7 @@ export function ActivePassesCard({ addressId }: { addressId: string }) {
           label={t('common:actions.seeAll')}
           aria-label={t('seeAll')}
           onPress={() => router.navigate('/passes')}
+          style={styles.link}
         />
       </View>
       <QueryContent
@@ -79,5 +80,6 @@ function PassRows({ passes }: { passes: GuestPass[] }) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
+  link: { alignItems: 'flex-end' },
   rows: { marginVertical: -spacing.sm },
 });

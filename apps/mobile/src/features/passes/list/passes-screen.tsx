@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedLogScreen } from '@/components/paged-log-screen';
 import { AddressBackHeader } from '@/features/addresses/address-back-header';
 import { RequireHolder } from '@/features/addresses/require-holder';
+import { useDateFormat } from '@/i18n/use-date-format';
 import { NewPassButton } from './new-pass-button';
 import { PassRow } from './pass-row';
 
@@ -19,6 +20,7 @@ export function PassesScreen() {
 
 function PassList({ address }: { address: Address }) {
   const { t } = useTranslation('passes');
+  const { formatInlineDay } = useDateFormat();
   const [state, setState] = useState<PassState>('active');
   const query = usePassPagesInfiniteQuery({ addressId: address.id, state });
 
@@ -36,6 +38,7 @@ function PassList({ address }: { address: Address }) {
       footer={<NewPassButton />}
       query={query}
       getTimestamp={(pass) => pass.createdAt}
+      formatDayTitle={(createdAt) => t('createdOn', { day: formatInlineDay(createdAt) })}
       renderItem={(pass) => <PassRow pass={pass} />}
       skeleton={<SkeletonList />}
       emptyState={
