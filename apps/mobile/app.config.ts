@@ -31,7 +31,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
 ];
 
 const plugins: ExpoConfig['plugins'] = [
-  'expo-router',
+  ['expo-router', { sitemap: false }],
   ['expo-localization', { supportedLocales: ['en', 'ru'] }],
   ['expo-secure-store', { faceIDPermission: false }],
   // Android's Core-Telecom library requires API level 26.

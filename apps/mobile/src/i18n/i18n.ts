@@ -1,7 +1,5 @@
 // Hermes has no Intl.PluralRules, which i18next needs for Russian plurals.
-import '@formatjs/intl-pluralrules/polyfill-force';
-import '@formatjs/intl-pluralrules/locale-data/en';
-import '@formatjs/intl-pluralrules/locale-data/ru';
+import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { getDeviceLanguage } from './language';
