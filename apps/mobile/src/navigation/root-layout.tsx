@@ -10,12 +10,13 @@ import * as SystemUi from 'expo-system-ui';
 import { useEffect, useMemo } from 'react';
 import { useAppServices } from '@/app-services';
 import { ToastHost } from '@/components/toast';
+import { useAppStateChange } from '@/hooks/use-app-state-change';
 import { useAppSelector } from '@/store/hooks';
 import { selectUserId } from '@/store/session-slice';
 import { STACK_OPTIONS } from './stack-options';
 
 export function RootLayout() {
-  const { connectivityMonitor } = useAppServices();
+  const { connectivityMonitor, persistor } = useAppServices();
   const { colors, colorScheme } = useTheme();
   const isSignedIn = useAppSelector(selectUserId) !== null;
   const isDark = colorScheme === 'dark';
@@ -29,6 +30,10 @@ export function RootLayout() {
   useEffect(() => {
     void SystemUi.setBackgroundColorAsync(colors.background);
   }, [colors]);
+  // Writes to storage are throttled, and the system can end a background app at any moment.
+  useAppStateChange((appState) => {
+    if (appState !== 'active') void persistor.flush();
+  });
 
   return (
     <NavigationThemeProvider value={navigationTheme}>

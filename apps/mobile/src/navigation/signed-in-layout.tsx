@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useLinkAccountRedirect } from '@/features/accounts/use-link-account-redirect';
+import { usePurgeOnLostAddress } from '@/features/addresses/use-purge-on-lost-address';
 import { CallOverlay } from '@/features/calls/live/call-overlay';
 import { DoorQuickActions } from '@/features/doors/door-quick-actions';
 import { usePushNotifications } from '@/features/notifications/use-push-notifications';
@@ -20,6 +21,7 @@ export function SignedInLayout() {
 
 function SignedInStack() {
   useLiveUpdates();
+  usePurgeOnLostAddress();
   useLanguageSync();
   usePushNotifications();
   useLinkAccountRedirect();

@@ -10,7 +10,7 @@ const persistConfig: PersistConfig<RootState> = {
   storage: AsyncStorage,
   whitelist: ['api', 'preferences', 'session'],
   transforms: [createTransform(buildCacheSnapshot, null, { whitelist: ['api'] })],
-  throttle: 250,
+  throttle: 100,
   // After a timeout, redux-persist would overwrite the stored session with the initial state.
   timeout: 0,
 };

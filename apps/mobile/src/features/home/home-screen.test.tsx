@@ -1,7 +1,9 @@
 import { buildError, buildParentsAddress } from '@test/api-stub';
 import { pressButton, selectOption } from '@test/interactions';
+import { setNetworkConnected } from '@test/network';
 import { apiStub, renderApp, restartApp } from '@test/render-app';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 beforeEach(() => {
   apiStub.state.addresses.push(buildParentsAddress({ role: 'family' }));
@@ -47,6 +49,19 @@ it('activates the first address when access to the active one is revoked', async
 
   expect(await screen.findByRole('radio', { name: /^Home/, checked: true })).toBeOnTheScreen();
   expect(screen.queryByText('Parents')).not.toBeOnTheScreen();
+});
+
+it('deletes cached images when an address was lost while the app was closed', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockClear();
+  await renderApp();
+  await screen.findByText('Parents');
+  setNetworkConnected(false);
+  apiStub.state.addresses.pop();
+
+  await restartApp();
+  setNetworkConnected(true);
+
+  await waitFor(() => expect(clearDiskCache).toHaveBeenCalledTimes(1));
 });
 
 it('switches the active address from the overline of another tab', async () => {
