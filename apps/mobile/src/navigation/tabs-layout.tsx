@@ -1,4 +1,4 @@
-import { Icon, Text, useTheme } from '@kalitka/ui';
+import { Icon, spacing, Text, useTheme } from '@kalitka/ui';
 import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -26,6 +26,7 @@ export function TabsLayout() {
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
+          paddingHorizontal: spacing.xs,
           backgroundColor: colors.surface,
           borderColor: colors.border,
         },

@@ -4,7 +4,7 @@ import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-na
 
 const PALETTES = {
   light: {
-    skyTop: '#FFE9DC',
+    skyTop: '#FFDCCB',
     skyBottom: '#FFC4B5',
     sun: '#FFF8F0',
     farWall: '#F7AE9F',
@@ -13,8 +13,8 @@ const PALETTES = {
     litWindow: '#FFC857',
     tree: '#3FA585',
     farTree: '#7CC4A4',
-    ground: '#F3DDD2',
-    path: '#FFFAF7',
+    ground: '#E3B5A3',
+    path: '#F6D9CB',
     fence: '#26344A',
   },
   dark: {
