@@ -101,7 +101,7 @@ def handle_integrity_error(error: sqlalchemy_errors.IntegrityError) -> Response:
 
 def handle_concurrent_deletion(error: sqlalchemy_errors.SQLAlchemyError) -> Response:
     """An unlink or a sign-out can delete a row between the access check and the row's use."""
-    logger.warning("row_deleted_during_request", exc_info=error)
+    logger.warning("row_deleted_during_request", error=repr(error))
     return handle_api_error(NotFoundError("The resource was deleted during the request"))
 
 

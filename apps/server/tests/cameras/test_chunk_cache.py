@@ -1,4 +1,5 @@
 import os
+import time
 from unittest.mock import Mock
 
 import pytest
@@ -17,8 +18,9 @@ def write_chunk(path):
     path.write_bytes(bytes(CHUNK_BYTES))
 
 
-def write_old_chunk(path, modified_at):
+def write_old_chunk(path, age_seconds):
     write_chunk(path)
+    modified_at = time.time() - age_seconds
     os.utime(path, (modified_at, modified_at))
 
 
@@ -36,13 +38,21 @@ def test_cached_file_is_written_once(chunk_cache):
 
 
 def test_least_recently_used_file_is_evicted(chunk_cache):
-    write_old_chunk(chunk_cache.directory / "a.mp4", modified_at=1)
-    write_old_chunk(chunk_cache.directory / "b.mp4", modified_at=2)
+    write_old_chunk(chunk_cache.directory / "a.mp4", age_seconds=20)
+    write_old_chunk(chunk_cache.directory / "b.mp4", age_seconds=10)
     chunk_cache.get_or_create("a.mp4", write_chunk)
 
     chunk_cache.get_or_create("c.mp4", write_chunk)
 
     assert list_file_names(chunk_cache) == {"a.mp4", "c.mp4"}
+
+
+def test_file_unused_for_a_day_is_evicted_from_a_cache_with_free_space(chunk_cache):
+    write_old_chunk(chunk_cache.directory / "a.mp4", age_seconds=24 * 60 * 60)
+
+    chunk_cache.get_or_create("b.mp4", write_chunk)
+
+    assert list_file_names(chunk_cache) == {"b.mp4"}
 
 
 def test_file_larger_than_the_cache_is_still_returned(tmp_path):
@@ -71,7 +81,7 @@ def test_download_in_progress_is_not_evicted(tmp_path):
 
 
 def test_download_of_a_killed_process_is_evicted(tmp_path):
-    write_old_chunk(tmp_path / "abandoned.partial", modified_at=1)
+    write_old_chunk(tmp_path / "abandoned.partial", age_seconds=61)
 
     ChunkCache(tmp_path, max_bytes=CHUNK_BYTES).get_or_create("a.mp4", write_chunk)
 

@@ -6,7 +6,7 @@ from flask import Blueprint, Response
 from kalitka.authorization.caller import get_caller, get_user_rate_limit_key
 from kalitka.core.openapi import define_operation
 from kalitka.core.public_views import allow_anonymous
-from kalitka.core.rate_limits import limiter
+from kalitka.core.rate_limits import limit_by_key, limiter
 from kalitka.core.schemas import AddressQuery
 from kalitka.faces import enrolment, queries, schemas, service
 from kalitka.media.urls import authenticate_media_token
@@ -49,6 +49,6 @@ def delete_face(face_id: UUID) -> None:
 def get_face_photo(token: str) -> Response:
     media_request = authenticate_media_token(queries.FACE_MEDIA_TYPE, token)
     user_id = media_request.caller.user_id
-    with limiter.limit(PHOTO_LIMIT_PER_USER, key_func=lambda: str(user_id)):
+    with limit_by_key(PHOTO_LIMIT_PER_USER, user_id):
         photo = service.fetch_photo(user_id, media_request.resource_id)
     return Response(photo, mimetype="image/jpeg")

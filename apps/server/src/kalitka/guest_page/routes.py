@@ -14,7 +14,7 @@ from werkzeug.exceptions import HTTPException
 from kalitka.core.clock import get_current_time
 from kalitka.core.errors import BadGatewayError, NotFoundError
 from kalitka.core.public_views import allow_anonymous
-from kalitka.core.rate_limits import limiter
+from kalitka.core.rate_limits import limit_by_key, limiter
 from kalitka.guest_page import service
 from kalitka.guest_page.rendering import render_notice, render_pass, select_language
 from kalitka.guest_page.schemas import OpenDoorForm
@@ -38,8 +38,7 @@ blueprint = Blueprint(
 @limiter.limit(REQUEST_LIMIT_PER_CLIENT_ADDRESS)
 def show_pass(token: str) -> Response:
     guest_pass = service.require_pass(token)
-    # The key is the pass's id, because the limiter logs the keys that exceed a limit.
-    with limiter.limit(VIEW_LIMIT_PER_PASS, key_func=lambda: str(guest_pass.id)):
+    with limit_by_key(VIEW_LIMIT_PER_PASS, guest_pass.id):
         state = guest_pass.get_state(get_current_time())
         if state is not PassState.ACTIVE:
             return render_notice(state, HTTPStatus.GONE)
@@ -57,7 +56,7 @@ def open_door(token: str) -> Response:
     form = OpenDoorForm.model_validate(request.form.to_dict())
     if guest_pass.is_valid_at(get_current_time()):
         with (
-            limiter.limit(OPEN_LIMIT_PER_PASS, key_func=lambda: str(guest_pass.id)),
+            limit_by_key(OPEN_LIMIT_PER_PASS, guest_pass.id),
             suppress(BadGatewayError),
         ):
             service.open_guest_door(guest_pass, form)

@@ -12,6 +12,7 @@ from kalitka.authorization.locks import lock_account, lock_accounts
 from kalitka.core.database import commit_transaction, db
 from kalitka.family.models import FamilyMember
 from kalitka.family.service import lock_member, mark_member_revoked
+from kalitka.households.models import ContractChange
 from kalitka.households.removal import remove_household, remove_member_access
 from kalitka.households.sessions import delete_sessions, list_session_ids
 from kalitka.realtime.events import Resource, announce_change
@@ -29,6 +30,8 @@ def link_account(user_id: UUID, request: schemas.LinkAccountRequest) -> schemas.
     ):
         remove_household(previous_account)
     result = add_account(user_id, request.operator, contract)
+    # A `contract.changed` since the verification found no account, so the contract is refetched.
+    db.session.add(ContractChange(account_id=result.account.id))
     commit_transaction()
     return result
 

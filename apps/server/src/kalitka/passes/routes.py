@@ -9,7 +9,8 @@ from kalitka.core.pagination import PageQuery
 from kalitka.core.rate_limits import limiter
 from kalitka.passes import queries, schemas, service, uses
 
-CREATE_LIMIT_PER_USER = "200/hour"
+# A revoked code stays reserved until it expires, and neighbours share one million codes.
+CREATE_LIMIT_PER_USER = "200/day"
 
 blueprint = Blueprint("passes", __name__)
 

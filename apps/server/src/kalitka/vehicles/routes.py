@@ -9,7 +9,7 @@ from kalitka.core.rate_limits import limiter
 from kalitka.core.schemas import AddressQuery
 from kalitka.vehicles import schemas, service
 
-ADD_LIMIT_PER_USER = "100/hour"
+ADD_LIMIT_PER_USER = "100/day"
 
 blueprint = Blueprint("vehicles", __name__)
 

@@ -46,7 +46,7 @@ def receive_webhook(operator_id: str) -> Response:
 @blueprint.errorhandler(IntegrityError)
 def request_redelivery(error: IntegrityError) -> Response:
     """One of the event's addresses was unlinked meanwhile, and the others still need the event."""
-    logger.warning("webhook_conflict", exc_info=error)
+    logger.warning("webhook_conflict", error=repr(error))
     return handle_api_error(ServiceUnavailableError("The event conflicts with a concurrent change"))
 
 
