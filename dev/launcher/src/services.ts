@@ -29,13 +29,14 @@ export function listServerServices(python: string, isReloadEnabled: boolean): Se
         ' --pool threads --concurrency 4 --without-gossip --without-mingle',
     );
 
+  // SIGHUP from a closed terminal would end watchfiles but only reload its child, orphaning it.
   // `exec` replaces the shell, so the launcher waits for the service itself to exit.
   return [
     {
       name: 'server',
       command: runWithReload(
         `gunicorn dev.wsgi:app --bind ${lanHost ? '0.0.0.0' : '127.0.0.1'}:${ports.server}` +
-          ' --worker-class gevent --keep-alive 75 --graceful-timeout 1 --log-level warning' +
+          ' --worker-class gevent --keep-alive 75 --graceful-timeout 3 --log-level warning' +
           ' --no-control-socket',
       ),
       port: ports.server,
@@ -52,7 +53,11 @@ export function listServerServices(python: string, isReloadEnabled: boolean): Se
     { name: 'sms', command: runModule('dev.fake_sms_gateway'), port: ports.smtp },
     { name: 's3', command: runModule('dev.fake_s3'), port: ports.s3 },
     { name: 'simulator', command: runModule('dev.simulator'), port: ports.simulator },
-  ].map((service) => ({ ...service, command: `exec ${service.command}`, cwd: SERVER_DIRECTORY }));
+  ].map((service) => ({
+    ...service,
+    command: `trap '' HUP; exec ${service.command}`,
+    cwd: SERVER_DIRECTORY,
+  }));
 }
 
 export function buildPreviewService(isStatic: boolean): Service {

@@ -90,11 +90,17 @@ const stack = concurrently(services, {
 });
 stack.result.finally(() => process.exit(isStopRequested ? 0 : 1));
 
+function stopServices(): void {
+  for (const command of stack.commands) command.kill('SIGTERM');
+}
+// concurrently forwards SIGHUP unchanged, and gunicorn and Celery take it as a reload request.
+process.on('SIGHUP', stopServices);
+
 try {
   await waitForServices(services);
   if (!options.without.includes('seed')) await seedStack(python);
   printAddresses();
 } catch {
   if (!isStopRequested) console.error('Seeding failed; stopping the stack.');
-  for (const command of stack.commands) command.kill();
+  stopServices();
 }
