@@ -2,7 +2,7 @@ import './network';
 import './router';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { cleanup, configure, screen } from '@testing-library/react-native';
+import { cleanupAsync, configure, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -41,7 +41,7 @@ afterEach(async () => {
 });
 
 async function stopApp() {
-  cleanup();
+  await cleanupAsync();
   // A pending write of this app must not reach the storage after the next one has started.
   runningApp?.persistor.pause();
   await runningApp?.persistor.flush();
@@ -103,7 +103,7 @@ export function renderApp({
   ...options
 }: RenderAppOptions = {}) {
   const adapters = { ...createFakeAdapters(), ...options.adapters };
-  if (isSignedIn) adapters.tokenStorage.tokens = { ...apiStub.state.tokens };
+  if (isSignedIn) adapters.tokenStorage.tokens ??= { ...apiStub.state.tokens };
 
   return startApp(route, adapters, [
     ...(isSignedIn ? [sessionStarted(apiStub.state.profile.id)] : []),
