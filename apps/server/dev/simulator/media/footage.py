@@ -12,6 +12,7 @@ LOOP_SECONDS = 12
 # Each loop is published to the MediaMTX path with the same name.
 STREAM_PATHS = sorted(path.stem for path in FOOTAGE_DIRECTORY.glob("*.mp4"))
 PANEL_STREAM_PATH = "entrance"
+TIMECODE_PATH_PREFIX = "timecode-"
 
 
 def get_footage_path(stream_path: str) -> Path:
@@ -24,6 +25,9 @@ def read_visitor_photo(visitor_number: int = 1) -> bytes:
 
 
 def capture_frame(stream_path: str, instant: datetime) -> bytes:
+    if stream_path.startswith(TIMECODE_PATH_PREFIX):
+        # A timecode archive replaces a living-room camera's recordings and has no loop of its own.
+        stream_path = "living-room"
     return _encode_keyframe(stream_path, int(instant.timestamp()) % LOOP_SECONDS)
 
 

@@ -9,13 +9,13 @@ from subprocess import Popen
 
 from dev.ports import LAN_HOST, LOOPBACK_HOST, PUBLIC_BIND_HOST
 from dev.recordings.segments import SEGMENT_DURATION
+from dev.simulator.media.footage import TIMECODE_PATH_PREFIX
 from dev.simulator.media.processes import run_process, wait_for_port
 from dev.simulator.settings import HLS_SECRET, MEDIAMTX_PASSWORD, MEDIAMTX_USERNAME, MediaMtxPorts
 
 PUBLISHER_USERNAME = "publisher"
 PUBLISHER_PASSWORD = "development-only-publisher-password"
 RECORDINGS_DIRECTORY_NAME = "recordings"
-TIMECODE_PATH_PREFIX = "timecode-"
 
 
 def get_publish_url(ports: MediaMtxPorts, stream_path: str) -> str:

@@ -6,7 +6,7 @@ from flask import Blueprint, Response
 
 from dev.recordings.timecode import write_timecode_recording
 from dev.simulator.contracts import queue_change_event
-from dev.simulator.media.mediamtx import TIMECODE_PATH_PREFIX
+from dev.simulator.media.footage import TIMECODE_PATH_PREFIX
 from dev.simulator.routes.context import build_response, get_simulator, parse_body
 from dev.simulator.schemas import RecordingRequest
 
