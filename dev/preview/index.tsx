@@ -12,6 +12,7 @@ import { browserSystemSettings } from './src/adapters/system-settings';
 import { browserTextSharing } from './src/adapters/text-sharing';
 import { browserTokenStorage } from './src/adapters/token-storage';
 import { browserWebRtc } from './src/adapters/web-rtc';
+import { ignorePlayRejections } from './src/media-rejections';
 import { serverUrl } from './src/service-urls';
 import { startSmsBanner } from './src/sms-banner';
 
@@ -28,5 +29,6 @@ const adapters: PlatformAdapters = {
   webRtc: browserWebRtc,
 };
 
+ignorePlayRejections();
 startSmsBanner();
 registerRootComponent(() => <App adapters={adapters} apiBaseUrl={serverUrl} />);

@@ -27,6 +27,13 @@ const ARCHIVE_SECONDS = 720;
 const SEEK_TOLERANCE_SECONDS = 1;
 export const GAP = { start: 400, end: 545 };
 
+/** Runs in the page. A canvas can read a cross-origin video only if it was loaded with CORS. */
+function enableVideoCors() {
+  const createElement = document.createElement.bind(document);
+  document.createElement = (tagName: string) =>
+    Object.assign(createElement(tagName), tagName === 'video' && { crossOrigin: 'anonymous' });
+}
+
 /** Runs in the page. A frame is 40 vertical bars: its Unix time in tenths of a second, in binary. */
 function recordDisplayedTimecodes() {
   const bitCount = 40;
@@ -71,6 +78,7 @@ export const test = baseTest.extend<{ archive: TimecodeArchive }>({
     });
     const { items } = await resident.api.get<{ items: Camera[] }>('/cameras');
     const camera = items.find(({ group }) => group === 'personal');
+    await page.addInitScript(enableVideoCors);
     await page.addInitScript(recordDisplayedTimecodes);
 
     async function listDisplayedOffsets() {

@@ -1,7 +1,8 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { apiStub, PARKING_CAMERA_ID } from './api-stub';
 import { type FakeVideoPlayer, mountedVideoPlayers } from './expo-video-mock';
+import { fillField, pressButton } from './interactions';
 import { renderApp } from './render-app';
 
 export const LIVE_STREAM = 'index.m3u8';
@@ -46,16 +47,9 @@ export async function loadVideo(uriSuffix: string): Promise<FakeVideoPlayer> {
   return player;
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 /** Opens the picker behind the button `name`, and confirms `date`. */
 export async function pickDateTime(name: string | RegExp, date: dayjs.Dayjs): Promise<void> {
   await pressButton(name);
-  await userEvent.paste(
-    await screen.findByLabelText('Date and time'),
-    date.format('YYYY-MM-DDTHH:mm'),
-  );
+  await fillField('Date and time', date.format('YYYY-MM-DDTHH:mm'));
   await pressButton('Done');
 }

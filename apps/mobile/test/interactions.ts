@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 export async function selectOption(name: string | RegExp) {

@@ -1,12 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
-import { AppState } from 'react-native';
-import { useAppStateChange } from './use-app-state-change';
+import { useIsInBackground } from './use-is-in-background';
 
 /** False while another screen covers this one, and while the app is in the background. */
 export function useIsScreenVisible(): boolean {
   const isFocused = useIsFocused();
-  const [isInBackground, setIsInBackground] = useState(AppState.currentState === 'background');
-  useAppStateChange((appState) => setIsInBackground(appState === 'background'));
+  const isInBackground = useIsInBackground();
   return isFocused && !isInBackground;
 }

@@ -1,4 +1,11 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import {
+  type LayoutRectangle,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { SCREEN_MARGIN, spacing } from '../theme/tokens';
 import { CHIP_TOUCH_PADDING, Chip } from './chip';
 import type { OptionGroupProps, OptionValue } from './option-group';
@@ -16,13 +23,28 @@ export function ChipGroup<Value extends OptionValue>({
   'aria-label': accessibleName,
   style,
 }: ChipGroupProps<Value>) {
+  const scrollView = useRef<ScrollView>(null);
+  const chipLayouts = useRef(new Map<Value | null | undefined, LayoutRectangle>());
+  const { width: windowWidth } = useWindowDimensions();
+
+  // The selection can change without a press, to a chip that is scrolled out of view.
+  useEffect(() => {
+    const layout = chipLayouts.current.get(value);
+    if (layout)
+      scrollView.current?.scrollTo({ x: Math.max(0, layout.x - (windowWidth - layout.width) / 2) });
+  }, [value, windowWidth]);
+
   const chips = options.map((option) => (
-    <Chip
+    <View
       key={option.value}
-      label={option.label}
-      isSelected={option.value === value}
-      onPress={() => onChange(option.value)}
-    />
+      onLayout={({ nativeEvent }) => chipLayouts.current.set(option.value, nativeEvent.layout)}
+    >
+      <Chip
+        label={option.label}
+        isSelected={option.value === value}
+        onPress={() => onChange(option.value)}
+      />
+    </View>
   ));
   return (
     <View
@@ -34,6 +56,7 @@ export function ChipGroup<Value extends OptionValue>({
         chips
       ) : (
         <ScrollView
+          ref={scrollView}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"

@@ -1,6 +1,7 @@
 import type { ClipExport } from '@kalitka/api-client';
 import { buildError, buildReadyExport, PARKING_CAMERA_ID } from '@test/api-stub';
-import { getYesterdayAt, pickDateTime, pressButton, renderPlayer } from '@test/camera-player';
+import { getYesterdayAt, pickDateTime, renderPlayer } from '@test/camera-player';
+import { pressButton } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
 import { apiStub } from '@test/render-app';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
@@ -44,7 +45,7 @@ it('refuses a range over 10 minutes without sending it', async () => {
   await pickDateTime(/^End/, getYesterdayAt('14:00'));
   await pressButton('Download');
 
-  expect(await screen.findByText('A fragment can be up to 10 minutes long')).toBeOnTheScreen();
+  expect(await screen.findByText('A fragment can be up to 10 minutes long.')).toBeOnTheScreen();
   expect(apiStub.getRequests('POST /exports')).toHaveLength(0);
 });
 
@@ -99,5 +100,5 @@ it('disables the request offline', async () => {
 
   setNetworkConnected(false);
 
-  expect(await screen.findByRole('button', { name: 'Needs internet' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Download' })).toBeDisabled();
 });

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Camera, type ClipExport, useCreateExportMutation } from '@kalitka/api-client';
-import { Banner, Button, Divider, Sheet } from '@kalitka/ui';
+import { Banner, Divider, Sheet } from '@kalitka/ui';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { applyFieldErrors } from '@/components/apply-field-errors';
-import { useIsOnline } from '@/connectivity/use-is-online';
+import { OnlineButton } from '@/components/online-button';
 import { getErrorMessage } from '@/i18n/error-messages';
 import { ClipRangeFields } from './clip-range-fields';
 import { type ClipRange, createClipRange, createClipRangeSchema } from './clip-range-schema';
@@ -42,8 +42,7 @@ function ExportForm({
   initialStart,
   availableFrom,
 }: DownloadFragmentSheetProps) {
-  const { t } = useTranslation(['clips', 'common']);
-  const isOnline = useIsOnline();
+  const { t } = useTranslation('clips');
   const [createExport] = useCreateExportMutation();
   const [clipExport, setClipExport] = useState<ClipExport | null>(null);
   const form = useForm<ClipRange>({
@@ -84,11 +83,10 @@ function ExportForm({
           />
         </>
       ) : (
-        <Button
-          label={isOnline ? t('download.submit') : t('common:offline.required')}
+        <OnlineButton
+          label={t('download.submit')}
           icon="download-outline"
           isLoading={isSubmitting}
-          isDisabled={!isOnline}
           onPress={form.handleSubmit(requestExport)}
         />
       )}

@@ -1,6 +1,6 @@
 import type { ClipExport } from '@kalitka/api-client';
 import { buildExport, buildReadyExport } from '@test/api-stub';
-import { pressButton } from '@test/camera-player';
+import { pressButton } from '@test/interactions';
 import { apiStub, renderApp } from '@test/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 import type { FileSharing } from '@/platform/file-sharing';
@@ -75,7 +75,7 @@ it('reports a failed download', async () => {
 
   await pressButton('Share');
 
-  expect(await screen.findByText('Could not get the file')).toBeOnTheScreen();
+  expect(await screen.findByText('Couldn’t get the file')).toBeOnTheScreen();
 });
 
 it('offers a new export when the file has expired in the meantime', async () => {

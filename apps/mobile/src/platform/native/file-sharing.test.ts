@@ -47,6 +47,20 @@ it.each([
   expect(earlierFile.exists).toBe(exists);
 });
 
+it('deletes a recent download on deleteDownloads', async () => {
+  const file = new File((await downloadClip()).uri);
+
+  nativeFileSharing.deleteDownloads();
+
+  expect(file.exists).toBe(false);
+});
+
+it('tolerates deleteDownloads without a download directory', () => {
+  nativeFileSharing.deleteDownloads();
+
+  expect(nativeFileSharing.deleteDownloads).not.toThrow();
+});
+
 it('passes the downloaded file to the share sheet', async () => {
   const file = await downloadClip();
 

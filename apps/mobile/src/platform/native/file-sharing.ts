@@ -6,6 +6,10 @@ import type { FileSharing } from '../file-sharing';
 const DOWNLOAD_LIFETIME_MS = 24 * 60 * 60 * 1000;
 const PICKER_CANCELLATION_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 
+function getDownloadDirectory(): Directory {
+  return new Directory(Paths.cache, 'downloads');
+}
+
 function deleteExpiredDownloads(directory: Directory): void {
   for (const entry of directory.list()) {
     if (entry instanceof File && (entry.lastModified ?? 0) < Date.now() - DOWNLOAD_LIFETIME_MS) {
@@ -25,7 +29,7 @@ function isPickerCancellation(error: unknown): boolean {
 
 export const nativeFileSharing: FileSharing = {
   async downloadFile({ url, name, mimeType, signal, onProgress }) {
-    const directory = new Directory(Paths.cache, 'downloads');
+    const directory = getDownloadDirectory();
     directory.create({ idempotent: true });
     deleteExpiredDownloads(directory);
 
@@ -37,6 +41,11 @@ export const nativeFileSharing: FileSharing = {
       },
     });
     return { uri: file.uri, name, mimeType };
+  },
+
+  deleteDownloads() {
+    const directory = getDownloadDirectory();
+    if (directory.exists) directory.delete();
   },
 
   shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),

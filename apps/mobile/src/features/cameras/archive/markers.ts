@@ -20,7 +20,7 @@ export function findNextMarker(ascendingMarkers: Marker[], time: UnixTime) {
   return ascendingMarkers.find((marker) => marker.time > time + NEXT_MARKER_MARGIN_SECONDS);
 }
 
-/** Returns the markers inside `range`, without those that would overlap an earlier one. */
+/** Returns the markers inside `range`, thinned to at least `minSpacingSeconds` apart. */
 export function selectVisibleMarkers(
   ascendingMarkers: Marker[],
   range: TimeRange,

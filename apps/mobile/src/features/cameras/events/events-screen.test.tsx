@@ -1,5 +1,6 @@
 import { buildCamera, buildCameraEvent, PARKING_CAMERA_ID } from '@test/api-stub';
-import { findVideoPlayer, getChunkName, getYesterdayAt, pressButton } from '@test/camera-player';
+import { findVideoPlayer, getChunkName, getYesterdayAt } from '@test/camera-player';
+import { pressButton } from '@test/interactions';
 import { apiStub, renderApp } from '@test/render-app';
 import { screen, userEvent } from '@testing-library/react-native';
 

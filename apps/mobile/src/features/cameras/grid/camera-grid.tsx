@@ -18,8 +18,9 @@ export function CameraGrid({ cameras, fetchedAt }: CameraGridProps) {
     const groupCameras = cameras.filter((camera) => camera.group === group);
     if (groupCameras.length === 0) return null;
 
-    // With an odd count, the first tile takes a whole row so that the last row is full.
-    const wideCamera = groupCameras.length % 2 === 1 ? groupCameras[0] : undefined;
+    // The screen's first tile takes a whole row, and so does a last tile that has no pair.
+    const pairedCameras = groupCameras.filter((camera) => camera !== cameras[0]);
+    if (pairedCameras.length % 2 === 1) pairedCameras.pop();
     return (
       <View key={group} style={styles.section}>
         <SectionHeader title={t(`groups.${group}`)} />
@@ -29,8 +30,8 @@ export function CameraGrid({ cameras, fetchedAt }: CameraGridProps) {
               key={camera.id}
               camera={camera}
               fetchedAt={fetchedAt}
-              radius={camera === wideCamera ? radii.card : radii.thumbnail}
-              style={camera === wideCamera ? styles.wideTile : styles.halfTile}
+              radius={pairedCameras.includes(camera) ? radii.thumbnail : radii.card}
+              style={pairedCameras.includes(camera) ? styles.halfTile : styles.wideTile}
             />
           ))}
         </View>

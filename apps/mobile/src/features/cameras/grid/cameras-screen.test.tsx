@@ -1,6 +1,7 @@
 import { buildCamera, buildParentsAddress, PARENTS_ADDRESS_ID } from '@test/api-stub';
-import { findVideoPlayer, LIVE_STREAM, pressButton } from '@test/camera-player';
+import { findVideoPlayer, LIVE_STREAM } from '@test/camera-player';
 import { mountedVideoPlayers } from '@test/expo-video-mock';
+import { pressButton } from '@test/interactions';
 import { apiStub, renderApp } from '@test/render-app';
 import { act, screen } from '@testing-library/react-native';
 import { activeAddressSelected } from '@/store/preferences-slice';

@@ -4,10 +4,10 @@ import {
   getChunkName,
   LIVE_STREAM,
   loadVideo,
-  pressButton,
   renderPlayer,
   setRecordedRanges,
 } from '@test/camera-player';
+import { pressButton } from '@test/interactions';
 import { apiStub } from '@test/render-app';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';

@@ -71,6 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   topActions: {
     flex: 1,
+    minWidth: 200,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
@@ -83,7 +84,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
     padding: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.backdrop,

@@ -1,13 +1,8 @@
 import { buildCall, buildCamera } from '@test/api-stub';
 import { setAppState } from '@test/app-state';
-import {
-  findVideoPlayer,
-  LIVE_STREAM,
-  loadVideo,
-  pressButton,
-  renderPlayer,
-} from '@test/camera-player';
+import { findVideoPlayer, LIVE_STREAM, loadVideo, renderPlayer } from '@test/camera-player';
 import { mountedVideoPlayers } from '@test/expo-video-mock';
+import { pressButton } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
 import { apiStub } from '@test/render-app';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
@@ -16,6 +11,11 @@ import { router } from 'expo-router';
 async function startLiveStream() {
   await renderPlayer();
   return loadVideo(LIVE_STREAM);
+}
+
+async function emitStreamError() {
+  const player = await findVideoPlayer(LIVE_STREAM);
+  act(() => player.emitStatus('error'));
 }
 
 it('plays the live stream muted', async () => {
@@ -30,10 +30,19 @@ it('turns the sound on', async () => {
   expect(player.muted).toBe(false);
 });
 
-it('shows "Camera offline" when the stream fails', async () => {
-  const player = await startLiveStream();
+it('reconnects after one stream error', async () => {
+  await startLiveStream();
 
-  act(() => player.emitStatus('error'));
+  await emitStreamError();
+
+  expect(await findVideoPlayer(LIVE_STREAM)).toMatchObject({ status: 'loading', playing: true });
+});
+
+it('shows "Camera offline" when the reconnect fails too', async () => {
+  await startLiveStream();
+
+  await emitStreamError();
+  await emitStreamError();
 
   expect(await screen.findByText('Camera offline')).toBeOnTheScreen();
 });
@@ -47,8 +56,9 @@ it('starts no stream for a camera that is known to be offline', async () => {
 });
 
 it('plays a fresh URL after Retry', async () => {
-  const player = await startLiveStream();
-  act(() => player.emitStatus('error'));
+  await startLiveStream();
+  await emitStreamError();
+  await emitStreamError();
   apiStub.state.cameras = [buildCamera({ streamUrl: 'https://media.test/fresh.m3u8' })];
 
   await pressButton('Retry');

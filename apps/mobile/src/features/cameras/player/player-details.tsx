@@ -1,8 +1,8 @@
 import type { Camera } from '@kalitka/api-client';
-import { Button, ListCard, spacing, useListContentStyle } from '@kalitka/ui';
+import { ListCard, spacing, useListContentStyle } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useIsOnline } from '@/connectivity/use-is-online';
+import { OnlineButton } from '@/components/online-button';
 import { RecentExportsRow } from '@/features/clips/recent-exports-row';
 import { EventNotificationsRow } from '../events/event-notifications-row';
 import { RecentEvents } from '../events/recent-events';
@@ -17,18 +17,16 @@ interface PlayerDetailsProps extends TimelineProps {
 
 export function PlayerDetails({ camera, playback, viewport, onDownloadPress }: PlayerDetailsProps) {
   const { t } = useTranslation('clips');
-  const isOnline = useIsOnline();
   const contentStyle = useListContentStyle();
 
   return (
     <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
       <DayChips playback={playback} />
       <TimelineCard playback={playback} viewport={viewport} />
-      <Button
+      <OnlineButton
         label={t('download.title')}
         icon="download-outline"
         variant="secondary"
-        isDisabled={!isOnline}
         onPress={onDownloadPress}
       />
       <RecentEvents cameraId={camera.id} onSeek={playback.seekTo} />

@@ -16,7 +16,7 @@ const LIVE_CLOCK_INTERVAL_MS = 500;
  * drag renders the screen. `requestedTime` is read on mount; null selects the live stream.
  */
 export function usePlayback(camera: Camera, requestedTime: UnixTime | null, isEnabled: boolean) {
-  const [initialTime] = useState(requestedTime ?? getCurrentTime);
+  const [initialTime] = useState(() => requestedTime ?? getCurrentTime());
   const [retentionStart] = useState(() => dayjs().subtract(camera.retentionDays, 'day').unix());
   const playhead = useSharedValue(initialTime);
   const { archive, loadTime, reloadSource, ...playbackSource } = usePlaybackSource(

@@ -16,7 +16,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it.each([
-  { position: 0, expectedStatus: 'failed' },
+  { position: 0, expectedStatus: 'stalled' },
   { position: 6, expectedStatus: 'ready' },
 ])(
   'is $expectedStatus when the position reaches $position s within the stall timeout',

@@ -1,8 +1,13 @@
 import { useEvent } from 'expo';
-import { useVideoPlayer, type VideoPlayer, type VideoSource } from 'expo-video';
+import {
+  useVideoPlayer,
+  type VideoPlayer,
+  type VideoPlayerStatus,
+  type VideoSource,
+} from 'expo-video';
 import { useEffect, useLayoutEffect, useState } from 'react';
 
-export type StreamStatus = 'loading' | 'ready' | 'failed';
+export type StreamStatus = 'loading' | 'ready' | 'stalled' | 'failed';
 
 interface StreamOptions {
   isPlaying: boolean;
@@ -12,6 +17,12 @@ interface StreamOptions {
 
 export const STALL_TIMEOUT_MS = 12_000;
 const TIME_UPDATE_INTERVAL_SECONDS = 0.25;
+const STREAM_STATUSES: Record<VideoPlayerStatus, StreamStatus> = {
+  idle: 'loading',
+  loading: 'loading',
+  readyToPlay: 'ready',
+  error: 'failed',
+};
 
 /** A stream that stops delivering data raises no error: its position just stops advancing. */
 function useIsStalled(player: VideoPlayer, isProgressExpected: boolean): boolean {
@@ -70,7 +81,5 @@ export function useStreamPlayer(source: VideoSource, options: StreamOptions) {
     }
   }, [player, isPlaying, rate]);
 
-  let streamStatus: StreamStatus = status === 'readyToPlay' ? 'ready' : 'loading';
-  if (status === 'error' || isStalled) streamStatus = 'failed';
-  return { player, status: streamStatus };
+  return { player, status: isStalled ? 'stalled' : STREAM_STATUSES[status] };
 }

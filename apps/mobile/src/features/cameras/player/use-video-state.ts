@@ -28,10 +28,11 @@ export function useVideoState(camera: Camera, playback: Playback) {
   if (playback.isLive && !camera.online && report) setReport(undefined);
 
   function getState(): VideoState {
+    const hasFailed = status === 'failed' || status === 'stalled';
     if (!isOnline) return 'noInternet';
     if (!playback.isEnabled) return 'suspended';
-    if (playback.isLive && (!camera.online || status === 'failed')) return 'cameraOffline';
-    if (source.kind === 'unavailable' || status === 'failed') return 'archiveUnavailable';
+    if (playback.isLive && (!camera.online || hasFailed)) return 'cameraOffline';
+    if (source.kind === 'unavailable' || hasFailed) return 'archiveUnavailable';
     return status;
   }
 

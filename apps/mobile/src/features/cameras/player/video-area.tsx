@@ -56,7 +56,12 @@ export function VideoArea({
   return (
     <View style={[styles.area, isFullScreen ? styles.fullScreenArea : styles.inlineArea]}>
       {state !== 'ready' && (
-        <Image source={camera.snapshotUrl} blurRadius={16} style={styles.poster} />
+        <Image
+          source={camera.snapshotUrl}
+          cachePolicy="memory"
+          blurRadius={16}
+          style={styles.poster}
+        />
       )}
       <ZoomableView onTap={() => setAreControlsHidden(isFullScreen && !areControlsHidden)}>
         {isStreaming && (

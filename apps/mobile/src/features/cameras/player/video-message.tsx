@@ -1,4 +1,12 @@
-import { Button, Icon, type IconName, mediaColors, spacing, Text } from '@kalitka/ui';
+import {
+  Button,
+  Icon,
+  type IconName,
+  mediaColors,
+  spacing,
+  Text,
+  useAnnouncement,
+} from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,12 +25,15 @@ interface VideoMessageProps {
 /** Explains, in place of the video, why nothing is playing. */
 export function VideoMessage({ problem, isRetrying, onRetry }: VideoMessageProps) {
   const { t } = useTranslation(['cameras', 'common']);
+  const title = t(`player.${problem}.title`);
+  useAnnouncement(title);
+
   return (
     <View style={styles.container}>
       <Icon name={PROBLEM_ICONS[problem]} size={28} color="textSecondary" />
       <View accessible role="alert">
         <Text variant="rowTitle" align="center" maxFontSizeMultiplier={1.2}>
-          {t(`player.${problem}.title`)}
+          {title}
         </Text>
         <Text variant="detail" align="center" maxFontSizeMultiplier={1.2}>
           {t(`player.${problem}.message`)}

@@ -14,7 +14,7 @@ export const TRACK_TOP = 16;
 export const TRACK_HEIGHT = 32;
 const MARKER_SIZE = 8;
 const LABEL_WIDTH = 64;
-const MAX_MARKER_COUNT_PER_LABEL = 7;
+const MAX_MARKER_COUNT_PER_LABEL = 16;
 
 interface RulerProps {
   rulerWindow: RulerWindow;

@@ -6,10 +6,10 @@ import {
   LIVE_STREAM,
   loadVideo,
   pickDateTime,
-  pressButton,
   renderPlayer,
   setRecordedRanges,
 } from '@test/camera-player';
+import { pressButton } from '@test/interactions';
 import { apiStub } from '@test/render-app';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
@@ -25,12 +25,12 @@ async function expectPlayheadAt(text: string | RegExp) {
   expect(await screen.findByRole('adjustable', { value: { text } })).toBeOnTheScreen();
 }
 
-function dragTimeline(translationX: number) {
+function dragTimeline(translationX: number, velocityX = 0) {
   fireGestureHandler(getByGestureTestId('timeline-pan'), [
     { state: State.BEGAN, translationX: 0 },
     { state: State.ACTIVE, translationX: 0 },
     { translationX },
-    { state: State.END, translationX, velocityX: 0 },
+    { state: State.END, translationX, velocityX },
   ]);
 }
 
@@ -55,6 +55,14 @@ it('seeks back by 10 minutes after a 30-point drag to the right', async () => {
   dragTimeline(30);
 
   expect((await findVideoPlayer(getChunkName('13:37', '13:38'))).currentTime).toBe(20);
+});
+
+it('seeks to where a fling comes to rest', async () => {
+  await startArchivePlayback();
+
+  dragTimeline(30, 900);
+
+  expect((await findVideoPlayer(getChunkName('12:37', '12:38'))).playing).toBe(true);
 });
 
 it('seeks a tenth as far after a tenfold pinch', async () => {

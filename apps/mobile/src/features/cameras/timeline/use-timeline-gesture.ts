@@ -5,6 +5,7 @@ import {
   clamp,
   Easing,
   type SharedValue,
+  useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -27,6 +28,7 @@ const FLING_DURATION_MS = 500;
 /** Drag and pinch write shared values on the UI thread; React sees only the start and the end. */
 export function useTimelineGesture(options: TimelineGestureOptions) {
   const { playhead, secondsPerPoint, minTime, onScrubStart, onSeek } = options;
+  const isDragging = useSharedValue(false);
 
   return useMemo(() => {
     function getDraggedTime(distancePoints: number): UnixTime {
@@ -35,16 +37,20 @@ export function useTimelineGesture(options: TimelineGestureOptions) {
       return clamp(time, minTime, Date.now() / 1000);
     }
 
+    const seekToPlayhead = () => onSeek(playhead.get());
+
     const pan = Gesture.Pan()
       .withTestId('timeline-pan')
       .maxPointers(1)
       .activeOffsetX([-DRAG_THRESHOLD_POINTS, DRAG_THRESHOLD_POINTS])
       .onStart(() => {
+        isDragging.set(true);
         cancelAnimation(playhead);
         scheduleOnRN(onScrubStart);
       })
       .onChange(({ changeX }) => playhead.set(getDraggedTime(changeX)))
       .onEnd(({ velocityX }) => {
+        isDragging.set(false);
         if (Math.abs(velocityX) < MIN_FLING_POINTS_PER_SECOND) {
           scheduleOnRN(onSeek, playhead.get());
           return;
@@ -52,8 +58,9 @@ export function useTimelineGesture(options: TimelineGestureOptions) {
         const time = getDraggedTime(velocityX * FLING_PROJECTION_SECONDS);
         const timing = { duration: FLING_DURATION_MS, easing: Easing.out(Easing.cubic) };
         playhead.set(
-          withTiming(time, timing, (isFinished) => {
-            if (isFinished) scheduleOnRN(onSeek, time);
+          withTiming(time, timing, () => {
+            // An interrupted fling also ends the scrub, unless a new drag has taken over.
+            if (!isDragging.get()) scheduleOnRN(seekToPlayhead);
           }),
         );
       });
@@ -66,5 +73,5 @@ export function useTimelineGesture(options: TimelineGestureOptions) {
       });
 
     return Gesture.Simultaneous(pan, pinch);
-  }, [playhead, secondsPerPoint, minTime, onScrubStart, onSeek]);
+  }, [playhead, secondsPerPoint, isDragging, minTime, onScrubStart, onSeek]);
 }
