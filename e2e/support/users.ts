@@ -27,6 +27,10 @@ export function generatePhone(): string {
   return `+7912${randomInt(1_000_000, 10_000_000)}`;
 }
 
+export function createApiClient({ accessToken }: Tokens): JsonClient {
+  return createJsonClient(SERVER_URL, { Authorization: `Bearer ${accessToken}` });
+}
+
 export async function signInUser(
   phone = generatePhone(),
   language: Language = 'en',
@@ -39,8 +43,7 @@ export async function signInUser(
     code,
     language,
   });
-  const api = createJsonClient(SERVER_URL, { Authorization: `Bearer ${tokens.accessToken}` });
-  return { id: user.id, phone, tokens, api };
+  return { id: user.id, phone, tokens, api: createApiClient(tokens) };
 }
 
 /** Links the contract and resolves to its first address. */
@@ -62,11 +65,11 @@ export async function createResident(options: ContractOptions = {}): Promise<Res
 }
 
 /** What the preview stores after a sign-in: its token storage and the persisted session slice. */
-export function buildStorageState(user: SignedInUser) {
+export function buildStorageState(user: Pick<SignedInUser, 'id' | 'tokens'>, origin = PREVIEW_URL) {
   const persistedState = { session: JSON.stringify({ userId: user.id }) };
   const localStorage = [
     { name: 'tokens', value: JSON.stringify(user.tokens) },
     { name: 'persist:root', value: JSON.stringify(persistedState) },
   ];
-  return { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] };
+  return { cookies: [], origins: [{ origin, localStorage }] };
 }

@@ -107,6 +107,10 @@ export class ApiStub {
     return release;
   }
 
+  holdAllResponses() {
+    for (const route of Object.keys(routes)) this.holdResponses(route);
+  }
+
   setReachable(isReachable: boolean) {
     this.isReachable = isReachable;
     if (!isReachable) this.disconnectSockets();

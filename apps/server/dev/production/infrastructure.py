@@ -58,7 +58,9 @@ class Infrastructure:
 
 
 @contextmanager
-def run_infrastructure(*, web_count: int = 1, media_count: int = 0) -> Iterator[Infrastructure]:
+def run_infrastructure(
+    *, web_count: int = 1, media_count: int = 0, postgresql: Service | None = None
+) -> Iterator[Infrastructure]:
     """The counts are of gunicorn instances. Without a media instance, web serves /media/ too."""
     with TemporaryDirectory(prefix="kalitka-") as directory_name:
         directory = Path(directory_name)
@@ -66,7 +68,7 @@ def run_infrastructure(*, web_count: int = 1, media_count: int = 0) -> Iterator[
         directory.chmod(0o711)
         infrastructure = Infrastructure(
             directory=directory,
-            postgresql=stores.create_postgresql(directory / "postgresql"),
+            postgresql=postgresql or stores.create_postgresql(directory / "postgresql"),
             redis=stores.create_redis(directory / "redis"),
             s3=stores.create_s3(directory / "s3"),
             proxy_port=allocate_port(),

@@ -48,7 +48,8 @@ def run_proxy(
             raise ValueError(f"{CONFIGURATION_PATH} does not contain {production_text!r}")
         configuration = configuration.replace(production_text, local_text)
     (directory / "nginx.conf").write_text(configuration)
-    create_certificate(directory)
+    if not (directory / CERTIFICATE_FILE_NAME).exists():
+        create_certificate(directory)
 
     directives = f"daemon off; pid nginx.pid; user {getpass.getuser()};"
     command = ["nginx", "-p", str(directory), "-c", "nginx.conf", "-e", "stderr", "-g", directives]

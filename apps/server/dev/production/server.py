@@ -57,8 +57,9 @@ class ServiceFactory:
     def create_migration(self) -> Service:
         return self._create_service("migrate", MIGRATE_COMMAND)
 
-    def create_web(self, port: int) -> Service:
-        service = self._create_service(f"web-{port}", f"{WEB_COMMAND} -b {LOOPBACK_HOST}:{port}")
+    def create_web(self, port: int, process_count: int = 1) -> Service:
+        command = f"{WEB_COMMAND} -b {LOOPBACK_HOST}:{port}"
+        service = self._create_service(f"web-{port}", command, WEB_CONCURRENCY=str(process_count))
         service.url = f"http://{LOOPBACK_HOST}:{port}"
         service.is_ready = partial(is_request_successful, "GET", f"{service.url}/health/ready")
         return service
@@ -91,12 +92,17 @@ class ServiceFactory:
 
 
 @contextmanager
-def run_server(factory: ServiceFactory) -> Iterator[Server]:
+def run_server(
+    factory: ServiceFactory, *, web_process_count: int = 1, media_process_count: int = 1
+) -> Iterator[Server]:
     """Migrate the database, start every process and yield once all are ready."""
     factory.create_migration().run_to_completion()
+    infrastructure = factory.infrastructure
     server = Server(
-        web=[factory.create_web(port) for port in factory.infrastructure.web_ports],
-        media=[factory.create_web(port) for port in factory.infrastructure.media_ports],
+        web=[factory.create_web(port, web_process_count) for port in infrastructure.web_ports],
+        media=[
+            factory.create_web(port, media_process_count) for port in infrastructure.media_ports
+        ],
         workers={queue: factory.create_worker(queue) for queue in TaskQueue},
         beat=factory.create_beat(),
     )

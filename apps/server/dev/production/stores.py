@@ -6,6 +6,7 @@ import secrets
 import shutil
 import signal
 import sys
+from collections.abc import Sequence
 from pathlib import Path
 
 import redis
@@ -25,15 +26,9 @@ def find_initdb() -> Path | None:
     return max(DEBIAN_POSTGRESQL_DIRECTORY.glob("*/bin/initdb"), default=None)
 
 
-def create_postgresql(directory: Path) -> Service:
-    """Initialise a cluster. As root it belongs to `nobody`, because PostgreSQL refuses root."""
-    initdb = find_initdb()
-    if initdb is None:
-        raise FileNotFoundError("initdb is not on PATH")
-    user = pwd.getpwnam("nobody") if os.geteuid() == 0 else None
-    password = secrets.token_hex()
+def initialize_cluster(initdb: Path, directory: Path, user: pwd.struct_passwd | None) -> None:
     directory.mkdir(mode=0o700)
-    (directory / "password").write_text(password)
+    (directory / "password").write_text(secrets.token_hex())
     if user:
         for path in (directory, directory / "password"):
             os.chown(path, user.pw_uid, user.pw_gid)
@@ -42,12 +37,24 @@ def create_postgresql(directory: Path) -> Service:
         directory=directory, command=[str(initdb), *options.split()], user=user
     ).run_to_completion()
 
+
+def create_postgresql(directory: Path, server_options: Sequence[str] = ()) -> Service:
+    """Initialise a cluster unless `directory` holds one from an earlier run."""
+    initdb = find_initdb()
+    if initdb is None:
+        raise FileNotFoundError("initdb is not on PATH")
+    # PostgreSQL refuses to run as root.
+    user = pwd.getpwnam("nobody") if os.geteuid() == 0 else None
+    if not directory.exists():
+        initialize_cluster(initdb, directory, user)
+
+    password = (directory / "password").read_text()
     port = allocate_port()
     url = f"postgresql://kalitka:{password}@{LOOPBACK_HOST}:{port}/postgres"
     options = f"-D data -h {LOOPBACK_HOST} -p {port} -c unix_socket_directories="
     return Service(
         directory=directory,
-        command=[str(initdb.with_name("postgres")), *options.split()],
+        command=[str(initdb.with_name("postgres")), *options.split(), *server_options],
         # On macOS the server does not start without a locale.
         environment={"LC_ALL": "C"},
         url=url,

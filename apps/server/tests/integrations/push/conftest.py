@@ -1,7 +1,7 @@
 import pytest
 
 from dev.production import environment
-from tests.integrations.push.stub_servers import Http1Handler, Http2Handler, run_stub_server
+from dev.push_stubs import Http1Handler, Http2Handler, run_stub_server
 
 
 @pytest.fixture

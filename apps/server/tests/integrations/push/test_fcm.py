@@ -4,6 +4,7 @@ from urllib.parse import parse_qs
 import jwt
 import pytest
 
+from dev.push_stubs import ACCESS_TOKEN, StubResponse
 from kalitka.integrations.push.fcm import FcmSender
 from kalitka.integrations.push.sender import (
     Push,
@@ -18,7 +19,6 @@ from tests.integrations.push.messages import (
     EXPECTED_CALL_EVENT,
     SILENT_MESSAGE,
 )
-from tests.integrations.push.stub_servers import ACCESS_TOKEN, StubResponse
 
 
 @pytest.fixture

@@ -2,11 +2,13 @@
 
 import json
 import threading
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
 from http.server import BaseHTTPRequestHandler
 from socketserver import BaseRequestHandler, ThreadingTCPServer
+from typing import Any
 
 from h2.config import H2Configuration
 from h2.connection import H2Connection
@@ -22,10 +24,11 @@ class RecordedRequest:
     path: str
     headers: dict[str, str]
     body: bytes = b""
+    received_at: float = field(default_factory=time.perf_counter)
 
     @property
-    def json(self):
-        return json.loads(self.body)
+    def json(self) -> dict[str, Any]:
+        return dict(json.loads(self.body))
 
 
 @dataclass
@@ -40,8 +43,9 @@ class StubResponse:
 
 class StubServer(ThreadingTCPServer):
     daemon_threads = True
+    request_queue_size = 128
 
-    def __init__(self, handler_class):
+    def __init__(self, handler_class: type[BaseRequestHandler]) -> None:
         super().__init__(("127.0.0.1", 0), handler_class)
         self.url = f"http://127.0.0.1:{self.server_address[1]}"
         self.push_requests: list[RecordedRequest] = []
@@ -58,17 +62,20 @@ class StubServer(ThreadingTCPServer):
 
 
 class Http2Handler(BaseRequestHandler):
-    def handle(self):
+    server: StubServer
+
+    def handle(self) -> None:
         connection = H2Connection(H2Configuration(client_side=False, header_encoding="utf-8"))
         connection.initiate_connection()
         requests = {}
         while data := self.request.recv(65536):
             for event in connection.receive_data(data):
                 if isinstance(event, RequestReceived):
-                    headers = dict(event.headers)
+                    headers = {str(name): str(value) for name, value in event.headers}
                     requests[event.stream_id] = RecordedRequest(headers[":path"], headers)
                 elif isinstance(event, DataReceived):
                     requests[event.stream_id].body += event.data
+                    connection.acknowledge_received_data(len(event.data), event.stream_id)
                 elif isinstance(event, StreamEnded):
                     response = self.server.record_request(requests.pop(event.stream_id))
                     headers = {":status": str(response.status), **response.headers}
@@ -78,7 +85,9 @@ class Http2Handler(BaseRequestHandler):
 
 
 class Http1Handler(BaseHTTPRequestHandler):
-    def do_POST(self):
+    server: StubServer
+
+    def do_POST(self) -> None:
         body = self.rfile.read(int(self.headers["Content-Length"]))
         response = self.server.record_request(RecordedRequest(self.path, dict(self.headers), body))
         self.send_response_only(response.status)
@@ -89,7 +98,7 @@ class Http1Handler(BaseHTTPRequestHandler):
 
 
 @contextmanager
-def run_stub_server(handler_class) -> Iterator[StubServer]:
+def run_stub_server(handler_class: type[BaseRequestHandler]) -> Iterator[StubServer]:
     with StubServer(handler_class) as server:
         threading.Thread(target=server.serve_forever, args=(0.01,), daemon=True).start()
         yield server
