@@ -1,8 +1,10 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
 
 import jwt
 import pytest
 
+from dev.push_stubs import StubResponse
 from kalitka.integrations.push.apns import ApnsSender
 from kalitka.integrations.push.sender import (
     Push,
@@ -17,7 +19,6 @@ from tests.integrations.push.messages import (
     EXPECTED_CALL_EVENT,
     SILENT_MESSAGE,
 )
-from tests.integrations.push.stub_servers import StubResponse
 
 
 @pytest.fixture
@@ -145,3 +146,10 @@ def test_refused_connection_is_transient(apns_server, send_message):
 
     with pytest.raises(PushUnavailableError):
         send_message(ALERT_MESSAGE)
+
+
+def test_pushes_from_parallel_threads_all_arrive(apns_server, send_message):
+    with ThreadPoolExecutor(max_workers=32) as executor:
+        list(executor.map(send_message, [CALL_MESSAGE] * 500))
+
+    assert len(apns_server.push_requests) == 500

@@ -2,7 +2,8 @@
 
 import threading
 import time
-from contextlib import suppress
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
 from urllib.parse import quote
 
 import httpx
@@ -40,13 +41,8 @@ class ApnsSender:
     def __init__(self, settings: ApnsSettings) -> None:
         self._settings = settings
         self._private_key = jwt.Key.load(settings.private_key_file.read_text(), "ES256")
-        self._client = httpx.Client(
-            base_url=settings.url,
-            http1=False,
-            http2=True,
-            timeout=REQUEST_TIMEOUT_SECONDS,
-            limits=CONNECTION_LIMITS,
-        )
+        self._tls_context = httpx.create_ssl_context()
+        self._idle_clients: list[httpx.Client] = []
         self._provider_token = ""
         self._provider_token_issued_at = 0
         self._provider_token_lock = threading.Lock()
@@ -57,12 +53,32 @@ class ApnsSender:
             **_build_headers(push.message, self._settings.bundle_id),
         }
         path = f"/3/device/{quote(push.token, safe='')}"
-        response = post_push(self._client, path, headers, _build_payload(push.message))
+        with self._acquire_client() as client:
+            response = post_push(client, path, headers, _build_payload(push.message))
         if response.is_success:
             return
         reason = _parse_error_reason(response)
         error_class = PushTokenRejectedError if reason in REJECTED_TOKEN_REASONS else PushError
         raise error_class(f"APNs status={response.status_code} reason={reason}")
+
+    @contextmanager
+    def _acquire_client(self) -> Iterator[httpx.Client]:
+        """Threads that share an httpx HTTP/2 connection can open its streams out of order."""
+        try:
+            client = self._idle_clients.pop()
+        except IndexError:
+            client = httpx.Client(
+                base_url=self._settings.url,
+                http1=False,
+                http2=True,
+                verify=self._tls_context,
+                timeout=REQUEST_TIMEOUT_SECONDS,
+                limits=CONNECTION_LIMITS,
+            )
+        try:
+            yield client
+        finally:
+            self._idle_clients.append(client)
 
     def _get_provider_token(self) -> str:
         with self._provider_token_lock:
