@@ -1,17 +1,18 @@
 """Reads the events that cameras detected."""
 
 from collections.abc import Sequence
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
+    Select,
     and_,
     func,
     select,
     true,
     union,
 )
-from sqlalchemy.dialects.postgresql import distinct_on
 
 from kalitka.authorization.access import (
     CameraAccess,
@@ -27,11 +28,14 @@ from kalitka.core.clock import get_current_time
 from kalitka.core.database import db
 from kalitka.core.errors import NotFoundError
 from kalitka.core.pagination import fetch_merged_page
+from kalitka.integrations.operator.schemas import CameraEventType
 from kalitka.media.urls import build_media_url
 
 EVENT_MEDIA_TYPE = "events"
 MAX_MARKER_COUNT = 2000
 MARKER_COLUMNS = (CameraEvent.id, CameraEvent.type, CameraEvent.at)
+
+MarkerSelect = Select[UUID, CameraEventType, datetime]
 
 
 def list_events(caller: Caller, query: schemas.EventQuery) -> schemas.CameraEventPage:
@@ -57,13 +61,7 @@ def list_event_markers(
     now = get_current_time()
     start, end = query.start or get_archive_start(access, now), query.end or now
     markers = select(*MARKER_COLUMNS).where(_build_visibility_filter(access))
-    bucket = func.ntile(MAX_MARKER_COUNT).over(order_by=CameraEvent.at).label("bucket")
-    window = markers.add_columns(bucket).where(CameraEvent.at.between(start, end)).subquery()
-    thinned = (
-        select(window.c.id, window.c.type, window.c.at)
-        .ext(distinct_on(window.c.bucket))
-        .order_by(window.c.bucket, window.c.at)
-    )
+    thinned = _thin_markers(markers, start, end)
     preceding = markers.where(CameraEvent.at < start).order_by(CameraEvent.at.desc()).limit(1)
     following = markers.where(CameraEvent.at > end).order_by(CameraEvent.at).limit(1)
     rows = db.session.execute(union(preceding, thinned, following).order_by("at"))
@@ -77,6 +75,34 @@ def require_event_access(user_id: UUID, event_id: UUID) -> CameraEvent:
         if event.at >= get_archive_start(access, get_current_time()):
             return event
     raise NotFoundError(f"event_id={event_id} was not found")
+
+
+def _thin_markers(markers: MarkerSelect, start: datetime, end: datetime) -> MarkerSelect:
+    """Over the limit, keep the first event of each of MAX_MARKER_COUNT equal intervals.
+
+    Each interval is one index lookup, so the cost does not grow with the number of events.
+    """
+    window = markers.where(CameraEvent.at.between(start, end))
+    times = window.with_only_columns(CameraEvent.at).limit(1)
+    first_time, last_time, excess_time = db.session.execute(
+        select(
+            times.order_by(CameraEvent.at).scalar_subquery(),
+            times.order_by(CameraEvent.at.desc()).scalar_subquery(),
+            times.order_by(CameraEvent.at).offset(MAX_MARKER_COUNT).scalar_subquery(),
+        )
+    ).one()
+    if excess_time is None:
+        return window
+    step = (last_time - first_time) // MAX_MARKER_COUNT + timedelta.resolution
+    intervals = select(func.generate_series(first_time, last_time, step).label("start")).subquery()
+    interval_end = func.least(intervals.c.start + step, last_time + timedelta.resolution)
+    first_marker = (
+        markers.where(CameraEvent.at >= intervals.c.start, CameraEvent.at < interval_end)
+        .order_by(CameraEvent.at)
+        .limit(1)
+        .lateral()
+    )
+    return select(first_marker).select_from(intervals).join(first_marker, true())
 
 
 def _fetch_event_page(

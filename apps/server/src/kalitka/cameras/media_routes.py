@@ -2,7 +2,8 @@
 
 from datetime import UTC, datetime
 
-from flask import Blueprint, Response, send_file
+from flask import Blueprint, Response, request, send_file
+from werkzeug.wsgi import FileWrapper
 
 from kalitka.authorization.access import CameraAccess, require_camera_access
 from kalitka.cameras import archive, events, live
@@ -16,6 +17,7 @@ from kalitka.media.caching import RECORDED_MEDIA_MAX_AGE, allow_private_caching
 from kalitka.media.urls import MediaRequest, authenticate_media_token
 
 ARCHIVE_LIMIT_PER_USER = "300/minute"
+ARCHIVE_BLOCK_BYTES = 256 * 1024
 UNIX_TIME_CONVERTER = "int(fixed_digits=10)"
 
 blueprint = Blueprint("media", __name__, url_prefix="/media")
@@ -48,6 +50,8 @@ def get_archive_chunk(token: str, start: int, end: int) -> Response:
     access = _require_camera(media_request)
     with limit_by_key(ARCHIVE_LIMIT_PER_USER, media_request.caller.user_id):
         path = archive.get_chunk_path(access, chunk)
+    # gunicorn's wrapper cannot seek: it would read up to the start of a range in 8 KB blocks.
+    request.environ["wsgi.file_wrapper"] = lambda file, _: FileWrapper(file, ARCHIVE_BLOCK_BYTES)
     # The cache touches the file on every read, so its modification time cannot be a validator.
     response = send_file(path.absolute(), "video/mp4", etag=path.stem, last_modified=chunk.end)
     return allow_private_caching(response, RECORDED_MEDIA_MAX_AGE)

@@ -1,12 +1,13 @@
 """Turns a range of a camera's archive into one checked MP4 file."""
 
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import timedelta
 from pathlib import Path
 
 from kalitka.cameras.time_ranges import TimeRange, sum_durations
 from kalitka.clips.mp4_files import Mp4Properties, join_mp4_files, probe_mp4
-from kalitka.integrations.mediamtx import MediaMtxClient
+from kalitka.integrations.mediamtx import MediaMtxClient, MediaMtxNotFoundError
 from kalitka.integrations.mp4_boxes import InvalidMp4Error
 
 # A shorter range may hold no frame, and MediaMTX then answers 404.
@@ -34,12 +35,7 @@ class ClipPart:
 def render_clip(
     client: MediaMtxClient, stream_path: str, time_range: TimeRange, output_directory: Path
 ) -> RenderedClip:
-    recordings = client.list_recordings(stream_path, time_range.start, time_range.end)
-    parts = [
-        _download_part(client, stream_path, TimeRange(item.start, item.end), output_directory)
-        for item in recordings
-        if item.duration >= MIN_PART_DURATION
-    ]
+    parts = _download_parts(client, stream_path, time_range, output_directory)
     if not parts:
         raise NoRecordingError(f"path={stream_path} has no recording in {time_range}")
     parts = _select_joinable_parts(parts)
@@ -47,6 +43,21 @@ def render_clip(
     recorded_duration = sum_durations(part.time_range for part in parts)
     _check_clip(path, recorded_duration, tolerance=DURATION_TOLERANCE_PER_PART * len(parts))
     return RenderedClip(path, missing_duration=time_range.duration - recorded_duration)
+
+
+def _download_parts(
+    client: MediaMtxClient, stream_path: str, time_range: TimeRange, output_directory: Path
+) -> list[ClipPart]:
+    # Every request makes MediaMTX scan the whole archive, so only a range with a gap is listed.
+    with suppress(MediaMtxNotFoundError):
+        part = _download_part(client, stream_path, time_range, output_directory)
+        if abs(part.properties.duration - time_range.duration) < MIN_PART_DURATION:
+            return [part]
+    return [
+        _download_part(client, stream_path, TimeRange(item.start, item.end), output_directory)
+        for item in client.list_recordings(stream_path, time_range.start, time_range.end)
+        if item.duration >= MIN_PART_DURATION
+    ]
 
 
 def _download_part(

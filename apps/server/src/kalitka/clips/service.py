@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, func, select, tuple_
 
 from kalitka.authorization.access import CameraAccess, require_camera_access, select_camera_access
 from kalitka.authorization.caller import Caller
@@ -129,12 +129,12 @@ def _queue_export(user_id: UUID, access: CameraAccess, time_range: TimeRange) ->
 
 def _select_exports(user_id: UUID) -> Select[ClipExport, Camera]:
     """Select the user's own exports of the cameras that they still see."""
-    return (
-        select_camera_access(user_id)
-        .join(ClipExport, ClipExport.camera_id == Camera.id)
-        .where(ClipExport.user_id == user_id, ClipExport.address_id == AddressCamera.address_id)
-        .with_only_columns(ClipExport, Camera)
-    )
+    # In a join with the access tables, PostgreSQL would sort all the exports to return one page.
+    address_cameras = db.session.execute(
+        select_camera_access(user_id).with_only_columns(AddressCamera.address_id, Camera.id)
+    ).all()
+    is_visible = tuple_(ClipExport.address_id, ClipExport.camera_id).in_(address_cameras)
+    return select(ClipExport, Camera).join(Camera).where(ClipExport.user_id == user_id, is_visible)
 
 
 def _require_export(user_id: UUID, export_id: UUID) -> tuple[ClipExport, Camera]:
