@@ -73,6 +73,7 @@ def redact_path_tokens(record: logging.LogRecord) -> bool:
 def start_request() -> None:
     g.received_at = get_current_time()
     g.request_id = uuid4().hex
+    structlog.contextvars.clear_contextvars()
     structlog.contextvars.bind_contextvars(request_id=g.request_id)
 
 

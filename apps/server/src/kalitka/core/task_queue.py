@@ -54,6 +54,7 @@ def configure_task_queue(app: Flask, settings: Settings) -> None:
         task_routes=task_routes,
         task_ignore_result=True,
         task_publish_retry=False,
+        worker_consumer="kalitka.core.task_consumer:ReconnectingConsumer",
         worker_prefetch_multiplier=1,
     )
 
@@ -69,7 +70,7 @@ def publish_task(
     task: "Task[Parameters, Any]", *args: Parameters.args, **kwargs: Parameters.kwargs
 ) -> None:
     """Enqueue `task` now or, during a short Redis outage, after it."""
-    headers = {"request_id": structlog.contextvars.get_contextvars().get("request_id")}
+    headers = {"request_id": structlog.contextvars.get_contextvars().get("request_id", "")}
     get_circuit_breaker().submit_write(lambda: task.apply_async(args, kwargs, headers=headers))
 
 
