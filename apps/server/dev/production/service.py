@@ -19,6 +19,7 @@ from dev.ports import LOOPBACK_HOST
 START_TIMEOUT_SECONDS = 300
 POLL_INTERVAL_SECONDS = 0.1
 PROBE_TIMEOUT_SECONDS = 5
+LOG_TAIL_LENGTH = 10_000
 
 # Below the ephemeral range, so that no connection takes the port of a killed service.
 _candidate_ports = itertools.count(random.randrange(28_000, 32_000))
@@ -79,7 +80,7 @@ class Service:
             if self.is_ready():
                 return
             time.sleep(POLL_INTERVAL_SECONDS)
-        raise RuntimeError(f"{process!r} is not ready:\n{self.read_log()}")
+        raise RuntimeError(f"{process!r} is not ready:\n{self.read_log()[-LOG_TAIL_LENGTH:]}")
 
     def run_to_completion(self) -> None:
         process = self.start()

@@ -1,0 +1,40 @@
+"""Crashes at the worst moment: the operator has the open command and has not answered yet."""
+
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+
+from dev.simulator.schemas import OperatorMode
+from tests.support.access import read_error
+from tests.support.deployment import wait_until
+
+IDEMPOTENCY_KEY = "interrupted-tap"
+
+
+@pytest.fixture
+def pending_open(deployment, resident, operator_request_paths):
+    """The future response to a request that the first web instance is handling."""
+    client = resident.client.pin_to(deployment.server.web[0])
+    deployment.simulator.set_mode(resident.contract.operator, OperatorMode.HANGING)
+    with ThreadPoolExecutor() as executor:
+        future = executor.submit(client.open_door, resident.door, IDEMPOTENCY_KEY)
+        wait_until(lambda: any(path.endswith("/open") for path in operator_request_paths))
+        yield future
+
+
+def test_repeat_after_a_web_crash_sends_no_second_command(deployment, resident, pending_open):
+    killed_web, other_web = deployment.server.web
+    killed_web.kill()
+    deployment.simulator.set_mode(resident.contract.operator, OperatorMode.NORMAL)
+
+    response = resident.client.pin_to(other_web).open_door(resident.door, IDEMPOTENCY_KEY)
+
+    assert read_error(response) == (502, "door_result_unknown")
+    assert len(deployment.list_door_commands(resident)) == 1
+
+
+def test_opened_door_is_reported_although_postgresql_crashed(deployment, resident, pending_open):
+    deployment.infrastructure.postgresql.kill()
+    deployment.simulator.set_mode(resident.contract.operator, OperatorMode.NORMAL)
+
+    assert pending_open.result().json["result"] == "opened"
