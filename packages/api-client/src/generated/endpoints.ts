@@ -301,19 +301,6 @@ const injectedRtkApi = api
         }),
         providesTags: ["doors"],
       }),
-      openDoor: build.mutation<OpenDoorApiResponse, OpenDoorApiArg>({
-        query: (queryArg) => ({
-          url: `/doors/${encodeURIComponent(String(queryArg.doorId))}/open`,
-          method: "POST",
-          headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
-          },
-          params: {
-            addressId: queryArg.addressId,
-          },
-        }),
-        invalidatesTags: ["doors"],
-      }),
       listFaces: build.query<ListFacesApiResponse, ListFacesApiArg>({
         query: (queryArg) => ({
           url: `/faces`,
@@ -427,6 +414,19 @@ const injectedRtkApi = api
           body: queryArg.updateProfileRequest,
         }),
         invalidatesTags: ["profile"],
+      }),
+      openDoor: build.mutation<OpenDoorApiResponse, OpenDoorApiArg>({
+        query: (queryArg) => ({
+          url: `/doors/${encodeURIComponent(String(queryArg.doorId))}/open`,
+          method: "POST",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+          params: {
+            addressId: queryArg.addressId,
+          },
+        }),
+        invalidatesTags: ["doors"],
       }),
       sendLinkCode: build.mutation<SendLinkCodeApiResponse, SendLinkCodeApiArg>(
         {
@@ -673,13 +673,6 @@ export type ListDoorOpeningsApiArg = {
   limit?: number;
   addressId?: string | null;
 };
-export type OpenDoorApiResponse = /** status 200 OK */ OpenDoorResult;
-export type OpenDoorApiArg = {
-  doorId: string;
-  addressId?: string | null;
-  /** Random for each tap. A request that repeats it gets the first result. */
-  "Idempotency-Key"?: string | null;
-};
 export type ListFacesApiResponse = /** status 200 OK */ FaceProfilePage;
 export type ListFacesApiArg = {
   addressId?: string | null;
@@ -728,6 +721,13 @@ export type GetProfileApiArg = void;
 export type UpdateProfileApiResponse = /** status 200 OK */ User;
 export type UpdateProfileApiArg = {
   updateProfileRequest: UpdateProfileRequest;
+};
+export type OpenDoorApiResponse = /** status 200 OK */ OpenDoorResult;
+export type OpenDoorApiArg = {
+  doorId: string;
+  addressId?: string | null;
+  /** Random for each tap. A request that repeats it gets the first result. */
+  "Idempotency-Key"?: string | null;
 };
 export type SendLinkCodeApiResponse = unknown;
 export type SendLinkCodeApiArg = {
@@ -919,7 +919,6 @@ export type CallEndReason =
   | "connection_lost"
   | "talk_limit";
 export type CallAnswerer = {
-  id: string;
   name: string | null;
   phone: string;
   isCurrentUser: boolean;
@@ -942,8 +941,10 @@ export type Call = {
   endReason: CallEndReason | null;
   /** The server ends a call in progress at this instant. */
   expiresAt: string;
-  /** The user who accepted or opened. */
-  answeredBy: CallAnswerer | null;
+  /** The id of the user who accepted or opened. */
+  answeredBy: string | null;
+  /** The details of that user. */
+  answerer: CallAnswerer | null;
   /** This phone should ring. */
   isRinging: boolean;
   /** This phone accepted the call or opened the door. */
@@ -1075,11 +1076,6 @@ export type DoorOpeningPage = {
   items: DoorOpening[];
   nextCursor: string | null;
 };
-export type OpenDoorResult = {
-  id: string;
-  at: string;
-  result: OpeningResult;
-};
 export type FaceState = "none" | "pending" | "active" | "failed";
 export type SyncStatus = "synced" | "activating" | "revoking";
 export type FaceFailureReason = "no_face" | "poor_quality" | "timed_out";
@@ -1142,6 +1138,11 @@ export type UpdateProfileRequest = {
   notifyCalls?: boolean | null;
   notifyEvents?: boolean | null;
   notifyBarrier?: boolean | null;
+};
+export type OpenDoorResult = {
+  id: string;
+  at: string;
+  result: OpeningResult;
 };
 export type ContractReference = {
   operator: OperatorId;
@@ -1262,7 +1263,6 @@ export const {
   useListExportsQuery,
   useGetExportQuery,
   useListDoorOpeningsQuery,
-  useOpenDoorMutation,
   useListFacesQuery,
   useEnrolFaceMutation,
   useDeleteFaceMutation,
@@ -1276,6 +1276,7 @@ export const {
   useDeleteProfileMutation,
   useGetProfileQuery,
   useUpdateProfileMutation,
+  useOpenDoorMutation,
   useSendLinkCodeMutation,
   useLinkAccountMutation,
   useGetDeviceTokenStatusQuery,
