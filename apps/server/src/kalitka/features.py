@@ -14,9 +14,9 @@ from kalitka.cameras.routes import blueprint as cameras_blueprint
 from kalitka.clips.routes import blueprint as clips_blueprint
 from kalitka.core.task_queue import celery
 from kalitka.door_log.routes import blueprint as door_log_blueprint
-from kalitka.doors.routes import blueprint as doors_blueprint
 from kalitka.faces.routes import blueprint as faces_blueprint
 from kalitka.family.routes import blueprint as family_blueprint
+from kalitka.guest_page.routes import blueprint as guest_page_blueprint
 from kalitka.health.routes import blueprint as health_blueprint
 from kalitka.households.routes import blueprint as households_blueprint
 from kalitka.notifications.routes import blueprint as notifications_blueprint
@@ -34,9 +34,9 @@ BLUEPRINTS = (
     cameras_blueprint,
     clips_blueprint,
     door_log_blueprint,
-    doors_blueprint,
     faces_blueprint,
     family_blueprint,
+    guest_page_blueprint,
     health_blueprint,
     households_blueprint,
     notifications_blueprint,

@@ -32,6 +32,14 @@ def test_pages_merge_own_and_emergency_events(holder_client, event_of_each_sourc
     assert sources == ["denied", "guest", "emergency", "resident"]
 
 
+@pytest.mark.parametrize("direction", ["in", "out"])
+def test_emergency_vehicle_passes_in_each_direction(holder_client, scan_plate, direction):
+    assert scan_plate("О003ОО99", direction=direction, is_emergency_vehicle=True)
+
+    [event] = holder_client.list_items("/barrier-log")
+    assert (event["source"], event["direction"]) == ("emergency", direction)
+
+
 def test_member_reads_the_households_log(holder_client, member_client, event_of_each_source):
     assert member_client.list_items("/barrier-log") == holder_client.list_items("/barrier-log")
 
@@ -64,8 +72,8 @@ def test_emergency_vehicle_refreshes_the_log(holder_client, socket_events, scan_
 @pytest.mark.parametrize(
     ("plate", "options", "expected_title"),
     [
-        (RESIDENT_PLATE, {"direction": "in"}, "Your car drove in"),
-        (RESIDENT_PLATE, {"direction": "out"}, "Your car drove out"),
+        (RESIDENT_PLATE, {"direction": "in"}, "Your vehicle drove in"),
+        (RESIDENT_PLATE, {"direction": "out"}, "Your vehicle drove out"),
         (GUEST_PLATE, {"direction": "in"}, "Your guest drove in"),
         (GUEST_PLATE, {"direction": "out"}, "Your guest drove out"),
         (GUEST_PLATE, {"opened": False}, "The barrier did not open"),

@@ -71,8 +71,9 @@ def test_history_names_who_answered(holder_client, member_client, family_call, a
 
     member_client.post(f"{family_call.url}/{action}")
 
-    assert holder_client.list_items("/calls")[0]["answeredBy"] == {
-        "id": member_client.user_id,
+    [record] = holder_client.list_items("/calls")
+    assert record["answeredBy"] == member_client.user_id
+    assert record["answerer"] == {
         "name": "Anna",
         "phone": member_client.phone,
         "isCurrentUser": False,

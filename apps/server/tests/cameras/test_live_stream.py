@@ -79,6 +79,14 @@ def test_camera_that_publishes_nothing_is_offline(anonymous_client, floor_camera
     assert (response.status_code, response.json["code"]) == (502, "camera_offline")
 
 
+def test_camera_reported_as_offline_has_no_stream(
+    anonymous_client, personal_camera, simulator, contract
+):
+    simulator.set_camera_status(contract.contract_no, "living-room", online=False)
+
+    assert anonymous_client.get(personal_camera["streamUrl"]).json["code"] == "camera_offline"
+
+
 def test_camera_is_offline_while_mediamtx_is_down(
     anonymous_client, personal_camera, disconnect_mediamtx
 ):

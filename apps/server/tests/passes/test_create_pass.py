@@ -49,6 +49,10 @@ def test_door_pass_does_not_open_the_barrier(holder_client, address, simulator, 
     assert not simulator.scan_plate(contract.contract_no, GUEST_PLATE)
 
 
+def test_door_pass_accepts_a_blank_plate(holder_client, address):
+    assert create_pass(holder_client, address, type="door", plate="")["plate"] is None
+
+
 def test_barrier_pass_has_no_door_code(holder_client, address):
     assert create_pass(holder_client, address, type="barrier")["code"] is None
 

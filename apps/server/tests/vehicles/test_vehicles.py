@@ -11,6 +11,10 @@ def test_plate_is_stored_in_cyrillic_with_its_label(holder_client, address):
     assert (vehicle["plate"], vehicle["label"]) == ("А123ВС77", "Blue Niva")
 
 
+def test_blank_label_is_stored_as_null(holder_client, address):
+    assert post_vehicle(holder_client, address, label=" ").json["label"] is None
+
+
 def test_vehicle_opens_the_barrier(vehicle, simulator, contract):
     assert simulator.scan_plate(contract.contract_no, RESIDENT_PLATE)
 

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from kalitka.accounts.models import Role
 from kalitka.core.pagination import Page
-from kalitka.core.schemas import Name, RequestSchema, ResponseSchema
+from kalitka.core.schemas import OptionalName, RequestSchema, ResponseSchema
 from kalitka.doors.schemas import Door
 
 
@@ -24,5 +24,5 @@ class AddressPage(Page[Address]):
 class UpdateAddressRequest(RequestSchema):
     """An omitted field keeps its value. A null `label` restores the operator's label."""
 
-    label: Name | None = None
+    label: OptionalName = None
     calls_muted: bool | None = None

@@ -21,7 +21,7 @@ MAX_FAILED_ATTEMPT_COUNT = 5
 LOCK_DURATION = timedelta(minutes=10)
 
 CODE_MESSAGE: LocalizedText = {
-    Language.RU: "Код для входа в Калитку: {code}. Никому его не сообщайте.",
+    Language.RU: "Код для входа в приложение «Калитка»: {code}. Никому его не сообщайте.",
     Language.EN: "Your Kalitka sign-in code: {code}. Do not share it with anyone.",
 }
 
@@ -73,8 +73,9 @@ def consume_code(phone: str, code: str) -> None:
     if not hmac.compare_digest(challenge.code_hash or "", hash_code(phone, code)):
         record_failed_attempt(challenge)
         commit_transaction()
-        require_attempts_left(challenge)
-        raise WrongCodeError("The code does not match")
+        raise WrongCodeError(
+            "The code does not match", retry_after_seconds=get_lock_seconds(challenge)
+        )
     db.session.delete(challenge)
 
 
@@ -114,9 +115,16 @@ def record_failed_attempt(challenge: SignInChallenge) -> None:
     challenge.attempts_reset_at = get_current_time() + LOCK_DURATION
 
 
+def get_lock_seconds(challenge: SignInChallenge) -> int | None:
+    """Return the remaining duration of the lock, or None while attempts are left."""
+    if count_failed_attempts(challenge) < MAX_FAILED_ATTEMPT_COUNT:
+        return None
+    return get_seconds_until(challenge.attempts_reset_at)
+
+
 def require_attempts_left(challenge: SignInChallenge) -> None:
-    if count_failed_attempts(challenge) >= MAX_FAILED_ATTEMPT_COUNT:
+    if lock_seconds := get_lock_seconds(challenge):
         raise SignInLockedError(
             f"The phone is locked after {MAX_FAILED_ATTEMPT_COUNT} wrong codes",
-            retry_after_seconds=get_seconds_until(challenge.attempts_reset_at),
+            retry_after_seconds=lock_seconds,
         )

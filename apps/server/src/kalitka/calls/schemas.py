@@ -49,7 +49,6 @@ class IceServer(ResponseSchema):
 
 
 class CallAnswerer(ResponseSchema):
-    id: UUID
     name: str | None
     phone: str
     is_current_user: bool
@@ -69,7 +68,8 @@ class Call(ResponseSchema):
     ended_at: datetime | None
     end_reason: CallEndReason | None
     expires_at: datetime = Field(description="The server ends a call in progress at this instant.")
-    answered_by: CallAnswerer | None = Field(description="The user who accepted or opened.")
+    answered_by: UUID | None = Field(description="The id of the user who accepted or opened.")
+    answerer: CallAnswerer | None = Field(description="The details of that user.")
     is_ringing: bool = Field(description="This phone should ring.")
     is_answered_here: bool = Field(description="This phone accepted the call or opened the door.")
     snapshot_url: str | None

@@ -2,10 +2,11 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
 from typing import Self
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, any_, func, select, true
+from sqlalchemy import ColumnElement, and_, any_, bindparam, func, select, true
 
 from kalitka.addresses.models import Address, AddressPreference
 from kalitka.auth.models import DeviceSession
@@ -23,6 +24,11 @@ from kalitka.users.models import User
 
 CALL_MEDIA_TYPE = "calls"
 IS_SESSION_RINGING = DeviceSession.user_id == any_(CallRecord.ringing_user_ids)
+SELECT_DOOR_CAMERAS = (
+    select_camera_access(bindparam("user_id"))
+    .where(Camera.door_id.is_not(None))
+    .order_by(AddressCamera.sort_index)
+)
 
 
 @dataclass(frozen=True)
@@ -31,7 +37,7 @@ class CallView:
     session: DeviceSession
     door_name: str
     address_label: str
-    answered_by: User | None
+    answerer: User | None
 
     @classmethod
     def from_row(cls, row: AnyRow) -> Self:
@@ -42,6 +48,7 @@ class CallView:
         return f"{self.door_name} · {self.address_label}"
 
 
+@cache
 def select_call_views() -> AnySelect:
     """Select the fields of `CallView`. The caller must filter both the calls and the sessions."""
     is_viewer_preference = and_(
@@ -61,8 +68,11 @@ def select_call_views() -> AnySelect:
 
 
 def list_call_views(*conditions: ColumnElement[bool]) -> list[CallView]:
-    statement = select_call_views().where(*conditions).order_by(CallRecord.started_at)
-    return [CallView.from_row(row) for row in db.session.execute(statement)]
+    return fetch_call_views(select_call_views().where(*conditions).order_by(CallRecord.started_at))
+
+
+def fetch_call_views(statement: AnySelect, **parameters: object) -> list[CallView]:
+    return [CallView.from_row(row) for row in db.session.execute(statement, parameters)]
 
 
 def serialize_calls(views: Sequence[CallView]) -> list[schemas.Call]:
@@ -80,11 +90,7 @@ def serialize_call(view: CallView) -> schemas.Call:
 
 
 def _list_door_cameras(user_id: UUID) -> list[CameraAccess]:
-    rows = db.session.execute(
-        select_camera_access(user_id)
-        .where(Camera.door_id.is_not(None))
-        .order_by(AddressCamera.sort_index)
-    )
+    rows = db.session.execute(SELECT_DOOR_CAMERAS, {"user_id": user_id})
     return [CameraAccess(*row) for row in rows]
 
 
@@ -116,7 +122,8 @@ def _build_call(view: CallView, cameras: Sequence[CameraAccess]) -> schemas.Call
         ended_at=call.ended_at,
         end_reason=call.end_reason,
         expires_at=call.expires_at,
-        answered_by=_serialize_answerer(view),
+        answered_by=call.answered_by_user_id,
+        answerer=_serialize_answerer(view),
         is_ringing=session.user_id in call.ringing_user_ids,
         is_answered_here=session.id == call.answered_by_session_id,
         snapshot_url=build_url("snapshot.jpg") if call.has_snapshot else None,
@@ -127,11 +134,10 @@ def _build_call(view: CallView, cameras: Sequence[CameraAccess]) -> schemas.Call
 
 
 def _serialize_answerer(view: CallView) -> schemas.CallAnswerer | None:
-    user = view.answered_by
+    user = view.answerer
     if user is None:
         return None
     return schemas.CallAnswerer(
-        id=user.id,
         name=user.name,
         phone=user.phone,
         is_current_user=user.id == view.session.user_id,

@@ -36,6 +36,8 @@ def is_playlist(file_name: str) -> bool:
 def open_hls_file(camera: Camera, file_name: str) -> HlsFile:
     if not HLS_FILE_NAME_PATTERN.fullmatch(file_name):
         raise NotFoundError("file_name is not an HLS playlist or segment")
+    if not camera.online:
+        raise CameraOfflineError(f"The operator reports camera_id={camera.id} as offline")
     try:
         return get_mediamtx_client(camera.operator).open_hls_file(camera.stream_path, file_name)
     except MediaMtxError as error:

@@ -4,6 +4,8 @@ from typing import Annotated
 from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
+from kalitka.core.schemas import BLANK_AS_NONE
+
 MAX_PLATE_INPUT_LENGTH = 40
 CYRILLIC_PLATE_LETTERS = "АВЕКМНОРСТУХ"
 LATIN_PLATE_LETTERS = "ABEKMHOPCTYX"
@@ -27,3 +29,4 @@ def validate_plate(text: str) -> str:
 
 
 Plate = Annotated[str, Field(max_length=MAX_PLATE_INPUT_LENGTH), AfterValidator(validate_plate)]
+OptionalPlate = Annotated[Plate | None, BLANK_AS_NONE]

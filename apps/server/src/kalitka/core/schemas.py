@@ -9,6 +9,7 @@ from pydantic import (
     AfterValidator,
     AwareDatetime,
     BaseModel,
+    BeforeValidator,
     ConfigDict,
     StringConstraints,
     field_validator,
@@ -64,15 +65,23 @@ def normalize_instant(instant: datetime) -> datetime:
     return instant.astimezone(UTC)
 
 
+def convert_blank_to_none(value: object) -> object:
+    return None if isinstance(value, str) and not value.strip() else value
+
+
+# An optional field that is left empty in a form or a query string means null.
+BLANK_AS_NONE = BeforeValidator(convert_blank_to_none)
+
 Name = Annotated[
     str,
     StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH),
     AfterValidator(normalize_name),
 ]
+OptionalName = Annotated[Name | None, BLANK_AS_NONE]
 Instant = Annotated[AwareDatetime, AfterValidator(normalize_instant)]
 
 
 class AddressQuery(RequestSchema):
     """Limits a list to one address. Without `addressId` it covers all of the caller's."""
 
-    address_id: UUID | None = None
+    address_id: Annotated[UUID | None, BLANK_AS_NONE] = None

@@ -25,6 +25,7 @@ from kalitka.realtime.events import Resource, announce_change
 COMMAND_LIFETIME = timedelta(seconds=6)
 DUPLICATE_WAIT_TIMEOUT = timedelta(seconds=7)
 DUPLICATE_POLL_INTERVAL_SECONDS = 0.05
+OPEN_LIMIT_PER_USER = "60/minute"
 
 logger = structlog.get_logger()
 door_open_counter = Counter(

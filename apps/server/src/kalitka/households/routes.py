@@ -4,9 +4,10 @@ from flask import Blueprint
 
 from kalitka.authorization.caller import get_caller
 from kalitka.core.openapi import define_operation
-from kalitka.households import link_routes, service, sessions
+from kalitka.households import door_routes, link_routes, service, sessions
 
 blueprint = Blueprint("households", __name__)
+blueprint.register_blueprint(door_routes.blueprint)
 blueprint.register_blueprint(link_routes.blueprint)
 
 

@@ -19,9 +19,10 @@ from pydantic import AwareDatetime, BaseModel, TypeAdapter, ValidationError
 from kalitka.core.settings import OperatorSettings
 from kalitka.integrations.mp4_boxes import InvalidMp4Error, list_box_types
 
-TIMEOUT_SECONDS = 10
+# The playback server scans the whole archive before its first byte, which is slow on a busy host.
+PLAYBACK_TIMEOUT_SECONDS = 45
 DOWNLOAD_BLOCK_BYTES = 1024 * 1024
-HLS_TIMEOUT = httpx.Timeout(TIMEOUT_SECONDS, connect=2, pool=2)
+HLS_TIMEOUT = httpx.Timeout(10, connect=2, pool=2)
 HLS_LIMITS = httpx.Limits(max_connections=500, max_keepalive_connections=100)
 # MediaMTX answers 400 when the path's recording directory does not exist yet.
 NOT_FOUND_STATUSES = {HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND}
@@ -117,7 +118,10 @@ class MediaMtxClient:
         query = urlencode({"path": stream_path, **parameters})
         request = Request(f"{self._playback_url}/{endpoint}?{query}")
         request.add_unredirected_header("Authorization", self._playback_authorization)
-        with _translate_errors(stream_path), urlopen(request, timeout=TIMEOUT_SECONDS) as response:
+        with (
+            _translate_errors(stream_path),
+            urlopen(request, timeout=PLAYBACK_TIMEOUT_SECONDS) as response,
+        ):
             yield response
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from kalitka.core.pagination import Page, PageQuery
-from kalitka.core.plates import Plate
+from kalitka.core.plates import OptionalPlate
 from kalitka.core.schemas import AddressQuery, Instant, Name, RequestSchema, ResponseSchema
 from kalitka.credentials.sync_status import SyncStatus
 from kalitka.passes.models import PassState, PassType
@@ -53,7 +53,7 @@ class CreatePassRequest(RequestSchema):
     address_id: UUID
     type: PassType
     guest_name: Name
-    plate: Plate | None = Field(default=None, description="Required unless `type` is `door`.")
+    plate: OptionalPlate = Field(default=None, description="Required unless `type` is `door`.")
     valid_from: Instant
     valid_to: Instant = Field(description="In the future, and at most 7 days after `validFrom`.")
 

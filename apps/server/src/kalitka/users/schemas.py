@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from kalitka.core.localization import Language
-from kalitka.core.schemas import Name, RequestSchema, ResponseSchema
+from kalitka.core.schemas import OptionalName, RequestSchema, ResponseSchema
 
 
 class User(ResponseSchema):
@@ -19,7 +19,7 @@ class User(ResponseSchema):
 class UpdateProfileRequest(RequestSchema):
     """An omitted field keeps its value. A null `name` clears the name."""
 
-    name: Name | None = None
+    name: OptionalName = None
     language: Language | None = None
     notify_calls: bool | None = None
     notify_events: bool | None = None

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from kalitka.core.pagination import Page
 from kalitka.core.plates import Plate
-from kalitka.core.schemas import Name, RequestSchema, ResponseSchema
+from kalitka.core.schemas import OptionalName, RequestSchema, ResponseSchema
 from kalitka.credentials.sync_status import SyncStatus
 
 
@@ -21,4 +21,4 @@ class VehiclePage(Page[Vehicle]):
 class AddVehicleRequest(RequestSchema):
     address_id: UUID
     plate: Plate
-    label: Name | None = None
+    label: OptionalName = None

@@ -7,10 +7,9 @@ from kalitka.authorization.caller import get_caller, get_user_rate_limit_key
 from kalitka.core.openapi import define_operation
 from kalitka.core.rate_limits import limiter
 from kalitka.core.schemas import AddressQuery
-from kalitka.doors import commands, schemas
-from kalitka.doors.models import OpeningMethod
-
-OPEN_LIMIT_PER_USER = "60/minute"
+from kalitka.doors import schemas
+from kalitka.doors.commands import OPEN_LIMIT_PER_USER
+from kalitka.households.door_opening import open_resident_door
 
 blueprint = Blueprint("doors", __name__)
 
@@ -22,13 +21,7 @@ def open_door(
     door_id: UUID, query: AddressQuery, headers: schemas.IdempotencyHeaders
 ) -> schemas.OpenDoorResult:
     """Open a door or barrier. `addressId` chooses the log when two addresses share the door."""
-    user_id = get_caller().user_id
-    access = require_door_access(user_id, door_id, query.address_id)
-    command = commands.OpenCommand(
-        door=access.door,
-        address_id=access.address_id,
-        method=OpeningMethod.APP,
-        idempotency_key=headers.idempotency_key,
-        user_id=user_id,
-    )
-    return schemas.OpenDoorResult.model_validate(commands.open_door(command))
+    caller = get_caller()
+    access = require_door_access(caller.user_id, door_id, query.address_id)
+    opening = open_resident_door(caller, access, headers.idempotency_key)
+    return schemas.OpenDoorResult.model_validate(opening)
