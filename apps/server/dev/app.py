@@ -10,9 +10,9 @@ from flask_cors import CORS
 from dev.fake_push_sender import FakePushSender
 from dev.settings import DEV_SETTINGS
 from kalitka.app import create_app
+from kalitka.core.log_output import configure_log_output
 from kalitka.core.openapi import api
 from kalitka.core.public_views import allow_anonymous
-from kalitka.core.request_logging import configure_log_output
 
 PREFLIGHT_CACHE_SECONDS = 600
 # INFO adds one line per request.
@@ -24,11 +24,11 @@ def create_dev_app() -> Flask:
     logging.getLogger("dev").setLevel(logging.INFO)
     app = create_app(DEV_SETTINGS, FakePushSender())
     CORS(app, origins=DEV_SETTINGS.browser_origins, max_age=PREFLIGHT_CACHE_SECONDS)
-    register_api_reference(app)
+    _register_api_reference(app)
     return app
 
 
-def register_api_reference(app: Flask) -> None:
+def _register_api_reference(app: Flask) -> None:
     """Serve /apidoc/. Production omits these pages, because they load third-party scripts."""
     application_endpoints = set(app.view_functions)
     api.register(app)

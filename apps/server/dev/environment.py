@@ -20,7 +20,7 @@ def add_database_suffix(url: str, suffix: str) -> str:
     return suffixed_url.render_as_string(hide_password=False)
 
 
-def select_redis_index(url: str, index: int) -> str:
+def replace_redis_index(url: str, index: int) -> str:
     return urlsplit(url)._replace(path=f"/{index}").geturl()
 
 
@@ -29,7 +29,7 @@ REDIS_URL = os.environ.get("REDIS_URL") or "redis://127.0.0.1:6379/0"
 
 if os.environ.get("KALITKA_STACK") == "e2e":
     DATABASE_URL = add_database_suffix(DATABASE_URL, "_e2e")
-    REDIS_URL = select_redis_index(REDIS_URL, E2E_REDIS_INDEX)
+    REDIS_URL = replace_redis_index(REDIS_URL, E2E_REDIS_INDEX)
 
 REPOSITORY_DIRECTORY = Path(__file__).resolve().parents[3]
 # Holds the simulator's state, recordings and S3 objects. It is reset together with the database.

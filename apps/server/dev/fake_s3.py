@@ -45,7 +45,7 @@ def restore_objects(bucket: Bucket, directory: Path) -> None:
         bucket.put_object(Key=unquote(path.name), Body=path.read_bytes())
 
 
-def run_server() -> None:
+def main() -> None:
     shutdown_event = create_shutdown_event()
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
     ThreadedMotoServer(LOOPBACK_HOST, S3_PORT, verbose=False).start()
@@ -59,4 +59,4 @@ def run_server() -> None:
 
 
 if __name__ == "__main__":
-    run_server()
+    main()

@@ -1,6 +1,8 @@
 """An email-to-SMS gateway that hands each SMS to the simulator, which prints and lists it."""
 
 import re
+from collections.abc import Iterator
+from contextlib import contextmanager
 from email import message_from_bytes, policy
 
 import httpx
@@ -8,12 +10,14 @@ from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
 from dev.ports import LOOPBACK_HOST, SIMULATOR_URL, SMTP_PORT
+from dev.settings import DEV_SETTINGS
 from dev.shutdown import create_shutdown_event
+from kalitka.core.settings import SmsSettings
 
 START_TIMEOUT_SECONDS = 30
 
 
-def parse_phone(recipient: str) -> str:
+def _parse_phone(recipient: str) -> str:
     local_part = recipient.partition("@")[0]
     return "+" + re.sub(r"\D", "", local_part)
 
@@ -27,26 +31,35 @@ class SmsForwarder:
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
         text = message.get_content().strip()
         for recipient in envelope.rcpt_tos:
-            phone = parse_phone(recipient)
+            phone = _parse_phone(recipient)
             response = await self._client.post("/control/sms", json={"phone": phone, "text": text})
             response.raise_for_status()
         return "250 Message accepted"
 
 
-def run_gateway() -> None:
-    shutdown_event = create_shutdown_event()
+@contextmanager
+def run_sms_gateway(simulator_url: str, port: int) -> Iterator[SmsSettings]:
+    """Listen on `port`, and yield the settings that point the server at it."""
     controller = Controller(
-        SmsForwarder(SIMULATOR_URL),
+        SmsForwarder(simulator_url),
         hostname=LOOPBACK_HOST,
-        port=SMTP_PORT,
+        port=port,
         ready_timeout=START_TIMEOUT_SECONDS,
         # The default is a DNS lookup per connection, which takes seconds without a network.
         server_hostname="localhost",
     )
     controller.start()
-    shutdown_event.wait()
-    controller.stop()
+    try:
+        yield DEV_SETTINGS.sms.model_copy(update={"smtp_port": port})
+    finally:
+        controller.stop()
+
+
+def main() -> None:
+    shutdown_event = create_shutdown_event()
+    with run_sms_gateway(SIMULATOR_URL, SMTP_PORT):
+        shutdown_event.wait()
 
 
 if __name__ == "__main__":
-    run_gateway()
+    main()

@@ -6,14 +6,14 @@ from pathlib import Path
 from dev.app import create_dev_app
 from kalitka.core.openapi import api
 
-DOCUMENT_PATH = Path(__file__).resolve().parents[1] / "openapi.json"
+OUTPUT_PATH = Path(__file__).resolve().parents[1] / "openapi.json"
 
 
-def write_openapi_document() -> None:
+def main() -> None:
     with create_dev_app().app_context():
         document = json.dumps(api.spec, indent=2, ensure_ascii=False)
-    DOCUMENT_PATH.write_text(f"{document}\n", encoding="utf-8")
+    OUTPUT_PATH.write_text(f"{document}\n", encoding="utf-8")
 
 
 if __name__ == "__main__":
-    write_openapi_document()
+    main()

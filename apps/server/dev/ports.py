@@ -4,7 +4,11 @@ KALITKA_PORT_OFFSET shifts every port, so that several stacks can run on one mac
 KALITKA_LAN_HOST, this machine's LAN address, exposes the server and call media to a phone.
 """
 
+import itertools
 import os
+import random
+import socket
+from contextlib import suppress
 
 PORT_OFFSET = int(os.environ.get("KALITKA_PORT_OFFSET") or 0)
 
@@ -45,3 +49,14 @@ PUBLIC_SERVER_URL = f"http://{LAN_HOST or 'localhost'}:{SERVER_PORT}"
 SIMULATOR_URL = f"http://{LOOPBACK_HOST}:{SIMULATOR_PORT}"
 S3_URL = f"http://{LOOPBACK_HOST}:{S3_PORT}"
 PREVIEW_ORIGINS = [f"http://{host}:{PREVIEW_PORT}" for host in ("localhost", LOOPBACK_HOST)]
+
+
+# Below the ephemeral range, so that no outgoing connection takes a port before its server binds.
+candidate_ports = itertools.count(random.randrange(28_000, 32_000))
+
+
+def allocate_port() -> int:
+    while True:
+        port = next(candidate_ports)
+        with suppress(OSError), socket.create_server((LOOPBACK_HOST, port)):
+            return port

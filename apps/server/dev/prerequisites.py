@@ -61,11 +61,11 @@ def find_redis_problem(url: str) -> str | None:
     return None
 
 
-def check_prerequisites() -> None:
+def main() -> None:
     results = [find_postgresql_problem(DATABASE_URL), find_redis_problem(REDIS_URL)]
     if problems := [problem for problem in results if problem]:
         sys.exit("\n".join(problems))
 
 
 if __name__ == "__main__":
-    check_prerequisites()
+    main()

@@ -14,6 +14,7 @@ from h2.config import H2Configuration
 from h2.connection import H2Connection
 from h2.events import DataReceived, RequestReceived, StreamEnded
 
+from dev.ports import LOOPBACK_HOST
 from dev.production.environment import OAUTH_PATH
 
 ACCESS_TOKEN = "stub-access-token"
@@ -46,8 +47,8 @@ class StubServer(ThreadingTCPServer):
     request_queue_size = 128
 
     def __init__(self, handler_class: type[BaseRequestHandler]) -> None:
-        super().__init__(("127.0.0.1", 0), handler_class)
-        self.url = f"http://127.0.0.1:{self.server_address[1]}"
+        super().__init__((LOOPBACK_HOST, 0), handler_class)
+        self.url = f"http://{LOOPBACK_HOST}:{self.server_address[1]}"
         self.push_requests: list[RecordedRequest] = []
         self.oauth_requests: list[RecordedRequest] = []
         self.push_response = StubResponse()

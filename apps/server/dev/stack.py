@@ -17,7 +17,7 @@ from kalitka.core.rate_limits import limiter
 DATABASE_ID_PATH = STACK_DIRECTORY / "database-id"
 
 
-def is_port_in_use(port: int) -> bool:
+def _is_port_in_use(port: int) -> bool:
     try:
         socket.create_connection(("localhost", port), timeout=1).close()
     except OSError:
@@ -25,12 +25,12 @@ def is_port_in_use(port: int) -> bool:
     return True
 
 
-def is_seeded() -> bool:
+def _is_seeded() -> bool:
     database_id = str(database.find_database_id(DATABASE_URL))
     return DATABASE_ID_PATH.exists() and DATABASE_ID_PATH.read_text() == database_id
 
 
-def reset_data() -> None:
+def _reset_data() -> None:
     shutil.rmtree(STACK_DIRECTORY, ignore_errors=True)
     STACK_DIRECTORY.mkdir(parents=True)
     database.recreate_database(DATABASE_URL)
@@ -44,7 +44,7 @@ cli = click.Group()
 @click.option("--reset", is_flag=True, help="Discard the data of earlier runs.")
 def prepare_stack(reset: bool) -> None:
     """Create or migrate the database, before any service starts."""
-    if used_ports := [str(port) for port in ports.TCP_PORTS if is_port_in_use(port)]:
+    if used_ports := [str(port) for port in ports.TCP_PORTS if _is_port_in_use(port)]:
         sys.exit(
             f"Ports in use: {', '.join(used_ports)}."
             " Stop the programs that listen there, or set KALITKA_PORT_OFFSET=1000."
@@ -55,8 +55,8 @@ def prepare_stack(reset: bool) -> None:
             " Set DATABASE_URL to a new name, or erase it with `npm run dev -- --reset`."
         )
     with create_dev_app().app_context():
-        if reset or not is_seeded():
-            reset_data()
+        if reset or not _is_seeded():
+            _reset_data()
         flask_migrate.upgrade()
 
 

@@ -56,13 +56,13 @@ def generate_fcm_key() -> rsa.RSAPrivateKey:
     return rsa.generate_private_key(public_exponent=65537, key_size=2048)
 
 
-def encode_private_key(key: ec.EllipticCurvePrivateKey | rsa.RSAPrivateKey) -> str:
+def _encode_private_key(key: ec.EllipticCurvePrivateKey | rsa.RSAPrivateKey) -> str:
     return key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()).decode()
 
 
 def write_apns_key(directory: Path, key: ec.EllipticCurvePrivateKey, url: str) -> ApnsSettings:
     key_file = directory / "apns.p8"
-    key_file.write_text(encode_private_key(key))
+    key_file.write_text(_encode_private_key(key))
     return ApnsSettings(
         url=url,
         team_id="TEAM123456",
@@ -77,7 +77,7 @@ def write_fcm_key(directory: Path, key: rsa.RSAPrivateKey, url: str) -> FcmSetti
         "type": "service_account",
         "project_id": "kalitka-test",
         "client_email": "push@kalitka.test",
-        "private_key": encode_private_key(key),
+        "private_key": _encode_private_key(key),
         "token_uri": url + OAUTH_PATH,
     }
     service_account_file = directory / "service-account.json"

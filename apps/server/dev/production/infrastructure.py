@@ -8,10 +8,10 @@ from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from dev.ports import LOOPBACK_HOST
+from dev.ports import LOOPBACK_HOST, allocate_port
 from dev.production import stores
 from dev.production.proxy import CERTIFICATE_FILE_NAME, run_proxy
-from dev.production.service import Service, allocate_port, run_services
+from dev.production.service import Service, run_services
 
 REQUIRED_PROGRAMS = ("nginx", "openssl", "pgrep", "redis-server")
 

@@ -8,14 +8,14 @@ from pathlib import Path
 
 from dev.environment import REPOSITORY_DIRECTORY
 from dev.ports import LOOPBACK_HOST
-from dev.simulator.media.processes import run_process, wait_for_port
+from dev.processes import run_process, wait_for_port
 
 CONFIGURATION_PATH = REPOSITORY_DIRECTORY / "deploy" / "nginx.conf"
 CERTIFICATE_FILE_NAME = "fullchain.pem"
 TEMPORARY_PATH_KINDS = ("client_body", "proxy", "fastcgi", "uwsgi", "scgi")
 
 
-def create_certificate(directory: Path) -> None:
+def _create_certificate(directory: Path) -> None:
     command = (
         "openssl req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=localhost -keyout privkey.pem"
         f" -addext subjectAltName=IP:{LOOPBACK_HOST} -out {CERTIFICATE_FILE_NAME}"
@@ -23,7 +23,7 @@ def create_certificate(directory: Path) -> None:
     subprocess.run(command.split(), cwd=directory, check=True, capture_output=True)
 
 
-def format_upstream_servers(ports: Sequence[int]) -> str:
+def _format_upstream_servers(ports: Sequence[int]) -> str:
     return " ".join(f"server {LOOPBACK_HOST}:{port};" for port in ports)
 
 
@@ -35,8 +35,8 @@ def run_proxy(
     temporary_paths = "".join(f"{kind}_temp_path {kind};" for kind in TEMPORARY_PATH_KINDS)
     replacements = {
         "listen 443": f"listen {LOOPBACK_HOST}:{port}",
-        "server web:8000;": format_upstream_servers(web_ports),
-        "server media:8000;": format_upstream_servers(media_ports),
+        "server web:8000;": _format_upstream_servers(web_ports),
+        "server media:8000;": _format_upstream_servers(media_ports),
         "/etc/nginx/tls/": "",
         "/var/log/nginx/": "",
         "error_log stderr": "error_log error.log",
@@ -49,7 +49,7 @@ def run_proxy(
         configuration = configuration.replace(production_text, local_text)
     (directory / "nginx.conf").write_text(configuration)
     if not (directory / CERTIFICATE_FILE_NAME).exists():
-        create_certificate(directory)
+        _create_certificate(directory)
 
     directives = f"daemon off; pid nginx.pid; user {getpass.getuser()};"
     command = ["nginx", "-p", str(directory), "-c", "nginx.conf", "-e", "stderr", "-g", directives]

@@ -7,9 +7,9 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from functools import partial
 
-from dev.ports import LOOPBACK_HOST
+from dev.ports import LOOPBACK_HOST, allocate_port
 from dev.production.infrastructure import Infrastructure
-from dev.production.service import Service, allocate_port, is_request_successful, run_services
+from dev.production.service import Service, is_request_successful, run_services
 from kalitka.core.task_queue import TaskQueue
 
 # CI selects an environment that has only the wheel and its production dependencies.

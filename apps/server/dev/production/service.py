@@ -1,11 +1,8 @@
 """A child process that can be started, frozen, killed and started again."""
 
-import itertools
 import os
 import pwd
-import random
 import signal
-import socket
 import subprocess
 import time
 from collections.abc import Callable, Iterator, Mapping, Sequence
@@ -14,22 +11,10 @@ from dataclasses import dataclass, field
 from pathlib import Path
 from urllib.request import Request, urlopen
 
-from dev.ports import LOOPBACK_HOST
-
 START_TIMEOUT_SECONDS = 300
 POLL_INTERVAL_SECONDS = 0.1
 PROBE_TIMEOUT_SECONDS = 5
 LOG_TAIL_LENGTH = 10_000
-
-# Below the ephemeral range, so that no connection takes the port of a killed service.
-_candidate_ports = itertools.count(random.randrange(28_000, 32_000))
-
-
-def allocate_port() -> int:
-    while True:
-        port = next(_candidate_ports)
-        with suppress(OSError), socket.create_server((LOOPBACK_HOST, port)):
-            return port
 
 
 def is_request_successful(method: str, url: str) -> bool:
@@ -89,25 +74,25 @@ class Service:
 
     def freeze(self) -> None:
         # The parent is frozen first, so that it starts no child after the second listing.
-        send_signal(self.list_process_ids()[:1], signal.SIGSTOP)
+        _send_signal(self.list_process_ids()[:1], signal.SIGSTOP)
         self._frozen_process_ids = self.list_process_ids()
-        send_signal(self._frozen_process_ids, signal.SIGSTOP)
+        _send_signal(self._frozen_process_ids, signal.SIGSTOP)
 
     def resume(self) -> None:
-        send_signal(self._frozen_process_ids, signal.SIGCONT)
+        _send_signal(self._frozen_process_ids, signal.SIGCONT)
         self._frozen_process_ids = ()
 
     def kill(self) -> None:
         """End the process and its children without letting them finish their work."""
         self.freeze()
-        send_signal(self._frozen_process_ids, self.kill_signal)
+        _send_signal(self._frozen_process_ids, self.kill_signal)
         self.resume()
         if self._process:
             self._process.wait()
         self._process = None
 
     def kill_children(self) -> None:
-        send_signal(self.list_process_ids()[1:], signal.SIGKILL)
+        _send_signal(self.list_process_ids()[1:], signal.SIGKILL)
 
     def list_process_ids(self) -> list[int]:
         """Return the id of the running process, then those of its children."""
@@ -120,7 +105,7 @@ class Service:
         return (self.directory / "output.log").read_text(errors="replace")
 
 
-def send_signal(process_ids: Sequence[int], signal_number: signal.Signals) -> None:
+def _send_signal(process_ids: Sequence[int], signal_number: signal.Signals) -> None:
     for process_id in process_ids:
         with suppress(ProcessLookupError):
             os.kill(process_id, signal_number)

@@ -12,8 +12,8 @@ from pathlib import Path
 import redis
 from psycopg import pq
 
-from dev.ports import LOOPBACK_HOST
-from dev.production.service import Service, allocate_port, is_request_successful
+from dev.ports import LOOPBACK_HOST, allocate_port
+from dev.production.service import Service, is_request_successful
 
 S3_BUCKET = "kalitka"
 # Debian and Ubuntu keep the server's programs off PATH.
@@ -26,7 +26,7 @@ def find_initdb() -> Path | None:
     return max(DEBIAN_POSTGRESQL_DIRECTORY.glob("*/bin/initdb"), default=None)
 
 
-def initialize_cluster(initdb: Path, directory: Path, user: pwd.struct_passwd | None) -> None:
+def _initialize_cluster(initdb: Path, directory: Path, user: pwd.struct_passwd | None) -> None:
     directory.mkdir(mode=0o700)
     (directory / "password").write_text(secrets.token_hex())
     if user:
@@ -46,7 +46,7 @@ def create_postgresql(directory: Path, server_options: Sequence[str] = ()) -> Se
     # PostgreSQL refuses to run as root.
     user = pwd.getpwnam("nobody") if os.geteuid() == 0 else None
     if not directory.exists():
-        initialize_cluster(initdb, directory, user)
+        _initialize_cluster(initdb, directory, user)
 
     password = (directory / "password").read_text()
     port = allocate_port()

@@ -16,9 +16,12 @@ from dev.simulator.app import create_simulator_app, serve_in_thread
 from dev.simulator.calls import end_expired_calls
 from dev.simulator.media.archive import backfill_archive, compact_archive
 from dev.simulator.media.footage import STREAM_PATHS
-from dev.simulator.media.mediamtx import RECORDINGS_DIRECTORY_NAME, run_mediamtx
+from dev.simulator.media.mediamtx import (
+    RECORDINGS_DIRECTORY_NAME,
+    find_missing_video_programs,
+    run_mediamtx,
+)
 from dev.simulator.media.panel_audio import PanelAudio
-from dev.simulator.media.processes import find_missing_video_programs
 from dev.simulator.media.publishers import publish_footage
 from dev.simulator.media.whep import WhepRelay
 from dev.simulator.routes.recordings import create_recordings_blueprint
@@ -35,7 +38,7 @@ logger = logging.getLogger("dev.simulator")
 
 
 @contextmanager
-def run_video() -> Iterator[None]:
+def _run_video() -> Iterator[None]:
     # An earlier run can leave an incomplete segment, which fails MediaMTX's whole listing.
     shutil.rmtree(RECORDINGS_DIRECTORY, ignore_errors=True)
     with (
@@ -47,7 +50,7 @@ def run_video() -> Iterator[None]:
         yield
 
 
-def run_maintenance(simulator: Simulator) -> None:
+def _run_maintenance(simulator: Simulator) -> None:
     for iteration in count(1):
         time.sleep(MAINTENANCE_INTERVAL_SECONDS)
         simulator.webhooks.retry_pending_deliveries()
@@ -58,7 +61,7 @@ def run_maintenance(simulator: Simulator) -> None:
                 compact_archive(RECORDINGS_DIRECTORY / stream_path, datetime.now(UTC))
 
 
-def handle_stop_signal(_signal_number: int, _frame: FrameType | None) -> None:
+def _handle_stop_signal(_signal_number: int, _frame: FrameType | None) -> None:
     # The terminal and the launcher both signal; the second must not interrupt the clean-up.
     for signal_number in STOP_SIGNALS:
         signal.signal(signal_number, signal.SIG_IGN)
@@ -70,7 +73,7 @@ def main() -> None:
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
     logger.setLevel(logging.INFO)
     for signal_number in STOP_SIGNALS:
-        signal.signal(signal_number, handle_stop_signal)
+        signal.signal(signal_number, _handle_stop_signal)
 
     SIMULATOR_DIRECTORY.mkdir(parents=True, exist_ok=True)
     with ExitStack() as stack:
@@ -84,10 +87,10 @@ def main() -> None:
         if missing_programs := find_missing_video_programs():
             logger.warning("Running without video; not on PATH: %s", ", ".join(missing_programs))
         else:
-            stack.enter_context(run_video())
+            stack.enter_context(_run_video())
             app.register_blueprint(create_recordings_blueprint(RECORDINGS_DIRECTORY))
         stack.enter_context(serve_in_thread(app, SIMULATOR_PORT))
-        run_maintenance(simulator)
+        _run_maintenance(simulator)
 
 
 if __name__ == "__main__":

@@ -17,7 +17,7 @@ from dev.simulator.runtime import Simulator
 from kalitka.core.settings import OperatorId
 from kalitka.integrations.operator.schemas import OperatorErrorBody, OperatorErrorCode
 
-SHUTDOWN_POLL_SECONDS = 0.05
+SHUTDOWN_POLL_INTERVAL_SECONDS = 0.05
 
 
 def create_simulator_app(simulator: Simulator) -> Flask:
@@ -33,12 +33,12 @@ def create_simulator_app(simulator: Simulator) -> Flask:
             url_prefix=f"/operators/{operator}",
             url_defaults={"operator": operator},
         )
-    app.register_error_handler(SimulatorError, build_error_response)
-    app.register_error_handler(ValidationError, build_error_response)
+    app.register_error_handler(SimulatorError, _build_error_response)
+    app.register_error_handler(ValidationError, _build_error_response)
     return app
 
 
-def build_error_response(error: SimulatorError | ValidationError) -> Response:
+def _build_error_response(error: SimulatorError | ValidationError) -> Response:
     code = error.code if isinstance(error, SimulatorError) else OperatorErrorCode.INVALID_REQUEST
     return build_response(OperatorErrorBody(code=code, message=str(error)), ERROR_STATUSES[code])
 
@@ -48,7 +48,7 @@ def serve_in_thread(app: Flask, port: int = 0) -> Iterator[str]:
     """Serve `app` on loopback and yield its URL. Port 0 selects an ephemeral port."""
     server = make_server(LOOPBACK_HOST, port, app, threaded=True)
     thread = threading.Thread(
-        target=server.serve_forever, args=[SHUTDOWN_POLL_SECONDS], daemon=True
+        target=server.serve_forever, args=[SHUTDOWN_POLL_INTERVAL_SECONDS], daemon=True
     )
     thread.start()
     try:

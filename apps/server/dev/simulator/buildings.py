@@ -2,14 +2,14 @@
 
 from dataclasses import dataclass
 
-from dev.simulator.schemas import Language
+from dev.simulator.schemas import LanguageCode
 from kalitka.core.settings import OperatorId
 from kalitka.integrations.operator.schemas import CameraGroup, DoorKind
 
 TIME_ZONE = "Europe/Moscow"
 RETENTION_DAYS = 7
 
-Translations = dict[Language, str]
+Translations = dict[LanguageCode, str]
 
 
 @dataclass(frozen=True)

@@ -32,11 +32,13 @@ SMS_CODE_LIFETIME = timedelta(minutes=5)
 
 def create_contract(state: SimulatorState, request: NewContractRequest) -> ContractLogin:
     template = BUILDINGS[request.operator]
-    existing = [
+    operator_contracts = [
         record for record in state.contracts.values() if record.operator is request.operator
     ]
-    contract_no = str(FIRST_CONTRACT_NUMBERS[request.operator] + len(existing))
-    flat_number = template.first_flat_number + sum(len(record.addresses) for record in existing)
+    contract_no = str(FIRST_CONTRACT_NUMBERS[request.operator] + len(operator_contracts))
+    flat_number = template.first_flat_number + sum(
+        len(record.addresses) for record in operator_contracts
+    )
     contract = ContractRecord(
         operator=request.operator,
         contract_no=contract_no,
@@ -100,7 +102,7 @@ def verify_contract(contract: ContractRecord, verification: ContractVerification
     if not has_valid_code or verification.sms_code != contract.sms_code:
         raise SimulatorError(
             OperatorErrorCode.WRONG_CREDENTIALS,
-            f"wrong password or SMS code for contract_no={contract.contract_no}",
+            f"Wrong password or SMS code for contract_no={contract.contract_no}",
         )
     contract.sms_code = contract.sms_code_expires_at = None
 

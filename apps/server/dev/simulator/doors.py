@@ -15,7 +15,12 @@ from kalitka.integrations.operator.events import (
     DoorOpened,
     PanelOpenMethod,
 )
-from kalitka.integrations.operator.schemas import CredentialKind, DoorCommand, OperatorErrorCode
+from kalitka.integrations.operator.schemas import (
+    CredentialKind,
+    DoorCommand,
+    OperatorCredential,
+    OperatorErrorCode,
+)
 
 # Recognition compares letter shapes, so the alphabet of a plate is irrelevant.
 CYRILLIC_TO_LATIN = str.maketrans("АВЕКМНОРСТУХ", "ABEKMHOPCTYX")
@@ -51,6 +56,19 @@ def execute_door_command(
         raise SimulatorError(OperatorErrorCode.DEVICE_UNREACHABLE, f"door_id={door_id} is offline")
 
 
+def open_with_credential(
+    state: SimulatorState, operator: OperatorId, door_id: str, credential: OperatorCredential
+) -> AccessResult:
+    event = DoorOpened(
+        occurred_at=datetime.now(UTC),
+        door_id=door_id,
+        method=PanelOpenMethod(credential.kind),
+        credential_id=credential.id,
+    )
+    state.queue_event(operator, event)
+    return AccessResult(opened=True)
+
+
 def enter_code(state: SimulatorState, request: KeypadRequest) -> AccessResult:
     contract = state.get_contract(request.contract_no)
     operator = state.operators[contract.operator]
@@ -58,14 +76,7 @@ def enter_code(state: SimulatorState, request: KeypadRequest) -> AccessResult:
     now = datetime.now(UTC)
     for credential in list_valid_credentials(operator, CredentialKind.CODE, door.id, now):
         if credential.value == request.code:
-            event = DoorOpened(
-                occurred_at=now,
-                door_id=door.id,
-                method=PanelOpenMethod.CODE,
-                credential_id=credential.id,
-            )
-            state.queue_event(contract.operator, event)
-            return AccessResult(opened=True)
+            return open_with_credential(state, contract.operator, door.id, credential)
     return AccessResult(opened=False)
 
 

@@ -8,6 +8,7 @@ from dev.simulator.credentials import (
     is_credential_deleted,
     list_valid_credentials,
 )
+from dev.simulator.doors import open_with_credential
 from dev.simulator.equipment import get_online_device
 from dev.simulator.errors import SimulatorError
 from dev.simulator.media.footage import read_visitor_photo
@@ -20,10 +21,8 @@ from dev.simulator.schemas import (
 from dev.simulator.state import ContractRecord, EnrolmentRecord, OperatorState, SimulatorState
 from kalitka.core.settings import OperatorId
 from kalitka.integrations.operator.events import (
-    DoorOpened,
     FaceEnrolled,
     FaceEnrolmentFailed,
-    PanelOpenMethod,
 )
 from kalitka.integrations.operator.schemas import CredentialKind, FaceEnrolment, OperatorErrorCode
 
@@ -65,14 +64,7 @@ def scan_face(state: SimulatorState, request: FaceScanRequest) -> AccessResult:
         face = operator.faces.get(credential.id)
         is_selected = request.credential_id in (None, credential.id)
         if face and face.contract_no == contract.contract_no and is_selected:
-            event = DoorOpened(
-                occurred_at=now,
-                door_id=door.id,
-                method=PanelOpenMethod.FACE,
-                credential_id=credential.id,
-            )
-            state.queue_event(contract.operator, event)
-            return AccessResult(opened=True)
+            return open_with_credential(state, contract.operator, door.id, credential)
     return AccessResult(opened=False)
 
 

@@ -23,7 +23,7 @@ from kalitka.integrations.operator.schemas import (
 
 MAX_RECORDING_DURATION = timedelta(hours=1)
 
-Language = Literal["en", "ru"]
+LanguageCode = Literal["en", "ru"]
 MediaKind = Literal["video", "audio"]
 
 
@@ -44,7 +44,7 @@ class ModeRequest(OperatorSchema):
 
 class NewContractRequest(OperatorSchema):
     operator: OperatorId = OperatorId.OP_A
-    language: Language = "en"
+    language: LanguageCode = "en"
     # Contracts with the same value share a separate copy of the demo building.
     building: str | None = Field(default=None, pattern=r"^[A-Za-z0-9-]{1,36}$")
     phone: Text | None = None

@@ -1,7 +1,7 @@
 """Addresses and development-only secrets that connect the server to the simulator."""
 
 import base64
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
 
 from pydantic import SecretStr
 
@@ -24,6 +24,10 @@ class MediaMtxPorts:
 
 
 DEV_MEDIAMTX_PORTS = MediaMtxPorts()
+
+
+def allocate_mediamtx_ports() -> MediaMtxPorts:
+    return MediaMtxPorts(*(ports.allocate_port() for _ in fields(MediaMtxPorts)))
 
 
 def get_api_token(operator: OperatorId) -> str:

@@ -1,8 +1,9 @@
 from flask import Flask, Response
 
 from kalitka.authorization.caller import configure_authentication
+from kalitka.core.client_address import configure_proxy_headers
 from kalitka.core.database import configure_database
-from kalitka.core.rate_limits import configure_proxy_headers, configure_rate_limits
+from kalitka.core.rate_limits import configure_rate_limits
 from kalitka.core.redis_client import configure_redis
 from kalitka.core.request_logging import configure_request_logging
 from kalitka.core.settings import Settings
@@ -37,12 +38,12 @@ def create_app(settings: Settings, push_sender: PushSender) -> Flask:
     configure_socket_server(app, settings)
     register_error_handlers(app)
     register_features(app)
-    app.after_request(add_security_headers)
+    app.after_request(_add_security_headers)
     configure_proxy_headers(app, settings)
     return app
 
 
-def add_security_headers(response: Response) -> Response:
+def _add_security_headers(response: Response) -> Response:
     response.headers.setdefault("Cache-Control", "no-store")
     response.headers["X-Content-Type-Options"] = "nosniff"
     return response

@@ -3,8 +3,8 @@
 import structlog
 
 from kalitka.app import create_app
-from kalitka.core.request_logging import configure_log_output
-from kalitka.core.settings import load_production_settings
+from kalitka.core.log_output import configure_log_output
+from kalitka.core.production_settings import load_production_settings
 from kalitka.integrations.push.platform_sender import create_push_sender
 
 configure_log_output(structlog.processors.JSONRenderer())

@@ -1,7 +1,7 @@
 import pytest
 from flask import Flask
 
-from kalitka.core.rate_limits import configure_proxy_headers, get_client_address
+from kalitka.core.client_address import configure_proxy_headers, get_client_address
 
 # Documentation addresses, which only appear in headers of in-process requests.
 PEER_ADDRESS = "192.0.2.1"

@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from kalitka.auth.models import SignInChallenge
-from kalitka.auth.tasks import delete_expired_challenges
+from kalitka.auth.tasks import apply_retention
 from kalitka.core.database import db
 from tests.support.concurrency import run_in_parallel
 from tests.support.devices import read_sms_code
@@ -143,7 +143,7 @@ def test_cleanup_keeps_a_lock(anonymous_client, code, advance_clock):
     fail_verification(anonymous_client, 5)
     advance_clock(minutes=9)
 
-    delete_expired_challenges()
+    apply_retention()
 
     assert request_code(anonymous_client).status_code == 423
 
@@ -151,7 +151,7 @@ def test_cleanup_keeps_a_lock(anonymous_client, code, advance_clock):
 def test_cleanup_deletes_an_expired_code(app, code, advance_clock):
     advance_clock(minutes=6)
 
-    delete_expired_challenges()
+    apply_retention()
 
     assert list_challenges(app) == []
 

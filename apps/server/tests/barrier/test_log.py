@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from kalitka.barrier.tasks import delete_old_events
+from kalitka.barrier.tasks import apply_retention
 from kalitka.core.clock import get_current_time
 from kalitka.integrations.push.sender import AlertMessage
 from tests.support.access import GUEST_PLATE, RESIDENT_PLATE, list_values, revoke_pass
@@ -136,6 +136,6 @@ def test_events_are_deleted_after_ninety_days(holder_client, scan_plate):
     scan_plate("О091МР77", is_emergency_vehicle=True, occurred_at=now - timedelta(days=91))
     scan_plate("О089МР77", is_emergency_vehicle=True, occurred_at=now - timedelta(days=89))
 
-    delete_old_events()
+    apply_retention()
 
     assert list_values(holder_client, "/barrier-log", "plate") == ["О089МР77"]

@@ -1,6 +1,6 @@
 import pytest
 
-from kalitka.calls.tasks import delete_old_calls, upload_pending_snapshots
+from kalitka.calls.tasks import apply_retention, upload_pending_snapshots
 from kalitka.integrations.object_storage import ObjectStorageError
 from kalitka.integrations.operator.schemas import JPEG_SIGNATURE
 
@@ -68,7 +68,7 @@ def test_call_and_snapshot_are_deleted_after_90_days(
     upload_pending_snapshots()
     advance_clock(days=elapsed_days)
 
-    delete_old_calls()
+    apply_retention()
 
     assert len(holder_client.list_items("/calls")) == expected_count
     assert len(read_objects(s3_bucket)) == expected_count
@@ -79,6 +79,6 @@ def test_snapshot_is_deleted_after_an_unlink(holder_client, address, s3_bucket):
     upload_pending_snapshots()
     holder_client.delete(f"/accounts/{address['accountId']}")
 
-    delete_old_calls()
+    apply_retention()
 
     assert read_objects(s3_bucket) == []

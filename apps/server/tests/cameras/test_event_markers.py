@@ -2,7 +2,7 @@ from datetime import datetime
 
 import pytest
 
-from kalitka.cameras import events
+from kalitka.cameras import event_markers
 from tests.support.cameras import FLOOR_CAMERA_KEY, add_seconds
 
 
@@ -35,8 +35,8 @@ def test_markers_include_the_nearest_event_on_each_side(list_marker_seconds, pas
     assert list_marker_seconds(**window) == [10, 20, 30, 40]
 
 
-def test_markers_over_the_limit_are_thinned_evenly(list_marker_seconds, monkeypatch):
-    monkeypatch.setattr(events, "MAX_MARKER_COUNT", 3)
+def test_markers_over_the_limit_are_downsampled_evenly(list_marker_seconds, monkeypatch):
+    monkeypatch.setattr(event_markers, "MAX_MARKER_COUNT", 3)
 
     assert list_marker_seconds() == [0, 20, 40]
 

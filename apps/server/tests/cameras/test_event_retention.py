@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import func, select
 
 from kalitka.cameras.models import CameraEvent
-from kalitka.cameras.tasks import sweep_events
+from kalitka.cameras.tasks import apply_retention
 from kalitka.core.database import db
 from kalitka.integrations.object_storage import ObjectStorageError
 from tests.support.cameras import FLOOR_CAMERA_KEY
@@ -25,14 +25,14 @@ def test_expired_thumbnail_is_refused_before_the_sweep(anonymous_client, expired
 
 
 def test_sweep_deletes_the_expired_row(app, expired_event):
-    sweep_events()
+    apply_retention()
 
     with app.app_context():
         assert db.session.scalar(select(func.count(CameraEvent.id))) == 0
 
 
 def test_sweep_deletes_the_expired_thumbnail(s3_bucket, expired_event):
-    sweep_events()
+    apply_retention()
 
     assert list(s3_bucket.objects.all()) == []
 
@@ -41,9 +41,9 @@ def test_thumbnail_is_deleted_after_a_storage_outage(
     s3_bucket, expired_event, disconnect_object_storage
 ):
     with disconnect_object_storage(), pytest.raises(ObjectStorageError):
-        sweep_events()
+        apply_retention()
 
-    sweep_events()
+    apply_retention()
 
     assert list(s3_bucket.objects.all()) == []
 
@@ -54,7 +54,7 @@ def test_sweep_keeps_an_event_within_retention(
     detect_event()
     advance_clock(days=personal_camera["retentionDays"], minutes=-1)
 
-    sweep_events()
+    apply_retention()
 
     assert len(holder_client.list_items("/events")) == 1
 
@@ -65,7 +65,7 @@ def test_sweep_deletes_personal_thumbnails_after_an_unlink(
     detect_event()
     holder_client.delete(f"/accounts/{address['accountId']}")
 
-    sweep_events()
+    apply_retention()
 
     assert list(s3_bucket.objects.all()) == []
 
@@ -76,6 +76,6 @@ def test_neighbour_keeps_common_events_after_an_unlink(
     detect_event(FLOOR_CAMERA_KEY)
     holder_client.delete(f"/accounts/{address['accountId']}")
 
-    sweep_events()
+    apply_retention()
 
     assert len(neighbour_client.list_items("/events")) == 1

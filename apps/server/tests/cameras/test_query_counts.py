@@ -2,7 +2,7 @@ from unittest.mock import patch
 
 import pytest
 
-from kalitka.clips.tasks import process_export
+from kalitka.clips.processing import process_export
 from kalitka.core.settings import OperatorId
 from tests.support.cameras import FLOOR_CAMERA_KEY, post_export
 

@@ -3,7 +3,7 @@ from unittest.mock import patch
 
 import pytest
 
-from kalitka.clips.tasks import process_export
+from kalitka.clips.processing import process_export
 from tests.support.cameras import run_export
 
 

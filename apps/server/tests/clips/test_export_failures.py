@@ -3,9 +3,9 @@ from unittest.mock import patch
 import pytest
 from celery.exceptions import SoftTimeLimitExceeded
 
-from kalitka.clips.processing import LEASE_DURATION
+from kalitka.clips.processing import LEASE_DURATION, process_export
 from kalitka.clips.service import QUEUE_TIMEOUT
-from kalitka.clips.tasks import process_export, requeue_unclaimed_exports, sweep_exports
+from kalitka.clips.tasks import apply_retention, requeue_unclaimed_exports
 from kalitka.integrations.mediamtx import MediaMtxClient
 from kalitka.integrations.object_storage import ObjectStorage
 from tests.support.cameras import add_seconds, fetch_export
@@ -112,7 +112,7 @@ def test_late_worker_leaves_a_timed_out_export_failed(holder_client, overdue_exp
 
 
 def test_sweep_announces_the_timeout_once(holder_client, overdue_export, socket_events):
-    sweep_exports()
-    sweep_exports()
+    apply_retention()
+    apply_retention()
 
     assert socket_events.list_changed_resources(holder_client) == ["exports"]

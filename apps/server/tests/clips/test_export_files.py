@@ -1,6 +1,7 @@
 import pytest
 
-from kalitka.clips.tasks import process_export, sweep_exports
+from kalitka.clips.processing import process_export
+from kalitka.clips.tasks import apply_retention
 from tests.support.cameras import fetch_export, run_export
 
 
@@ -43,7 +44,7 @@ def test_file_is_refused_to_a_revoked_member(
 def test_file_is_kept_until_24_hours(anonymous_client, ready_export, advance_clock):
     advance_clock(hours=23, minutes=59)
 
-    sweep_exports()
+    apply_retention()
 
     assert anonymous_client.get(ready_export["fileUrl"]).status_code == 200
 
@@ -67,7 +68,7 @@ def test_file_url_answers_410_after_24_hours(anonymous_client, ready_export, adv
 def test_file_url_answers_410_after_the_sweep(anonymous_client, ready_export, advance_clock):
     advance_clock(hours=24)
 
-    sweep_exports()
+    apply_retention()
 
     assert anonymous_client.get(ready_export["fileUrl"]).status_code == 410
 
@@ -75,7 +76,7 @@ def test_file_url_answers_410_after_the_sweep(anonymous_client, ready_export, ad
 def test_sweep_deletes_the_file_after_24_hours(s3_bucket, ready_export, advance_clock):
     advance_clock(hours=24)
 
-    sweep_exports()
+    apply_retention()
 
     assert list(s3_bucket.objects.all()) == []
 
@@ -91,7 +92,7 @@ def test_expired_range_can_be_exported_again(
 def test_export_leaves_the_list_after_seven_days(holder_client, ready_export, advance_clock):
     advance_clock(days=7)
 
-    sweep_exports()
+    apply_retention()
 
     assert holder_client.list_items("/exports") == []
 
@@ -104,6 +105,6 @@ def test_sweep_deletes_the_file_of_a_departed_user(
 ):
     holder_client.delete(path.format_map(address))
 
-    sweep_exports()
+    apply_retention()
 
     assert list(s3_bucket.objects.all()) == []

@@ -1,4 +1,12 @@
-from kalitka.core.database import commit_transaction, release_connection, run_after_commit
+from unittest.mock import Mock
+from uuid import uuid4
+
+from kalitka.core.database import (
+    commit_transaction,
+    release_connection,
+    run_after_commit,
+    run_batch_after_commit,
+)
 
 
 def test_blocking_callback_runs_after_the_others(app):
@@ -21,3 +29,26 @@ def test_blocking_callback_may_release_the_connection_without_discarding_the_nex
         commit_transaction()
 
     assert calls == ["operator request"]
+
+
+def test_batch_callback_runs_once_with_every_id(app):
+    callback, first_id, second_id = Mock(), uuid4(), uuid4()
+
+    with app.app_context():
+        run_batch_after_commit(callback, [first_id])
+        run_batch_after_commit(callback, [second_id])
+        commit_transaction()
+
+    callback.assert_called_once_with({first_id, second_id})
+
+
+def test_batch_omits_the_ids_of_a_discarded_transaction(app):
+    callback, committed_id = Mock(), uuid4()
+
+    with app.app_context():
+        run_batch_after_commit(callback, [uuid4()])
+        release_connection()
+        run_batch_after_commit(callback, [committed_id])
+        commit_transaction()
+
+    callback.assert_called_once_with({committed_id})

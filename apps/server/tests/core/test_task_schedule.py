@@ -8,7 +8,7 @@ from kalitka.core.task_queue import celery
     [
         ("kalitka.calls.tasks.end_expired_calls", 1),
         ("kalitka.clips.tasks.requeue_unclaimed_exports", 60),
-        ("kalitka.clips.tasks.sweep_exports", 60),
+        ("kalitka.clips.tasks.apply_retention", 60),
         ("kalitka.faces.tasks.fail_overdue_enrolments", 10),
         ("kalitka.passes.tasks.expire_passes", 10),
     ],

@@ -144,7 +144,7 @@ def test_rejected_credential_does_not_block_the_next(holder_client, address, ope
 def test_batches_that_time_out_attempt_each_credential_in_turn(
     holder_client, address, operator_client, contract, monkeypatch
 ):
-    monkeypatch.setattr("kalitka.credentials.delivery.BATCH_TIME_LIMIT_SECONDS", 0)
+    monkeypatch.setattr("kalitka.credentials.delivery.BATCH_TIMEOUT_SECONDS", 0)
     error = OperatorReplyError("ReadTimeout")
 
     with patch.object(operator_client, "put_credential", side_effect=error) as put_credential:

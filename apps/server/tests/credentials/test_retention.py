@@ -1,13 +1,13 @@
 import pytest
 
-from kalitka.credentials.tasks import delete_old_credentials
+from kalitka.credentials.tasks import apply_retention
 from tests.support.access import RESIDENT_PLATE, revoke_pass
 
 
 def test_expired_pass_is_deleted_at_the_operator_a_day_later(guest_pass, simulator, advance_clock):
     advance_clock(days=1, hours=3)
 
-    delete_old_credentials()
+    apply_retention()
 
     assert simulator.list_credentials() == []
 
@@ -19,7 +19,7 @@ def test_revoked_pass_is_kept_for_ninety_days(
     revoke_pass(holder_client, guest_pass)
     advance_clock(days=elapsed_days)
 
-    delete_old_credentials()
+    apply_retention()
 
     assert len(holder_client.list_items("/passes")) == expected_count
 
@@ -27,7 +27,7 @@ def test_revoked_pass_is_kept_for_ninety_days(
 def test_vehicle_never_expires(holder_client, vehicle, advance_clock):
     advance_clock(days=400)
 
-    delete_old_credentials()
+    apply_retention()
 
     assert holder_client.list_items("/vehicles") == [vehicle]
 
@@ -38,6 +38,6 @@ def test_unconfirmed_revocation_outlives_the_retention_period(
     with simulate_outage():
         holder_client.delete(f"/vehicles/{vehicle['id']}")
         advance_clock(days=91)
-        delete_old_credentials()
+        apply_retention()
 
     assert not simulator.scan_plate(contract.contract_no, RESIDENT_PLATE)

@@ -3,7 +3,7 @@ import re
 from pydantic import BaseModel
 
 from dev.environment import REPOSITORY_DIRECTORY
-from kalitka.core.settings import ProductionSettings
+from kalitka.core.production_settings import ProductionSettings
 
 
 def collect_fields_by_variable(model, prefix=""):

@@ -12,7 +12,7 @@ from dev.environment import REPOSITORY_DIRECTORY
 from dev.production import server
 from dev.production.environment import build_environment, format_variables
 from dev.production.service import START_TIMEOUT_SECONDS
-from kalitka.core.settings import load_production_settings
+from kalitka.core.production_settings import load_production_settings
 from kalitka.core.task_queue import TaskQueue
 from kalitka.integrations.push.platform_sender import create_push_sender
 

@@ -4,7 +4,7 @@ import pytest
 
 from kalitka.core.clock import get_current_time
 from kalitka.core.settings import OperatorId
-from kalitka.door_log.tasks import delete_old_openings
+from kalitka.door_log.tasks import apply_retention
 from kalitka.integrations.operator.events import DoorOpened
 from tests.support.access import list_values
 
@@ -127,6 +127,6 @@ def test_opening_is_kept_for_ninety_days(
     holder_client.post(f"/doors/{door['id']}/open")
     advance_clock(days=elapsed_days)
 
-    delete_old_openings()
+    apply_retention()
 
     assert len(holder_client.list_items("/door-log")) == expected_count

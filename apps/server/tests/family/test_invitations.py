@@ -32,7 +32,7 @@ def test_invitee_gets_an_sms_that_names_the_holders_phone(holder_client, address
 def test_sms_is_resent_after_a_gateway_failure(holder_client, address, simulator):
     outcomes = [SmsUnavailableError("The gateway is down"), DEFAULT]
 
-    with patch("kalitka.family.messages.send_sms", wraps=send_sms, side_effect=outcomes):
+    with patch("kalitka.family.invitation_sms.send_sms", wraps=send_sms, side_effect=outcomes):
         invite_member(holder_client, address)
 
     assert len(simulator.list_sms_texts(INVITED_PHONE)) == 1

@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from kalitka.family.tasks import delete_revoked_members
+from kalitka.family.tasks import apply_retention
 from tests.support.access import RESIDENT_PLATE, invite_member, list_values, post_face, read_error
 from tests.support.push import register_device
 
@@ -151,6 +151,6 @@ def test_revoked_member_is_listed_for_thirty_days(
     revoke_member()
     advance_clock(days=elapsed_days)
 
-    delete_revoked_members()
+    apply_retention()
 
     assert list_values(holder_client, "/family", "state") == expected_states

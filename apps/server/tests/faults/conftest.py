@@ -1,23 +1,22 @@
 """The production processes, on a private PostgreSQL and Redis. All tests here share them."""
 
 from contextlib import ExitStack, closing
-from dataclasses import fields
 
 import flask
 import pytest
 
+from dev.fake_sms_gateway import run_sms_gateway
+from dev.ports import allocate_port
 from dev.production.environment import build_environment
 from dev.production.infrastructure import find_missing_programs, run_infrastructure
 from dev.production.server import ServiceFactory, run_server
-from dev.production.service import Service, allocate_port
+from dev.production.service import Service
 from dev.push_stubs import Http1Handler, run_stub_server
-from dev.simulator.media.mediamtx import run_mediamtx
-from dev.simulator.media.processes import find_missing_video_programs
-from dev.simulator.settings import MediaMtxPorts
+from dev.simulator.media.mediamtx import find_missing_video_programs, run_mediamtx
+from dev.simulator.settings import allocate_mediamtx_ports
 from tests.support.deployment import Deployment, wait_for_event_delivery
 from tests.support.remote_devices import AppSocket
 from tests.support.simulator_server import run_simulator_server
-from tests.support.sms_gateway import run_sms_gateway
 
 # A few requests exhaust a pool this small if they hold their connections while they wait.
 DATABASE_POOL_SIZE = 2
@@ -31,7 +30,7 @@ def push_server():
 
 @pytest.fixture(scope="package")
 def private_mediamtx_ports():
-    return MediaMtxPorts(*(allocate_port() for _ in fields(MediaMtxPorts)))
+    return allocate_mediamtx_ports()
 
 
 @pytest.fixture(scope="package")
@@ -48,7 +47,7 @@ def running_deployment(push_server, private_mediamtx_ports):
         environment = build_environment(
             infrastructure.directory,
             get_operator_settings=simulator.get_operator_settings,
-            sms=stack.enter_context(run_sms_gateway(simulator.url)),
+            sms=stack.enter_context(run_sms_gateway(simulator.url, allocate_port())),
             push_url=push_server.url,
         )
         environment["DATABASE_POOL_SIZE"] = str(DATABASE_POOL_SIZE)

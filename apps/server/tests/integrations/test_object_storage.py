@@ -3,7 +3,7 @@ import socket
 import pytest
 
 from kalitka.integrations.object_storage import (
-    MAX_KEYS_PER_DELETE,
+    DELETE_BATCH_SIZE,
     ObjectNotFoundError,
     ObjectStorage,
     ObjectStorageError,
@@ -33,7 +33,7 @@ def test_get_object_raises_for_an_unknown_key(storage):
 
 
 def test_delete_objects_accepts_more_keys_than_one_request_holds(storage, s3_bucket):
-    keys = [str(index) for index in range(MAX_KEYS_PER_DELETE + 1)]
+    keys = [str(index) for index in range(DELETE_BATCH_SIZE + 1)]
     storage.put_object(keys[-1], b"content", "text/plain")
 
     storage.delete_objects(keys)

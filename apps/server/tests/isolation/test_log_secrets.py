@@ -12,7 +12,7 @@ from sqlalchemy import event
 
 from dev.simulator.schemas import OperatorMode
 from kalitka.core.database import db
-from kalitka.core.request_logging import configure_log_output
+from kalitka.core.log_output import configure_log_output
 from tests.support.access_table import ENDPOINTS_BY_NAME, MEDIA_ENDPOINTS
 from tests.support.actors import Actor
 from tests.support.push import get_call_token, get_push_token

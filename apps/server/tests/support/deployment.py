@@ -23,11 +23,11 @@ from tests.support.remote_devices import RemoteDeviceClient, sign_in_remote_devi
 # A Celery worker may wait 30 s before it reconnects, and a periodic task as long for its next run.
 wait_until = partial(concurrency.wait_until, timeout_seconds=120)
 
-_phone_indexes = itertools.count()
+phone_indexes = itertools.count()
 
 
 def generate_phone():
-    return f"+7912{next(_phone_indexes):07d}"
+    return f"+7912{next(phone_indexes):07d}"
 
 
 @dataclass(frozen=True)

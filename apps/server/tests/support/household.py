@@ -6,7 +6,7 @@ from unittest.mock import patch
 from sqlalchemy import update
 
 from kalitka.clips.models import ClipExport, ExportState
-from kalitka.clips.tasks import process_export
+from kalitka.clips.processing import process_export
 from kalitka.core.clock import get_current_time
 from tests.support import access
 from tests.support.actors import Actor

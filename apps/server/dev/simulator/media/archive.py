@@ -17,7 +17,7 @@ GAP_FREE_DURATION = timedelta(hours=1)
 LIVE_SEGMENT_LIFETIME = timedelta(minutes=15)
 SEGMENT_DURATION_TOLERANCE = timedelta(seconds=1.5)
 FIRST_SEGMENT_TIMEOUT_SECONDS = 30
-FIRST_SEGMENT_POLL_SECONDS = 0.05
+FIRST_SEGMENT_POLL_INTERVAL_SECONDS = 0.05
 
 
 def is_in_archive_gap(instant: datetime) -> bool:
@@ -62,5 +62,5 @@ def _wait_for_first_segment(camera_directory: Path) -> datetime:
     while not (segments := _list_segments(camera_directory)):
         if time.monotonic() > deadline:
             raise TimeoutError(f"MediaMTX wrote no segment to {camera_directory}")
-        time.sleep(FIRST_SEGMENT_POLL_SECONDS)
+        time.sleep(FIRST_SEGMENT_POLL_INTERVAL_SECONDS)
     return segments[0][0]

@@ -2,20 +2,26 @@
 
 import json
 import os
+import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
 from subprocess import Popen
 
 from dev.ports import LAN_HOST, LOOPBACK_HOST, PUBLIC_BIND_HOST
+from dev.processes import run_process, wait_for_port
 from dev.recordings.segments import SEGMENT_DURATION
 from dev.simulator.media.footage import TIMECODE_PATH_PREFIX
-from dev.simulator.media.processes import run_process, wait_for_port
 from dev.simulator.settings import HLS_SECRET, MEDIAMTX_PASSWORD, MEDIAMTX_USERNAME, MediaMtxPorts
 
+VIDEO_PROGRAMS = ("mediamtx", "ffmpeg")
 PUBLISHER_USERNAME = "publisher"
 PUBLISHER_PASSWORD = "development-only-publisher-password"
 RECORDINGS_DIRECTORY_NAME = "recordings"
+
+
+def find_missing_video_programs() -> list[str]:
+    return [program for program in VIDEO_PROGRAMS if shutil.which(program) is None]
 
 
 def get_publish_url(ports: MediaMtxPorts, stream_path: str) -> str:
@@ -68,6 +74,8 @@ def _build_configuration(ports: MediaMtxPorts) -> dict[str, object]:
         "hlsAlwaysRemux": True,
         # The low-latency variant needs HTTPS on Apple devices.
         "hlsVariant": "fmp4",
+        # The default of 7 one-second segments expires before a slow client has fetched them.
+        "hlsSegmentCount": 30,
         "webrtcAddress": f"{LOOPBACK_HOST}:{ports.webrtc}",
         "webrtcLocalUDPAddress": f"{PUBLIC_BIND_HOST}:{ports.ice}",
         "webrtcIPsFromInterfaces": False,

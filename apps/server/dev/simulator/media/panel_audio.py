@@ -106,7 +106,7 @@ class PanelAudio:
         except Exception as error:  # aiortc has no common class for errors in an offer.
             await connection.close()
             raise SimulatorError(
-                OperatorErrorCode.INVALID_REQUEST, f"offer cannot be answered: {error!r}"
+                OperatorErrorCode.INVALID_REQUEST, f"The offer cannot be answered: {error!r}"
             ) from error
 
         def close_connection() -> None:

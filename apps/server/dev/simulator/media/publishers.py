@@ -4,9 +4,9 @@ from collections.abc import Iterator, Sequence
 from contextlib import AbstractContextManager, ExitStack, contextmanager
 from pathlib import Path
 
+from dev.processes import run_process
 from dev.simulator.media.footage import get_footage_path
 from dev.simulator.media.mediamtx import get_publish_url
-from dev.simulator.media.processes import run_process
 from dev.simulator.settings import MediaMtxPorts
 
 

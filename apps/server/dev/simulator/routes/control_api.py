@@ -14,7 +14,7 @@ RECENT_SMS_COUNT = 50
 blueprint = Blueprint("control_api", __name__, url_prefix="/control")
 
 
-def add_action_route(
+def _add_action_route(
     path: str,
     schema: type[BodyT],
     action: Callable[[SimulatorState, BodyT], object],
@@ -31,30 +31,30 @@ def add_action_route(
     blueprint.add_url_rule(path, action.__name__, run_action, methods=["POST"])
 
 
-add_action_route("/sms", schemas.SmsRequest, sms.receive_sms)
-add_action_route("/calls", schemas.DoorRequest, calls.start_call)
-add_action_route("/keypad-entries", schemas.KeypadRequest, doors.enter_code)
-add_action_route("/barrier-events", schemas.BarrierRequest, doors.scan_plate)
-add_action_route("/camera-events", schemas.CameraEventRequest, equipment.detect_camera_event)
-add_action_route("/contracts", schemas.NewContractRequest, contracts.create_contract, persist=True)
-add_action_route(
+_add_action_route("/sms", schemas.SmsRequest, sms.receive_sms)
+_add_action_route("/calls", schemas.DoorRequest, calls.start_call)
+_add_action_route("/keypad-entries", schemas.KeypadRequest, doors.enter_code)
+_add_action_route("/barrier-events", schemas.BarrierRequest, doors.scan_plate)
+_add_action_route("/camera-events", schemas.CameraEventRequest, equipment.detect_camera_event)
+_add_action_route("/contracts", schemas.NewContractRequest, contracts.create_contract, persist=True)
+_add_action_route(
     "/contract-terminations", schemas.ContractRequest, contracts.terminate_contract, persist=True
 )
-add_action_route("/owner-changes", schemas.ContractRequest, contracts.change_owner, persist=True)
-add_action_route(
+_add_action_route("/owner-changes", schemas.ContractRequest, contracts.change_owner, persist=True)
+_add_action_route(
     "/equipment-changes", schemas.EquipmentChangeRequest, contracts.change_equipment, persist=True
 )
-add_action_route(
+_add_action_route(
     "/door-statuses", schemas.DoorStatusRequest, equipment.set_door_status, persist=True
 )
-add_action_route(
+_add_action_route(
     "/camera-statuses", schemas.CameraStatusRequest, equipment.set_camera_status, persist=True
 )
-add_action_route("/face-scans", schemas.FaceScanRequest, faces.scan_face, persist=True)
-add_action_route(
+_add_action_route("/face-scans", schemas.FaceScanRequest, faces.scan_face, persist=True)
+_add_action_route(
     "/enrolment-confirmations", schemas.ContractRequest, faces.confirm_enrolment, persist=True
 )
-add_action_route(
+_add_action_route(
     "/enrolment-failures", schemas.EnrolmentFailureRequest, faces.fail_enrolment, persist=True
 )
 

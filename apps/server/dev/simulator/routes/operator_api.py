@@ -33,7 +33,7 @@ blueprint = Blueprint("operator_api", __name__)
 def authenticate_request() -> None:
     operator = OperatorId(str(request.blueprint))
     if request.headers.get("Authorization") != f"Bearer {get_api_token(operator)}":
-        raise SimulatorError(OperatorErrorCode.UNAUTHORIZED, f"wrong token for operator={operator}")
+        raise SimulatorError(OperatorErrorCode.UNAUTHORIZED, f"Wrong token for operator={operator}")
 
 
 @blueprint.before_request

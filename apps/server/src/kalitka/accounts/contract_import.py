@@ -17,23 +17,23 @@ from kalitka.integrations.operator.schemas import Contract
 
 def import_contract(account: OperatorAccount, contract: Contract) -> None:
     """Add or update each address of `contract`. Addresses that it no longer lists are kept."""
-    door_ids = upsert_doors(account.operator, contract)
-    camera_ids = upsert_cameras(account.operator, contract)
+    door_ids = _upsert_doors(account.operator, contract)
+    camera_ids = _upsert_cameras(account.operator, contract)
     for address in contract.addresses:
-        address_id = upsert_row(
+        address_id = _upsert_row(
             Address,
             key={"account_id": account.id, "external_id": address.id},
             values=address.model_dump(by_alias=False, exclude={"id", "doors", "cameras"}),
         )
-        set_address_doors(address_id, [door_ids[door.id] for door in address.doors])
-        set_address_cameras(address_id, [camera_ids[camera.id] for camera in address.cameras])
+        _set_address_doors(address_id, [door_ids[door.id] for door in address.doors])
+        _set_address_cameras(address_id, [camera_ids[camera.id] for camera in address.cameras])
 
 
-def upsert_doors(operator: OperatorId, contract: Contract) -> dict[str, UUID]:
+def _upsert_doors(operator: OperatorId, contract: Contract) -> dict[str, UUID]:
     doors = {door.id: door for address in contract.addresses for door in address.doors}
     # Neighbours lock the same rows. A fixed order keeps their transactions from deadlocking.
     return {
-        external_id: upsert_row(
+        external_id: _upsert_row(
             Door,
             key={"operator": operator, "external_id": external_id},
             values=door.model_dump(by_alias=False, exclude={"id"}),
@@ -42,27 +42,27 @@ def upsert_doors(operator: OperatorId, contract: Contract) -> dict[str, UUID]:
     }
 
 
-def upsert_cameras(operator: OperatorId, contract: Contract) -> dict[str, UUID]:
+def _upsert_cameras(operator: OperatorId, contract: Contract) -> dict[str, UUID]:
     cameras = {camera.id: camera for address in contract.addresses for camera in address.cameras}
     return {
-        external_id: upsert_row(
+        external_id: _upsert_row(
             Camera,
             key={"operator": operator, "external_id": external_id},
             values={
                 **camera.model_dump(by_alias=False, exclude={"id"}),
-                "door_id": select_door_id(operator, camera.door_id) if camera.door_id else None,
+                "door_id": _select_door_id(operator, camera.door_id) if camera.door_id else None,
             },
         )
         for external_id, camera in sorted(cameras.items())
     }
 
 
-def select_door_id(operator: OperatorId, external_id: str) -> ScalarSelect[UUID]:
+def _select_door_id(operator: OperatorId, external_id: str) -> ScalarSelect[UUID]:
     """A shared camera may cover a door that only a neighbour's contract lists."""
     return select(Door.id).filter_by(operator=operator, external_id=external_id).scalar_subquery()
 
 
-def upsert_row(
+def _upsert_row(
     model: type[Address | Camera | Door], key: Mapping[str, object], values: Mapping[str, object]
 ) -> UUID:
     return db.session.scalars(
@@ -73,7 +73,7 @@ def upsert_row(
     ).one()
 
 
-def set_address_doors(address_id: UUID, door_ids: Sequence[UUID]) -> None:
+def _set_address_doors(address_id: UUID, door_ids: Sequence[UUID]) -> None:
     db.session.execute(delete(AddressDoor).where(AddressDoor.address_id == address_id))
     db.session.add_all(
         AddressDoor(address_id=address_id, door_id=door_id, sort_index=index)
@@ -81,7 +81,7 @@ def set_address_doors(address_id: UUID, door_ids: Sequence[UUID]) -> None:
     )
 
 
-def set_address_cameras(address_id: UUID, camera_ids: Sequence[UUID]) -> None:
+def _set_address_cameras(address_id: UUID, camera_ids: Sequence[UUID]) -> None:
     db.session.execute(delete(AddressCamera).where(AddressCamera.address_id == address_id))
     db.session.add_all(
         AddressCamera(address_id=address_id, camera_id=camera_id, sort_index=index)

@@ -17,7 +17,7 @@ MAX_CONTRACT_NO_LENGTH = 64
 MAX_PASSWORD_LENGTH = 128
 
 
-def normalize_contract_no(text: str) -> str:
+def _normalize_contract_no(text: str) -> str:
     """Remove what a copy from a bill adds: spaces, a number sign and invisible marks."""
     contract_no = re.sub(r"[\s№#\u200b-\u200f\u202a-\u202e\ufeff]", "", text)
     if not contract_no:
@@ -26,7 +26,7 @@ def normalize_contract_no(text: str) -> str:
 
 
 ContractNo = Annotated[
-    str, Field(max_length=MAX_CONTRACT_NO_LENGTH), AfterValidator(normalize_contract_no)
+    str, Field(max_length=MAX_CONTRACT_NO_LENGTH), AfterValidator(_normalize_contract_no)
 ]
 Password = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_PASSWORD_LENGTH)

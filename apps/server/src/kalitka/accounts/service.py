@@ -6,32 +6,21 @@ from sqlalchemy.dialects.postgresql import insert
 
 from kalitka.accounts import schemas
 from kalitka.accounts.contract_import import import_contract
+from kalitka.accounts.errors import (
+    ContractAlreadyLinkedError,
+    ContractHasHolderError,
+    WrongContractCodeError,
+    WrongContractPasswordError,
+)
 from kalitka.accounts.models import OperatorAccount
 from kalitka.addresses.service import list_addresses
 from kalitka.authorization.access import build_account_filter
 from kalitka.core.database import db, release_connection
-from kalitka.core.errors import ApiError, ConflictError
 from kalitka.core.settings import OperatorId
 from kalitka.integrations.clients import get_operator_client
 from kalitka.integrations.operator.errors import ContractNotFoundError, WrongCredentialsError
 from kalitka.integrations.operator.schemas import Contract
 from kalitka.realtime.events import announce_access_change
-
-
-class WrongContractPasswordError(ApiError):
-    code = "wrong_contract_password"
-
-
-class WrongContractCodeError(ApiError):
-    code = "wrong_contract_code"
-
-
-class ContractAlreadyLinkedError(ConflictError):
-    code = "contract_already_linked"
-
-
-class ContractHasHolderError(ConflictError):
-    code = "contract_has_holder"
 
 
 def list_accounts(user_id: UUID) -> list[schemas.OperatorAccount]:
@@ -40,10 +29,10 @@ def list_accounts(user_id: UUID) -> list[schemas.OperatorAccount]:
         .where(build_account_filter(user_id))
         .order_by(OperatorAccount.linked_at)
     )
-    return [serialize_account(account, user_id) for account in accounts]
+    return [_serialize_account(account, user_id) for account in accounts]
 
 
-def find_account(operator: OperatorId, contract_no: str) -> OperatorAccount | None:
+def _find_account(operator: OperatorId, contract_no: str) -> OperatorAccount | None:
     return db.session.scalar(
         select(OperatorAccount).filter_by(operator=operator, contract_no=contract_no)
     )
@@ -60,11 +49,11 @@ def add_account(
     user_id: UUID, operator: OperatorId, contract: Contract
 ) -> schemas.LinkAccountResult:
     """Link a verified contract in the caller's transaction."""
-    account = create_account(user_id, operator, contract)
+    account = _create_account(user_id, operator, contract)
     import_contract(account, contract)
     announce_access_change([user_id])
     return schemas.LinkAccountResult(
-        account=serialize_account(account, user_id),
+        account=_serialize_account(account, user_id),
         addresses=[
             address for address in list_addresses(user_id) if address.account_id == account.id
         ],
@@ -83,7 +72,7 @@ def verify_contract(request: schemas.LinkAccountRequest) -> Contract:
         raise WrongContractCodeError("contractNo or code is wrong") from None
 
 
-def create_account(user_id: UUID, operator: OperatorId, contract: Contract) -> OperatorAccount:
+def _create_account(user_id: UUID, operator: OperatorId, contract: Contract) -> OperatorAccount:
     account = db.session.scalar(
         insert(OperatorAccount)
         .values(
@@ -97,7 +86,7 @@ def create_account(user_id: UUID, operator: OperatorId, contract: Contract) -> O
     )
     if account:
         return account
-    existing_account = find_account(operator, contract.contract_no)
+    existing_account = _find_account(operator, contract.contract_no)
     if existing_account and existing_account.user_id == user_id:
         raise ContractAlreadyLinkedError(f"contractNo={contract.contract_no} is already linked")
     raise ContractHasHolderError(
@@ -106,7 +95,7 @@ def create_account(user_id: UUID, operator: OperatorId, contract: Contract) -> O
     )
 
 
-def serialize_account(account: OperatorAccount, user_id: UUID) -> schemas.OperatorAccount:
+def _serialize_account(account: OperatorAccount, user_id: UUID) -> schemas.OperatorAccount:
     return schemas.OperatorAccount(
         id=account.id,
         user_id=user_id,

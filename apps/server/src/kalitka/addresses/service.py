@@ -20,7 +20,7 @@ def list_addresses(user_id: UUID, address_id: UUID | None = None) -> list[schema
         for preference in db.session.scalars(select(AddressPreference).filter_by(user_id=user_id))
     }
     return [
-        serialize_address(
+        _serialize_address(
             access,
             preferences.get(access.address.id),
             [door for door in doors if door.address_id == access.address.id],
@@ -44,7 +44,7 @@ def update_address(
     return list_addresses(user_id, address_id)[0]
 
 
-def serialize_address(
+def _serialize_address(
     access: AddressAccess, preference: AddressPreference | None, doors: list[Door]
 ) -> schemas.Address:
     address = access.address

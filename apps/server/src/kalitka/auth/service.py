@@ -19,7 +19,7 @@ from kalitka.users.models import User
 
 def sign_in(request: schemas.VerifySignInCodeRequest) -> schemas.SignInResult:
     consume_code(request.phone, request.code)
-    user = get_or_create_user(request.phone, request.language)
+    user = _get_or_create_user(request.phone, request.language)
     activate_invitations(user)
     session = DeviceSession(
         user_id=user.id, device_name=request.device_name, platform=request.platform
@@ -35,7 +35,7 @@ def sign_in(request: schemas.VerifySignInCodeRequest) -> schemas.SignInResult:
     )
 
 
-def get_or_create_user(phone: str, language: Language) -> User:
+def _get_or_create_user(phone: str, language: Language) -> User:
     user = db.session.scalar(select(User).where(User.phone == phone))
     if user is None:
         user = User(phone=phone, language=language)

@@ -9,7 +9,7 @@ from flask import Flask, current_app, g, request
 from flask_jwt_extended import JWTManager, create_access_token, create_refresh_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from kalitka.auth.models import DeviceSession
 from kalitka.core.database import db
@@ -21,6 +21,7 @@ ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 SESSION_ID_CLAIM = "sid"
 # Each route counts separately, so a flood of thumbnail requests cannot block a door.
 REQUEST_LIMIT_PER_SESSION = "1200/minute"
+SELECT_SESSION_USER_ID = select(DeviceSession.user_id).filter_by(id=bindparam("session_id"))
 
 
 @dataclass(frozen=True)
@@ -34,7 +35,7 @@ def configure_authentication(app: Flask) -> None:
     # A refresh token lasts until its session is revoked, so a rarely opened app answers calls.
     app.config["JWT_REFRESH_TOKEN_EXPIRES"] = False
     JWTManager(app)
-    app.before_request(authenticate_request)
+    app.before_request(_authenticate_request)
 
 
 def issue_access_token(caller: Caller) -> str:
@@ -51,7 +52,7 @@ def issue_refresh_token(caller: Caller) -> str:
 
 def authenticate_session(session_id: UUID) -> Caller:
     with limit_by_key(REQUEST_LIMIT_PER_SESSION, session_id):
-        user_id = db.session.scalar(select(DeviceSession.user_id).filter_by(id=session_id))
+        user_id = db.session.scalar(SELECT_SESSION_USER_ID, {"session_id": session_id})
     if user_id is None:
         raise UnauthorizedError(f"session_id={session_id} is revoked")
     return Caller(user_id=user_id, session_id=session_id)
@@ -67,7 +68,7 @@ def authenticate_token(token: str, token_type: Literal["access", "refresh"]) -> 
     return authenticate_session(UUID(claims[SESSION_ID_CLAIM]))
 
 
-def authenticate_request() -> None:
+def _authenticate_request() -> None:
     # Flask itself answers unmatched routes and OPTIONS requests, without calling a view.
     if request.endpoint is None or request.method == "OPTIONS":
         return

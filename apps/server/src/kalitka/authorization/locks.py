@@ -12,11 +12,11 @@ from sqlalchemy import ColumnElement, select
 from kalitka.accounts.models import OperatorAccount
 from kalitka.authorization.access import (
     AddressAccess,
-    HolderOnlyError,
     require_account_access,
     require_address_access,
     require_holder_access,
 )
+from kalitka.authorization.errors import HolderOnlyError
 from kalitka.core.database import db
 
 

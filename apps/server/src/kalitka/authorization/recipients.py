@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, literal, select, union
+from sqlalchemy import BindParameter, CompoundSelect, Select, literal, select, union
 
 from kalitka.accounts.models import OperatorAccount
 from kalitka.addresses.models import Address
@@ -11,7 +11,8 @@ from kalitka.cameras.models import AddressCamera
 from kalitka.doors.models import AddressDoor
 from kalitka.family.models import FamilyMember, FamilyMemberState, SharedCamera
 
-Ids = Sequence[UUID] | Select[UUID] | Select[UUID | None] | CompoundSelect[UUID | None]
+IdQuery = Select[UUID] | Select[UUID | None] | CompoundSelect[UUID | None]
+Ids = Sequence[UUID | BindParameter[UUID]] | IdQuery
 
 
 def select_holder_ids(address_ids: Ids) -> Select[UUID]:
@@ -24,7 +25,7 @@ def select_holder_and_user_ids(address_id: UUID, user_id: UUID | None) -> Ids:
     return union(holder_ids, select(literal(user_id))) if user_id else holder_ids
 
 
-def select_member_ids(address_ids: Ids) -> Select[UUID | None]:
+def _select_member_ids(address_ids: Ids) -> Select[UUID | None]:
     return (
         select(FamilyMember.user_id)
         .join(Address, Address.account_id == FamilyMember.account_id)
@@ -34,24 +35,24 @@ def select_member_ids(address_ids: Ids) -> Select[UUID | None]:
 
 def select_resident_ids(address_ids: Ids) -> CompoundSelect[UUID | None]:
     """Select the holders and active family members of the addresses."""
-    return union(select_holder_ids(address_ids), select_member_ids(address_ids))
+    return union(select_holder_ids(address_ids), _select_member_ids(address_ids))
 
 
 def select_door_user_ids(door_id: UUID) -> CompoundSelect[UUID | None]:
     return select_resident_ids(select(AddressDoor.address_id).where(AddressDoor.door_id == door_id))
 
 
-def select_camera_address_ids(camera_id: UUID) -> Select[UUID]:
+def _select_camera_address_ids(camera_id: UUID) -> Select[UUID]:
     return select(AddressCamera.address_id).where(AddressCamera.camera_id == camera_id)
 
 
 def select_camera_holder_ids(camera_id: UUID) -> Select[UUID]:
-    return select_holder_ids(select_camera_address_ids(camera_id))
+    return select_holder_ids(_select_camera_address_ids(camera_id))
 
 
 def select_camera_member_ids(camera_id: UUID) -> Select[UUID | None]:
     return (
-        select_member_ids(select_camera_address_ids(camera_id))
+        _select_member_ids(_select_camera_address_ids(camera_id))
         .join(SharedCamera, SharedCamera.member_id == FamilyMember.id)
         .where(SharedCamera.camera_id == camera_id)
     )

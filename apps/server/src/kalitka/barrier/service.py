@@ -1,19 +1,14 @@
 from collections.abc import Iterable, Mapping
-from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, select, true
+from sqlalchemy import ColumnElement, and_, select, true
 
 from kalitka.authorization.access import list_address_ids
 from kalitka.barrier import schemas
 from kalitka.barrier.models import BarrierEvent, BarrierSource
-from kalitka.core.clock import get_current_time
-from kalitka.core.database import commit_transaction, db
 from kalitka.core.pagination import AnyRow, fetch_merged_page
 from kalitka.doors.models import Door
 from kalitka.doors.service import list_doors
-
-EVENT_RETENTION = timedelta(days=90)
 
 
 def list_events(user_id: UUID, query: schemas.BarrierLogQuery) -> schemas.BarrierEventPage:
@@ -30,12 +25,6 @@ def list_events(user_id: UUID, query: schemas.BarrierLogQuery) -> schemas.Barrie
     )
     events = [_serialize_event(row, address_ids_by_barrier_id) for row in rows]
     return schemas.BarrierEventPage(items=events, next_cursor=next_cursor)
-
-
-def delete_old_events() -> None:
-    cutoff = get_current_time() - EVENT_RETENTION
-    db.session.execute(delete(BarrierEvent).where(BarrierEvent.at < cutoff))
-    commit_transaction()
 
 
 def _build_partitions(

@@ -3,26 +3,32 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from kalitka.auth.models import DeviceSession
 from kalitka.authorization.recipients import select_resident_ids
 from kalitka.calls.models import CallRecord
 from kalitka.calls.panel_commands import close_session_media
 from kalitka.calls.pushes import push_call_ended
-from kalitka.calls.views import list_call_views, serialize_calls
+from kalitka.calls.serializers import serialize_calls
+from kalitka.calls.session_calls import fetch_session_calls, select_session_calls
 from kalitka.core.database import db, run_after_commit
 from kalitka.core.task_queue import enqueue_task
 from kalitka.realtime.events import Resource, SocketEvent, emit_to_sessions
 
+SELECT_RESIDENT_SESSIONS = select_session_calls().where(
+    CallRecord.id == bindparam("call_id"),
+    DeviceSession.user_id.in_(select_resident_ids([bindparam("address_id")])),
+)
+
 
 def announce_call(call: CallRecord) -> None:
     """Emit the call's current state to every phone of its address."""
-    views = list_call_views(
-        CallRecord.id == call.id, DeviceSession.user_id.in_(select_resident_ids([call.address_id]))
+    session_calls = fetch_session_calls(
+        SELECT_RESIDENT_SESSIONS, call_id=call.id, address_id=call.address_id
     )
-    session_ids = [view.session.id for view in views]
-    payloads = [payload.model_dump(mode="json") for payload in serialize_calls(views)]
+    session_ids = [session_call.session.id for session_call in session_calls]
+    payloads = [payload.model_dump(mode="json") for payload in serialize_calls(session_calls)]
 
     def emit_events() -> None:
         for session_id, payload in zip(session_ids, payloads, strict=True):

@@ -6,8 +6,8 @@ from uuid import UUID
 
 from kalitka.authorization.caller import Caller
 from kalitka.calls.errors import CallEndedError, build_conflict_error
-from kalitka.calls.history import require_call_access
 from kalitka.calls.models import CallRecord
+from kalitka.calls.queries import require_call_access
 from kalitka.core.database import db, release_connection
 from kalitka.core.errors import InvalidInputError, NotFoundError
 from kalitka.doors.models import Door

@@ -14,7 +14,7 @@ from sqlalchemy import ColumnElement, delete, select, update
 from kalitka.calls.models import CallRecord, PanelCommand
 from kalitka.core.batches import iterate_until_timeout
 from kalitka.core.clock import get_current_time
-from kalitka.core.database import commit_transaction, db, run_after_commit
+from kalitka.core.database import commit_transaction, db, run_batch_after_commit
 from kalitka.core.settings import OperatorId
 from kalitka.integrations.clients import get_operator_client
 from kalitka.integrations.operator.errors import (
@@ -27,10 +27,9 @@ from kalitka.integrations.operator.errors import (
 TRANSIENT_ERRORS = (OperatorReplyError, OperatorUnavailableError, PanelUnreachableError)
 BATCH_SIZE = 200
 # With the client's 1 s timeout, Open still answers within the app's 8 s timeout.
-BATCH_TIME_LIMIT_SECONDS = 0.5
+BATCH_TIMEOUT_SECONDS = 0.5
 # By then the panel's own timeout has ended the call.
 COMMAND_LIFETIME = timedelta(minutes=10)
-NEW_COMMAND_IDS_KEY = "new_panel_command_ids"
 
 logger = structlog.get_logger()
 
@@ -56,20 +55,18 @@ def _add_command(call: CallRecord, session_id: UUID | None) -> None:
         id=uuid4(), operator=call.operator, external_call_id=call.external_id, session_id=session_id
     )
     db.session.add(command)
-    db.session.info.setdefault(NEW_COMMAND_IDS_KEY, set()).add(command.id)
-    run_after_commit(_send_new_commands, is_blocking=True)
+    run_batch_after_commit(_send_new_commands, [command.id])
 
 
-def _send_new_commands() -> None:
-    if command_ids := db.session.info.pop(NEW_COMMAND_IDS_KEY, None):
-        _send_commands(PanelCommand.id.in_(command_ids))
+def _send_new_commands(command_ids: set[UUID]) -> None:
+    _send_commands(PanelCommand.id.in_(command_ids))
 
 
 def _send_commands(condition: ColumnElement[bool]) -> None:
     statement = select(PanelCommand).where(condition).order_by(PanelCommand.failed_at.nulls_first())
     commands = db.session.scalars(statement.limit(BATCH_SIZE)).all()
     commit_transaction()
-    for command in iterate_until_timeout(commands, BATCH_TIME_LIMIT_SECONDS):
+    for command in iterate_until_timeout(commands, BATCH_TIMEOUT_SECONDS):
         if _send_command(command):
             db.session.execute(delete(PanelCommand).filter_by(id=command.id))
         else:

@@ -7,8 +7,8 @@ from kalitka.auth.models import DeviceSession
 from kalitka.authorization.recipients import Ids
 from kalitka.calls.models import CallEndReason, CallRecord
 from kalitka.calls.panel_commands import close_session_media
+from kalitka.calls.session_calls import IS_SESSION_RINGING, list_session_calls
 from kalitka.calls.transitions import IS_IN_PROGRESS, decline_calls, end_calls
-from kalitka.calls.views import IS_SESSION_RINGING, list_call_views
 
 
 def end_address_calls(address_ids: Ids) -> None:
@@ -34,7 +34,7 @@ def remove_user_from_calls(user_id: UUID, address_ids: Ids) -> None:
 def remove_sessions_from_calls(session_ids: Sequence[UUID]) -> None:
     """A call that is still ringing continues on the user's other phones."""
     end_calls(CallRecord.answered_by_session_id.in_(session_ids), reason=CallEndReason.HUNG_UP)
-    for view in list_call_views(
+    for session_call in list_session_calls(
         IS_IN_PROGRESS, DeviceSession.id.in_(session_ids), IS_SESSION_RINGING
     ):
-        close_session_media(view.call, [view.session.id])
+        close_session_media(session_call.call, [session_call.session.id])

@@ -3,7 +3,7 @@ from uuid import UUID
 from flask import Blueprint
 
 from kalitka.authorization.caller import get_caller, get_user_rate_limit_key
-from kalitka.calls import history, media, media_routes, schemas, service
+from kalitka.calls import media, media_routes, queries, schemas, service
 from kalitka.core.openapi import define_operation
 from kalitka.core.rate_limits import limiter
 from kalitka.doors.commands import OPEN_LIMIT_PER_USER
@@ -19,21 +19,21 @@ blueprint.register_blueprint(media_routes.blueprint)
 @define_operation(tag="calls", response=schemas.CallPage)
 def list_calls(query: schemas.CallQuery) -> schemas.CallPage:
     """List the call history, newest first."""
-    return history.list_calls(get_caller(), query)
+    return queries.list_calls(get_caller(), query)
 
 
 @blueprint.get("/calls/active")
 @define_operation(tag="calls", response=schemas.CallPage)
 def list_active_calls() -> schemas.CallPage:
     """List the calls that ring on this phone or are connected to it, oldest first."""
-    return history.list_active_calls(get_caller())
+    return queries.list_active_calls(get_caller())
 
 
 @blueprint.get("/calls/<uuid:call_id>")
 @define_operation(tag="calls", response=schemas.Call)
 def get_call(call_id: UUID) -> schemas.Call:
     """Get a call's current state."""
-    return history.get_call(get_caller(), call_id)
+    return queries.get_call(get_caller(), call_id)
 
 
 @blueprint.post("/calls/<uuid:call_id>/accept")

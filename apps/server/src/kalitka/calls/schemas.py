@@ -16,7 +16,7 @@ MEDIA_KIND_PATTERN = re.compile(r"(?<!\S)m=(\S*)")
 DIRECTION_PATTERN = re.compile(r"(?<!\S)a=(sendrecv|sendonly|recvonly|inactive)")
 
 
-def validate_video_offer(sdp: str) -> str:
+def _validate_video_offer(sdp: str) -> str:
     # The panel's stream serves its audio to any offer that asks, even before an accept.
     is_receive_only = set(DIRECTION_PATTERN.findall(sdp)) == {"recvonly"}
     if MEDIA_KIND_PATTERN.findall(sdp) != ["video"] or not is_receive_only:
@@ -24,18 +24,18 @@ def validate_video_offer(sdp: str) -> str:
     return sdp
 
 
-def validate_audio_offer(sdp: str) -> str:
+def _validate_audio_offer(sdp: str) -> str:
     if MEDIA_KIND_PATTERN.findall(sdp) != ["audio"]:
         raise PydanticCustomError("invalid_offer", "Expected exactly one audio section")
     return sdp
 
 
 class CallVideoOffer(RequestSchema):
-    sdp: Annotated[Sdp, AfterValidator(validate_video_offer)]
+    sdp: Annotated[Sdp, AfterValidator(_validate_video_offer)]
 
 
 class CallAudioOffer(RequestSchema):
-    sdp: Annotated[Sdp, AfterValidator(validate_audio_offer)]
+    sdp: Annotated[Sdp, AfterValidator(_validate_audio_offer)]
 
 
 class CallMediaAnswer(ResponseSchema):
@@ -81,7 +81,7 @@ class Call(ResponseSchema):
 
 
 class CallPage(Page[Call]):
-    pass
+    """The history, newest first, or the active calls, oldest first."""
 
 
 class CallQuery(AddressQuery, PageQuery):

@@ -6,9 +6,10 @@ from kalitka.authorization.access import require_door_access
 from kalitka.authorization.caller import Caller
 from kalitka.calls import schemas, transitions
 from kalitka.calls.errors import build_conflict_error
-from kalitka.calls.history import get_call_view, require_call_access
 from kalitka.calls.models import CallEndReason, CallRecord, CallState
-from kalitka.calls.views import CallView, serialize_call
+from kalitka.calls.queries import get_session_call, require_call_access
+from kalitka.calls.serializers import serialize_call
+from kalitka.calls.session_calls import SessionCall
 from kalitka.core.database import commit_transaction
 from kalitka.doors.commands import OpenCommand, open_door
 from kalitka.doors.models import OpeningMethod
@@ -25,7 +26,7 @@ def decline_call(caller: Caller, call_id: UUID) -> schemas.Call:
     require_call_access(caller.user_id, call_id)
     transitions.decline_calls(caller.user_id, CallRecord.id == call_id)
     commit_transaction()
-    return serialize_call(get_call_view(call_id, caller.session_id))
+    return serialize_call(get_session_call(call_id, caller.session_id))
 
 
 def end_call(caller: Caller, call_id: UUID) -> schemas.Call:
@@ -53,7 +54,7 @@ def open_call_door(caller: Caller, call_id: UUID, idempotency_key: str | None) -
         _send_open_command(caller, call, idempotency_key)
         transitions.mark_call_opened(call_id, caller)
         commit_transaction()
-    return serialize_call(get_call_view(call_id, caller.session_id))
+    return serialize_call(get_session_call(call_id, caller.session_id))
 
 
 def _send_open_command(caller: Caller, call: CallRecord, idempotency_key: str | None) -> None:
@@ -69,8 +70,8 @@ def _send_open_command(caller: Caller, call: CallRecord, idempotency_key: str | 
     open_door(command)
 
 
-def _require_answered_here(caller: Caller, call_id: UUID) -> CallView:
-    view = get_call_view(call_id, caller.session_id)
-    if view.call.answered_by_session_id != caller.session_id:
-        raise build_conflict_error(view.call, caller.session_id)
-    return view
+def _require_answered_here(caller: Caller, call_id: UUID) -> SessionCall:
+    session_call = get_session_call(call_id, caller.session_id)
+    if session_call.call.answered_by_session_id != caller.session_id:
+        raise build_conflict_error(session_call.call, caller.session_id)
+    return session_call

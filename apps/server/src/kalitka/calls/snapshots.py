@@ -2,17 +2,19 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, insert, select
 
 from kalitka.calls.models import CallSnapshot
 from kalitka.core.database import commit_transaction, db, release_connection
 from kalitka.core.errors import NotFoundError
 from kalitka.integrations.clients import get_object_storage
-from kalitka.integrations.object_storage import MAX_KEYS_PER_DELETE
+from kalitka.integrations.object_storage import DELETE_BATCH_SIZE
+
+INSERT_SNAPSHOT = insert(CallSnapshot).execution_options(dml_strategy="raw")
 
 
 def add_snapshot(call_id: UUID, jpeg: bytes) -> None:
-    db.session.add(CallSnapshot(call_id=call_id, pending_jpeg=jpeg))
+    db.session.execute(INSERT_SNAPSHOT, {"call_id": call_id, "pending_jpeg": jpeg})
 
 
 def read_snapshot(call_id: UUID) -> bytes:
@@ -41,7 +43,7 @@ def delete_orphaned_snapshots() -> None:
     statement = (
         select(CallSnapshot)
         .where(CallSnapshot.call_id.is_(None))
-        .limit(MAX_KEYS_PER_DELETE)
+        .limit(DELETE_BATCH_SIZE)
         .with_for_update(skip_locked=True)
     )
     while snapshots := db.session.scalars(statement).all():

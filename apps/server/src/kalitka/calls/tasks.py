@@ -7,12 +7,10 @@ from kalitka.core.task_queue import (
     TaskQueue,
     define_periodic_operator_task,
     define_periodic_task,
-    route_to_queue,
 )
 
 
-@route_to_queue(TaskQueue.CALLS)
-@define_periodic_task(timedelta(seconds=1))
+@define_periodic_task(timedelta(seconds=1), queue=TaskQueue.CALLS)
 def end_expired_calls() -> None:
     transitions.end_expired_calls()
     commit_transaction()
@@ -23,14 +21,12 @@ def resend_panel_commands(operator: str) -> None:
     panel_commands.resend_commands(OperatorId(operator))
 
 
-@route_to_queue(TaskQueue.EXPORTS)
-@define_periodic_task(timedelta(seconds=30))
+@define_periodic_task(timedelta(seconds=30), queue=TaskQueue.EXPORTS)
 def upload_pending_snapshots() -> None:
     snapshots.upload_pending_snapshots()
 
 
-@route_to_queue(TaskQueue.EXPORTS)
-@define_periodic_task(timedelta(minutes=5))
-def delete_old_calls() -> None:
+@define_periodic_task(timedelta(minutes=5), queue=TaskQueue.EXPORTS)
+def apply_retention() -> None:
     retention.delete_old_calls()
     snapshots.delete_orphaned_snapshots()

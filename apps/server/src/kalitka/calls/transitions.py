@@ -11,10 +11,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, case, func, update
 
 from kalitka.authorization.caller import Caller
+from kalitka.calls.alerts import send_missed_call_alerts
 from kalitka.calls.announcements import announce_call, stop_ringing
 from kalitka.calls.models import CallEndReason, CallRecord, CallState
 from kalitka.calls.panel_commands import hang_up_panel
-from kalitka.calls.pushes import send_missed_call_alerts
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import db
 
@@ -131,12 +131,12 @@ def _update_calls(*conditions: ColumnElement[bool], **values: object) -> Sequenc
 
 
 def _finish_call(call: CallRecord) -> None:
-    rung_user_ids = call.ringing_user_ids
+    ringing_user_ids = call.ringing_user_ids
     # ICE servers can include TURN credentials, which the history must not keep.
     call.ice_servers = []
-    stop_ringing(call, rung_user_ids)
+    stop_ringing(call, ringing_user_ids)
     announce_call(call)
     if call.end_reason not in PANEL_END_REASONS:
         hang_up_panel(call)
     if call.state is CallState.MISSED and call.end_reason in MISSED_CALL_ALERT_REASONS:
-        send_missed_call_alerts(call.id, rung_user_ids)
+        send_missed_call_alerts(call.id, ringing_user_ids)

@@ -6,10 +6,10 @@ from pathlib import Path
 from pydantic import TypeAdapter
 
 from kalitka.authorization.access import CameraAccess
+from kalitka.cameras import schemas
 from kalitka.cameras.chunk_cache import ChunkCache
 from kalitka.cameras.errors import ArchiveUnavailableError, RecordingNotFoundError
 from kalitka.cameras.models import Camera
-from kalitka.cameras.schemas import RecordedRange, Recordings
 from kalitka.cameras.service import get_archive_start
 from kalitka.cameras.shared_cache import get_or_fetch
 from kalitka.cameras.time_ranges import (
@@ -37,7 +37,7 @@ FLUSH_DELAY = timedelta(minutes=1)
 range_list_adapter = TypeAdapter(list[TimeRange])
 
 
-def get_recordings(access: CameraAccess) -> Recordings:
+def get_recordings(access: CameraAccess) -> schemas.Recordings:
     now = get_current_time()
     # Retention advances in whole chunks, so the oldest chunk keeps its URL between listings.
     archive_start = get_archive_start(access, ceil_instant(now, CHUNK_DURATION))
@@ -45,10 +45,10 @@ def get_recordings(access: CameraAccess) -> Recordings:
     ranges = concatenate_ranges(
         _list_history_ranges(access.camera, now), _list_recent_ranges(access.camera, now)
     )
-    return Recordings(
+    return schemas.Recordings(
         available_from=window.start,
         available_to=window.end,
-        ranges=[RecordedRange.model_validate(item) for item in clip_ranges(ranges, window)],
+        ranges=[schemas.RecordedRange.model_validate(item) for item in clip_ranges(ranges, window)],
     )
 
 

@@ -10,7 +10,7 @@ from uuid import uuid4
 
 PARTIAL_SUFFIX = ".partial"
 # A partial file that is not written for this long belongs to a killed process.
-ABANDONED_AFTER_SECONDS = 60
+PARTIAL_FILE_TIMEOUT_SECONDS = 60
 # A cache that never fills must not keep video after the operator has deleted it.
 MAX_IDLE_SECONDS = 24 * 60 * 60
 
@@ -62,4 +62,6 @@ def _get_idle_seconds(status: os.stat_result) -> float:
 
 
 def _is_being_written(path: Path, status: os.stat_result) -> bool:
-    return path.suffix == PARTIAL_SUFFIX and _get_idle_seconds(status) < ABANDONED_AFTER_SECONDS
+    return (
+        path.suffix == PARTIAL_SUFFIX and _get_idle_seconds(status) < PARTIAL_FILE_TIMEOUT_SECONDS
+    )

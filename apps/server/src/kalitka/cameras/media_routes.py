@@ -7,14 +7,13 @@ from werkzeug.wsgi import FileWrapper
 
 from kalitka.authorization.access import CameraAccess, require_camera_access
 from kalitka.cameras import archive, events, live
-from kalitka.cameras.service import CAMERA_MEDIA_TYPE
 from kalitka.cameras.time_ranges import TimeRange
 from kalitka.core.database import release_connection
 from kalitka.core.public_views import allow_anonymous
 from kalitka.core.rate_limits import limit_by_key
 from kalitka.integrations.clients import get_object_storage
 from kalitka.media.caching import RECORDED_MEDIA_MAX_AGE, allow_private_caching
-from kalitka.media.urls import MediaRequest, authenticate_media_token
+from kalitka.media.urls import MediaRequest, MediaResource, authenticate_media_token
 
 ARCHIVE_LIMIT_PER_USER = "300/minute"
 ARCHIVE_BLOCK_BYTES = 256 * 1024
@@ -36,7 +35,6 @@ def get_live_file(token: str, file_name: str) -> Response:
     return Response(
         live.open_hls_file(_authorize_viewer(token).camera, file_name),
         mimetype="application/vnd.apple.mpegurl" if live.is_playlist(file_name) else "video/mp4",
-        headers={"Cache-Control": "no-store"},
     )
 
 
@@ -46,7 +44,7 @@ def get_live_file(token: str, file_name: str) -> Response:
 @allow_anonymous
 def get_archive_chunk(token: str, start: int, end: int) -> Response:
     chunk = TimeRange(datetime.fromtimestamp(start, UTC), datetime.fromtimestamp(end, UTC))
-    media_request = authenticate_media_token(CAMERA_MEDIA_TYPE, token)
+    media_request = authenticate_media_token(MediaResource.CAMERAS, token)
     access = _require_camera(media_request)
     with limit_by_key(ARCHIVE_LIMIT_PER_USER, media_request.caller.user_id):
         path = archive.get_chunk_path(access, chunk)
@@ -60,7 +58,7 @@ def get_archive_chunk(token: str, start: int, end: int) -> Response:
 @blueprint.get("/events/<token>/thumbnail.jpg")
 @allow_anonymous
 def get_event_thumbnail(token: str) -> Response:
-    media_request = authenticate_media_token(events.EVENT_MEDIA_TYPE, token)
+    media_request = authenticate_media_token(MediaResource.EVENTS, token)
     event = events.require_event_access(media_request.caller.user_id, media_request.resource_id)
     release_connection()
     response = Response(get_object_storage().get_object(event.thumbnail_key), mimetype="image/jpeg")
@@ -68,7 +66,7 @@ def get_event_thumbnail(token: str) -> Response:
 
 
 def _authorize_viewer(token: str) -> CameraAccess:
-    return _require_camera(authenticate_media_token(CAMERA_MEDIA_TYPE, token))
+    return _require_camera(authenticate_media_token(MediaResource.CAMERAS, token))
 
 
 def _require_camera(media_request: MediaRequest) -> CameraAccess:

@@ -4,7 +4,7 @@ from kalitka.cameras.models import AddressCamera, Camera, CameraEvent
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db, release_connection
 from kalitka.integrations.clients import get_object_storage
-from kalitka.integrations.object_storage import MAX_KEYS_PER_DELETE
+from kalitka.integrations.object_storage import DELETE_BATCH_SIZE
 
 
 def delete_expired_events() -> None:
@@ -18,7 +18,7 @@ def delete_unlinked_camera_events() -> None:
 
 
 def _delete_events(condition: ColumnElement[bool]) -> None:
-    statement = select(CameraEvent).where(condition).limit(MAX_KEYS_PER_DELETE)
+    statement = select(CameraEvent).where(condition).limit(DELETE_BATCH_SIZE)
     while events := db.session.scalars(statement).all():
         release_connection()
         # Thumbnails go first: if the storage is down, the rows remain for the next sweep.

@@ -25,7 +25,7 @@ class Camera(ResponseSchema):
 
 
 class CameraPage(Page[Camera]):
-    pass
+    """Yard cameras, then floor cameras, then personal ones."""
 
 
 class UpdateCameraRequest(RequestSchema):
@@ -53,7 +53,7 @@ class CameraEvent(ResponseSchema):
 
 
 class CameraEventPage(Page[CameraEvent]):
-    pass
+    """Newest first."""
 
 
 class CameraEventQuery(PageQuery):
@@ -71,7 +71,7 @@ class EventMarker(ResponseSchema):
 
 
 class EventMarkerPage(Page[EventMarker]):
-    pass
+    """Oldest first."""
 
 
 class EventMarkerQuery(RequestSchema):

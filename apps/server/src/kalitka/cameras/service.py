@@ -15,10 +15,9 @@ from kalitka.cameras import schemas
 from kalitka.cameras.models import AddressCamera, Camera, CameraPreference
 from kalitka.core.database import commit_transaction, db
 from kalitka.integrations.operator.schemas import CameraGroup
-from kalitka.media.urls import build_media_url
+from kalitka.media.urls import MediaResource, build_media_url
 from kalitka.realtime.events import Resource, announce_change
 
-CAMERA_MEDIA_TYPE = "cameras"
 GROUP_ORDER = case({group: index for index, group in enumerate(CameraGroup)}, value=Camera.group)
 
 
@@ -30,7 +29,9 @@ def get_archive_start(access: CameraAccess, now: datetime) -> datetime:
     return retention_start
 
 
-def build_notification_switch(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+def build_notifications_enabled_flag(
+    user_id: UUID | SQLColumnExpression[UUID],
+) -> ColumnElement[bool]:
     """Build the user's switch for each `Camera` row. Only personal cameras are on by default."""
     preference = select(CameraPreference.event_notifications_enabled).where(
         CameraPreference.camera_id == Camera.id, CameraPreference.user_id == user_id
@@ -39,7 +40,7 @@ def build_notification_switch(user_id: UUID | SQLColumnExpression[UUID]) -> Colu
 
 
 def build_snapshot_url(camera_id: UUID, session_id: UUID) -> str:
-    return build_media_url(CAMERA_MEDIA_TYPE, camera_id, session_id, "snapshot.jpg")
+    return build_media_url(MediaResource.CAMERAS, camera_id, session_id, "snapshot.jpg")
 
 
 def list_cameras(caller: Caller, address_id: UUID | None) -> list[schemas.Camera]:
@@ -47,7 +48,7 @@ def list_cameras(caller: Caller, address_id: UUID | None) -> list[schemas.Camera
     rows = db.session.execute(
         select_camera_access(caller.user_id)
         .with_only_columns(
-            Camera, AddressCamera.address_id, build_notification_switch(caller.user_id)
+            Camera, AddressCamera.address_id, build_notifications_enabled_flag(caller.user_id)
         )
         .where(AddressCamera.address_id.in_(address_ids))
         .order_by(GROUP_ORDER, AddressCamera.address_id, AddressCamera.sort_index)
@@ -58,7 +59,7 @@ def list_cameras(caller: Caller, address_id: UUID | None) -> list[schemas.Camera
 def get_camera(caller: Caller, camera_id: UUID) -> schemas.Camera:
     access = require_camera_access(caller.user_id, camera_id)
     is_enabled = db.session.scalar(
-        select(build_notification_switch(caller.user_id)).where(Camera.id == camera_id)
+        select(build_notifications_enabled_flag(caller.user_id)).where(Camera.id == camera_id)
     )
     return _serialize_camera(caller, access.camera, access.address_id, bool(is_enabled))
 
@@ -92,6 +93,6 @@ def _serialize_camera(
         online=camera.online,
         event_notifications_enabled=event_notifications_enabled,
         snapshot_url=build_snapshot_url(camera.id, session_id),
-        stream_url=build_media_url(CAMERA_MEDIA_TYPE, camera.id, session_id, "live/index.m3u8"),
-        archive_url=build_media_url(CAMERA_MEDIA_TYPE, camera.id, session_id, "archive"),
+        stream_url=build_media_url(MediaResource.CAMERAS, camera.id, session_id, "live/index.m3u8"),
+        archive_url=build_media_url(MediaResource.CAMERAS, camera.id, session_id, "archive"),
     )

@@ -9,7 +9,7 @@ from redis import RedisError
 from kalitka.core.redis_client import get_circuit_breaker, get_redis
 
 LOCK_TIMEOUT_SECONDS = 10
-LOCK_POLL_SECONDS = 0.02
+LOCK_POLL_INTERVAL_SECONDS = 0.02
 
 logger = structlog.get_logger()
 
@@ -25,7 +25,7 @@ def get_or_fetch(key: str, lifetime: timedelta, fetch_value: Callable[[], bytes]
             f"{key}:lock",
             timeout=LOCK_TIMEOUT_SECONDS,
             blocking_timeout=LOCK_TIMEOUT_SECONDS,
-            sleep=LOCK_POLL_SECONDS,
+            sleep=LOCK_POLL_INTERVAL_SECONDS,
         ):
             if (value := _read_value(key)) is None:
                 value = fetch_value()

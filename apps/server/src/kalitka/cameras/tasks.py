@@ -1,11 +1,10 @@
 from datetime import timedelta
 
 from kalitka.cameras import retention
-from kalitka.core.task_queue import TaskQueue, define_periodic_task, route_to_queue
+from kalitka.core.task_queue import TaskQueue, define_periodic_task
 
 
-@route_to_queue(TaskQueue.EXPORTS)
-@define_periodic_task(timedelta(minutes=5))
-def sweep_events() -> None:
+@define_periodic_task(timedelta(minutes=5), queue=TaskQueue.EXPORTS)
+def apply_retention() -> None:
     retention.delete_expired_events()
     retention.delete_unlinked_camera_events()

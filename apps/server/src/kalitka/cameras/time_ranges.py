@@ -48,7 +48,7 @@ def shrink_to_whole_seconds(ranges: Iterable[TimeRange]) -> list[TimeRange]:
 
 
 def concatenate_ranges(earlier: list[TimeRange], later: list[TimeRange]) -> list[TimeRange]:
-    """Concatenate the listings of two adjacent windows, rejoining a range that their border cut.
+    """Concatenate the listings of two adjacent windows, rejoining a range that their boundary cut.
 
     Other touching ranges stay apart, because MediaMTX cannot serve them as one file.
     """

@@ -4,7 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from kalitka.authorization.recipients import select_camera_viewer_ids
-from kalitka.cameras.event_alerts import send_event_alert
+from kalitka.cameras.alerts import send_event_alert
 from kalitka.cameras.models import Camera, CameraEvent
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db, run_after_commit

@@ -73,7 +73,7 @@ def join_mp4_files(input_paths: Sequence[Path], output_path: Path) -> None:
 
 
 def _add_streams(source: InputContainer, output: OutputContainer) -> None:
-    for stream in _select_streams(source):
+    for stream in _list_supported_streams(source):
         # Without opaque=True, PyAV opens an encoder for the stream.
         output.add_stream_from_template(stream, opaque=True)
     if tag := VIDEO_TAGS.get(source.streams.video[0].name):
@@ -82,7 +82,9 @@ def _add_streams(source: InputContainer, output: OutputContainer) -> None:
 
 def _copy_packets(source: InputContainer, output: OutputContainer, start_time: Fraction) -> None:
     output_streams = {stream.type: stream for stream in output.streams}
-    streams = [stream for stream in _select_streams(source) if stream.type in output_streams]
+    streams = [
+        stream for stream in _list_supported_streams(source) if stream.type in output_streams
+    ]
     offsets = {
         stream.type: round(start_time / _convert_to_seconds(1, stream)) for stream in streams
     }
@@ -99,7 +101,7 @@ def _copy_packets(source: InputContainer, output: OutputContainer, start_time: F
         output.mux(packet)
 
 
-def _select_streams(source: InputContainer) -> list[Stream]:
+def _list_supported_streams(source: InputContainer) -> list[Stream]:
     audio_streams = [stream for stream in source.streams.audio if stream.name == AUDIO_CODEC]
     return [source.streams.video[0], *audio_streams[:1]]
 
@@ -114,14 +116,14 @@ def _read_preroll(path: Path) -> Fraction:
 def _get_end_time(source: InputContainer) -> Fraction:
     return max(
         _convert_to_seconds((stream.start_time or 0) + (stream.duration or 0), stream)
-        for stream in _select_streams(source)
+        for stream in _list_supported_streams(source)
     )
 
 
 def _convert_to_seconds(timestamp: int | None, stream: Stream) -> Fraction:
     time_base = stream.time_base
     if timestamp is None or not time_base:
-        raise InvalidMp4Error(f"stream index={stream.index} has no timing")
+        raise InvalidMp4Error(f"Stream index={stream.index} has no timing")
     return Fraction(timestamp * time_base.numerator, time_base.denominator)
 
 

@@ -2,7 +2,6 @@
 
 import shutil
 import tempfile
-from collections.abc import Sequence
 from datetime import timedelta
 from pathlib import Path
 from uuid import UUID
@@ -17,12 +16,16 @@ from kalitka.clips.models import ClipExport, ExportFailureReason, ExportState
 from kalitka.clips.rendering import NoRecordingError, render_clip
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db
+from kalitka.core.task_queue import TaskQueue, celery, enqueue_task
 from kalitka.integrations.clients import get_mediamtx_client, get_object_storage
 from kalitka.integrations.mediamtx import MediaMtxError
 from kalitka.realtime.events import Resource, announce_change
 
-FILE_LIFETIME = timedelta(hours=24)
+FILE_RETENTION = timedelta(hours=24)
 LEASE_DURATION = timedelta(minutes=2)
+# Both limits end an attempt before its lease does, so two workers never hold one export.
+SOFT_TIME_LIMIT = LEASE_DURATION - timedelta(seconds=20)
+HARD_TIME_LIMIT = LEASE_DURATION - timedelta(seconds=10)
 
 logger = structlog.get_logger()
 
@@ -36,11 +39,19 @@ def build_queued_filter() -> ColumnElement[bool]:
     return and_(ClipExport.state == ExportState.QUEUED, ClipExport.deadline_at > get_current_time())
 
 
-def list_unclaimed_export_ids() -> Sequence[UUID]:
+def requeue_unclaimed_exports() -> None:
+    """Recover the exports whose message was lost or whose worker was killed."""
     statement = select(ClipExport.id).where(build_queued_filter(), build_unleased_filter())
-    return db.session.scalars(statement.order_by(ClipExport.created_at)).all()
+    for export_id in db.session.scalars(statement.order_by(ClipExport.created_at)):
+        enqueue_task(process_export, export_id)
+    commit_transaction()
 
 
+@celery.task(
+    queue=TaskQueue.EXPORTS,
+    soft_time_limit=SOFT_TIME_LIMIT.seconds,
+    time_limit=HARD_TIME_LIMIT.seconds,
+)
 def process_export(export_id: UUID) -> None:
     """Process the export unless it is finished or leased, so duplicate messages are harmless."""
     export = db.session.scalar(
@@ -65,7 +76,7 @@ def process_export(export_id: UUID) -> None:
             state=ExportState.READY,
             size_bytes=size_bytes,
             missing_seconds=round(missing_duration.total_seconds()),
-            deadline_at=get_current_time() + FILE_LIFETIME,
+            deadline_at=get_current_time() + FILE_RETENTION,
         )
 
 
@@ -95,12 +106,12 @@ def _get_failure_reason(error: Exception) -> ExportFailureReason:
             return ExportFailureReason.PROCESSING_FAILED
 
 
-def _finish_export(export_id: UUID, **column_values: object) -> None:
+def _finish_export(export_id: UUID, **values: object) -> None:
     # Past its deadline the export has been reported as failed, and must stay so.
     db.session.execute(
         update(ClipExport)
         .where(ClipExport.id == export_id, build_queued_filter())
-        .values(lease_expires_at=None, **column_values)
+        .values(lease_expires_at=None, **values)
     )
     announce_change(Resource.EXPORTS, select(ClipExport.user_id).where(ClipExport.id == export_id))
     commit_transaction()

@@ -38,10 +38,10 @@ def render_clip(
     parts = _download_parts(client, stream_path, time_range, output_directory)
     if not parts:
         raise NoRecordingError(f"path={stream_path} has no recording in {time_range}")
-    parts = _select_joinable_parts(parts)
+    parts = _filter_joinable_parts(parts)
     path = _join_parts(parts, output_directory)
     recorded_duration = sum_durations(part.time_range for part in parts)
-    _check_clip(path, recorded_duration, tolerance=DURATION_TOLERANCE_PER_PART * len(parts))
+    _validate_clip(path, recorded_duration, tolerance=DURATION_TOLERANCE_PER_PART * len(parts))
     return RenderedClip(path, missing_duration=time_range.duration - recorded_duration)
 
 
@@ -68,7 +68,7 @@ def _download_part(
     return ClipPart(path, time_range, probe_mp4(path))
 
 
-def _select_joinable_parts(parts: list[ClipPart]) -> list[ClipPart]:
+def _filter_joinable_parts(parts: list[ClipPart]) -> list[ClipPart]:
     """A track has one codec and frame size, so parts unlike the longest count as missing."""
     video_format = max(parts, key=lambda part: part.time_range.duration).properties.video_format
     return [part for part in parts if part.properties.video_format == video_format]
@@ -82,9 +82,9 @@ def _join_parts(parts: list[ClipPart], output_directory: Path) -> Path:
     return output_path
 
 
-def _check_clip(path: Path, expected_duration: timedelta, tolerance: timedelta) -> None:
+def _validate_clip(path: Path, expected_duration: timedelta, tolerance: timedelta) -> None:
     properties = probe_mp4(path)
     if not properties.is_playable_on_phones:
-        raise InvalidMp4Error(f"phones cannot play a clip with {properties}")
+        raise InvalidMp4Error(f"Phones cannot play a clip with {properties}")
     if abs(properties.duration - expected_duration) > tolerance:
-        raise InvalidMp4Error(f"clip duration={properties.duration}, expected={expected_duration}")
+        raise InvalidMp4Error(f"Clip duration={properties.duration}, expected={expected_duration}")

@@ -10,10 +10,10 @@ from kalitka.clips.processing import build_queued_filter, build_unleased_filter
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db, release_connection
 from kalitka.integrations.clients import get_object_storage
-from kalitka.integrations.object_storage import MAX_KEYS_PER_DELETE
+from kalitka.integrations.object_storage import DELETE_BATCH_SIZE
 from kalitka.realtime.events import Resource, announce_change
 
-ROW_LIFETIME = timedelta(days=7)
+EXPORT_RETENTION = timedelta(days=7)
 
 
 def close_overdue_exports() -> None:
@@ -29,7 +29,7 @@ def close_overdue_exports() -> None:
 
 def delete_discarded_exports() -> None:
     is_discarded = or_(
-        ClipExport.created_at <= get_current_time() - ROW_LIFETIME,
+        ClipExport.created_at <= get_current_time() - EXPORT_RETENTION,
         ClipExport.user_id.is_(None),
         ClipExport.address_id.is_(None),
     )
@@ -43,7 +43,7 @@ def delete_discarded_exports() -> None:
 def _delete_files_in_batches(condition: ColumnElement[bool]) -> Iterator[Sequence[ClipExport]]:
     """Yield each batch once its files are gone. The caller must make it stop matching."""
     statement = select(ClipExport).where(condition, build_unleased_filter())
-    while exports := db.session.scalars(statement.limit(MAX_KEYS_PER_DELETE)).all():
+    while exports := db.session.scalars(statement.limit(DELETE_BATCH_SIZE)).all():
         release_connection()
         get_object_storage().delete_objects([export.object_key for export in exports])
         yield exports

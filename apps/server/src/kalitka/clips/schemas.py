@@ -34,4 +34,4 @@ class ClipExport(ResponseSchema):
 
 
 class ClipExportPage(Page[ClipExport]):
-    pass
+    """Newest first."""

@@ -1,4 +1,4 @@
-from collections.abc import Callable
+from collections.abc import Callable, Collection
 from datetime import datetime
 from enum import StrEnum
 from pathlib import Path
@@ -28,6 +28,7 @@ POOL_TIMEOUT_SECONDS = 5
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 AFTER_COMMIT_CALLBACKS_KEY = "after_commit_callbacks"
 BLOCKING_CALLBACKS_KEY = "blocking_after_commit_callbacks"
+BATCHES_KEY = "after_commit_batches"
 
 logger = structlog.get_logger()
 
@@ -90,17 +91,30 @@ def run_after_commit(callback: Callable[[], object], *, is_blocking: bool = Fals
     db.session.info.setdefault(key, []).append(callback)
 
 
+def run_batch_after_commit(
+    callback: Callable[[set[UUID]], None], row_ids: Collection[UUID]
+) -> None:
+    """Defer one blocking call of `callback`, with all the ids that the transaction adds for it."""
+    if not row_ids:
+        return
+    batches = db.session.info.setdefault(BATCHES_KEY, {})
+    if callback not in batches:
+        batches[callback] = set()
+        run_after_commit(lambda: callback(batches.pop(callback)), is_blocking=True)
+    batches[callback].update(row_ids)
+
+
 def commit_transaction() -> None:
     """Commit, release the connection and run the deferred callbacks.
 
     A failed callback is only logged, because the caller's write has already succeeded.
     """
     db.session.commit()
-    run_callbacks(db.session.info.get(AFTER_COMMIT_CALLBACKS_KEY, []))
-    run_callbacks(db.session.info.pop(BLOCKING_CALLBACKS_KEY, []))
+    _run_callbacks(db.session.info.get(AFTER_COMMIT_CALLBACKS_KEY, []))
+    _run_callbacks(db.session.info.pop(BLOCKING_CALLBACKS_KEY, []))
 
 
-def run_callbacks(callbacks: list[Callable[[], object]]) -> None:
+def _run_callbacks(callbacks: list[Callable[[], object]]) -> None:
     while callbacks:
         try:
             callbacks.pop(0)()
@@ -115,6 +129,5 @@ def release_connection() -> None:
 
     Loaded objects stay readable. Uncommitted changes and their callbacks are discarded.
     """
-    db.session.info.pop(AFTER_COMMIT_CALLBACKS_KEY, None)
-    db.session.info.pop(BLOCKING_CALLBACKS_KEY, None)
+    db.session.info.clear()
     db.session.close()

@@ -78,6 +78,6 @@ class ServiceUnavailableError(ApiError):
 def convert_validation_error(error: ValidationError) -> InvalidInputError:
     """Keep each field's error type and drop its input, which may be a password."""
     fields = {
-        ".".join(map(str, problem["loc"])) or "body": problem["type"] for problem in error.errors()
+        ".".join(map(str, detail["loc"])) or "body": detail["type"] for detail in error.errors()
     }
     return InvalidInputError(f"Invalid fields: {', '.join(fields)}", fields=fields)

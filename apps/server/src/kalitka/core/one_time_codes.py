@@ -13,11 +13,11 @@ def generate_numeric_code() -> str:
     return f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
 
 
-def extract_digits(text: str) -> str:
+def _extract_digits(text: str) -> str:
     digits = re.sub(r"[^0-9]", "", text)
     if not digits:
         raise PydanticCustomError("invalid_code", "Value has no digits")
     return digits
 
 
-SmsCode = Annotated[str, Field(max_length=MAX_CODE_INPUT_LENGTH), AfterValidator(extract_digits)]
+SmsCode = Annotated[str, Field(max_length=MAX_CODE_INPUT_LENGTH), AfterValidator(_extract_digits)]

@@ -17,7 +17,7 @@ from kalitka.core.public_views import allow_anonymous
 COMMON_ERROR_STATUSES = (400, 401, 404, 413, 415, 422, 429, 503)
 
 
-def raise_validation_error(
+def _raise_validation_error(
     _request: object, _response: object, error: Exception | None, *_context: object
 ) -> None:
     if isinstance(error, ValidationError):
@@ -30,7 +30,7 @@ api = SpecTree(
     version="1.0.0",
     mode="strict",
     annotations=True,
-    before=raise_validation_error,
+    before=_raise_validation_error,
     validation_error_model=ErrorResponse,
     naming_strategy=lambda model: model.__name__,
     nested_naming_strategy=lambda _parent, child: child,
@@ -39,7 +39,7 @@ api = SpecTree(
 )
 
 
-def require_json_object() -> None:
+def _require_json_object() -> None:
     """spectree would skip a form body, and read malformed JSON, `null` or `[]` as `{}`."""
     try:
         body = request.get_json()
@@ -83,7 +83,7 @@ def define_operation(
         @wraps(call_view)
         def handle_request(**path_parameters: object) -> Response:
             if has_body:
-                require_json_object()
+                _require_json_object()
             http_response: Response = call_view(**path_parameters)
             return http_response
 

@@ -17,17 +17,17 @@ DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
 MAX_CURSOR_LENGTH = 200
 
-Item = TypeVar("Item")
+ItemT = TypeVar("ItemT")
 AnyRow = Row[*tuple[Any, ...]]
 AnySelect = Select[*tuple[Any, ...]]
 
 cursor_adapter = TypeAdapter(tuple[Instant, UUID])
 
 
-class Page(ResponseSchema, Generic[Item]):
+class Page(ResponseSchema, Generic[ItemT]):
     """Subclass it to name a page in the OpenAPI document: `class CallPage(Page[Call])`."""
 
-    items: list[Item]
+    items: list[ItemT]
     next_cursor: str | None = None
 
 
@@ -49,7 +49,7 @@ def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
         ) from None
 
 
-def limit_to_page(
+def _limit_to_page(
     statement: AnySelect,
     query: PageQuery,
     time_column: SQLColumnExpression[datetime],
@@ -70,7 +70,7 @@ def fetch_page(
 ) -> tuple[Sequence[AnyRow], str | None]:
     """Return the rows after `query.cursor`, and the cursor of the next page if there is one."""
     rows = db.session.execute(
-        limit_to_page(statement, query, time_column, id_column).add_columns(
+        _limit_to_page(statement, query, time_column, id_column).add_columns(
             time_column.label("cursor_time"), id_column.label("cursor_id")
         )
     ).all()
@@ -95,7 +95,7 @@ def fetch_merged_page(
     if not partitions:
         return [], None
     pages = [
-        limit_to_page(select(id_column).where(partition), query, time_column, id_column)
+        _limit_to_page(select(id_column).where(partition), query, time_column, id_column)
         for partition in partitions
     ]
     candidates = statement.where(id_column.in_(union_all(*pages)))

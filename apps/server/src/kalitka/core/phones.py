@@ -20,11 +20,16 @@ def normalize_phone(text: str) -> str | None:
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
 
-def validate_phone(text: str) -> str:
+def format_phone(phone: str) -> str:
+    number = phonenumbers.parse(phone)
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
+
+
+def _validate_phone(text: str) -> str:
     phone = normalize_phone(text)
     if phone is None:
         raise PydanticCustomError("invalid_phone", "Value is not a Russian mobile number")
     return phone
 
 
-Phone = Annotated[str, Field(max_length=MAX_PHONE_INPUT_LENGTH), AfterValidator(validate_phone)]
+Phone = Annotated[str, Field(max_length=MAX_PHONE_INPUT_LENGTH), AfterValidator(_validate_phone)]

@@ -21,12 +21,12 @@ def normalize_plate(text: str) -> str | None:
     return plate if PLATE_PATTERN.fullmatch(plate) else None
 
 
-def validate_plate(text: str) -> str:
+def _validate_plate(text: str) -> str:
     plate = normalize_plate(text)
     if plate is None:
         raise PydanticCustomError("invalid_plate", "Value is not a plate of the national format")
     return plate
 
 
-Plate = Annotated[str, Field(max_length=MAX_PLATE_INPUT_LENGTH), AfterValidator(validate_plate)]
+Plate = Annotated[str, Field(max_length=MAX_PLATE_INPUT_LENGTH), AfterValidator(_validate_plate)]
 OptionalPlate = Annotated[Plate | None, BLANK_AS_NONE]

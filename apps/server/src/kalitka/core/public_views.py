@@ -3,11 +3,11 @@
 from collections.abc import Callable
 from typing import TypeVar
 
-View = TypeVar("View", bound=Callable[..., object])
+ViewT = TypeVar("ViewT", bound=Callable[..., object])
 
 public_views: set[Callable[..., object]] = set()
 
 
-def allow_anonymous(view: View) -> View:
+def allow_anonymous(view: ViewT) -> ViewT:
     public_views.add(view)
     return view

@@ -8,7 +8,7 @@ from kalitka.core.circuit_breaker import RedisCircuitBreaker
 
 FALLBACK_STORAGE_SCHEME = "redis-with-fallback"
 
-Result = TypeVar("Result")
+ResultT = TypeVar("ResultT")
 
 
 class FallbackStorage(Storage):
@@ -48,7 +48,7 @@ class FallbackStorage(Storage):
     def clear(self, key: str) -> None:
         self._run_with_fallback(lambda storage: storage.clear(key))
 
-    def _run_with_fallback(self, operation: Callable[[Storage], Result]) -> Result:
+    def _run_with_fallback(self, operation: Callable[[Storage], ResultT]) -> ResultT:
         try:
             with self._circuit_breaker.guard_commands():
                 return operation(self._redis_storage)

@@ -42,43 +42,43 @@ class RequestSchema(BaseModel):
     @classmethod
     def reject_unstorable_text(cls, value: object) -> object:
         # PostgreSQL cannot store NUL, and UTF-8 cannot encode an unpaired surrogate.
-        if isinstance(value, str) and ("\x00" in value or has_surrogate(value)):
+        if isinstance(value, str) and ("\x00" in value or _has_surrogate(value)):
             raise PydanticCustomError("invalid_character", "Text contains NUL or a surrogate")
         return value
 
 
-def has_surrogate(text: str) -> bool:
+def _has_surrogate(text: str) -> bool:
     return text.encode(errors="replace").decode() != text
 
 
-def normalize_name(text: str) -> str:
+def _normalize_name(text: str) -> str:
     words = CONTROL_CHARACTER_PATTERN.sub(" ", text).split()
     if not any(character.isprintable() for character in "".join(words)):
         raise PydanticCustomError("string_too_short", "Text has no printable character")
     return " ".join(words)
 
 
-def normalize_instant(instant: datetime) -> datetime:
+def _normalize_instant(instant: datetime) -> datetime:
     # The bounds keep date arithmetic on any accepted value from overflowing.
     if instant.year not in SUPPORTED_YEARS:
         raise PydanticCustomError("instant_out_of_range", "Year is outside 2000-2199")
     return instant.astimezone(UTC)
 
 
-def convert_blank_to_none(value: object) -> object:
+def _convert_blank_to_none(value: object) -> object:
     return None if isinstance(value, str) and not value.strip() else value
 
 
 # An optional field that is left empty in a form or a query string means null.
-BLANK_AS_NONE = BeforeValidator(convert_blank_to_none)
+BLANK_AS_NONE = BeforeValidator(_convert_blank_to_none)
 
 Name = Annotated[
     str,
     StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH),
-    AfterValidator(normalize_name),
+    AfterValidator(_normalize_name),
 ]
 OptionalName = Annotated[Name | None, BLANK_AS_NONE]
-Instant = Annotated[AwareDatetime, AfterValidator(normalize_instant)]
+Instant = Annotated[AwareDatetime, AfterValidator(_normalize_instant)]
 
 
 class AddressQuery(RequestSchema):

@@ -1,7 +1,7 @@
 from collections.abc import Callable
 from datetime import timedelta
 from enum import StrEnum
-from typing import Any, ParamSpec, TypeVar
+from typing import Any, ParamSpec
 
 import structlog
 from celery import Celery, Signature, Task, signals
@@ -13,7 +13,6 @@ from kalitka.core.redis_client import REDIS_TIMEOUT_OPTIONS, get_circuit_breaker
 from kalitka.core.settings import OperatorId, Settings
 
 Parameters = ParamSpec("Parameters")
-AnyTask = TypeVar("AnyTask", bound="Task[..., Any]")
 
 
 class TaskQueue(StrEnum):
@@ -34,7 +33,6 @@ class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in
 
 
 celery = Celery("kalitka", task_cls=AppContextTask)
-task_routes: dict[str, dict[str, str]] = {}
 
 
 @signals.setup_logging.connect
@@ -51,7 +49,6 @@ def configure_task_queue(app: Flask, settings: Settings) -> None:
         broker_connection_max_retries=None,
         task_default_queue=TaskQueue.DEFAULT.value,
         task_queues=[Queue(queue.value, routing_key=queue.value) for queue in TaskQueue],
-        task_routes=task_routes,
         task_ignore_result=True,
         task_publish_retry=False,
         worker_consumer="kalitka.core.task_consumer:ReconnectingConsumer",
@@ -74,18 +71,12 @@ def publish_task(
     get_circuit_breaker().submit_write(lambda: task.apply_async(args, kwargs, headers=headers))
 
 
-def route_to_queue(queue: TaskQueue) -> Callable[[AnyTask], AnyTask]:
-    def register_route(task: AnyTask) -> AnyTask:
-        task_routes[task.name] = {"queue": queue.value}
-        return task
-
-    return register_route
-
-
-def define_periodic_task(interval: timedelta) -> Callable[[Callable[[], None]], "Task[[], None]"]:
+def define_periodic_task(
+    interval: timedelta, *, queue: TaskQueue = TaskQueue.DEFAULT
+) -> Callable[[Callable[[], None]], "Task[[], None]"]:
     def register_task(function: Callable[[], None]) -> "Task[[], None]":
-        task = celery.task(function)
-        schedule_task(task.name, task.s(), interval)
+        task = celery.task(queue=queue)(function)
+        _schedule_task(task.name, task.s(), interval)
         return task
 
     return register_task
@@ -99,13 +90,13 @@ def define_periodic_operator_task(
     def register_task(function: Callable[[str], None]) -> "Task[[str], None]":
         task = celery.task(function)
         for operator in OperatorId:
-            schedule_task(f"{task.name}.{operator}", task.s(operator.value), interval)
+            _schedule_task(f"{task.name}.{operator}", task.s(operator.value), interval)
         return task
 
     return register_task
 
 
-def schedule_task(name: str, signature: "Signature[None]", interval: timedelta) -> None:
+def _schedule_task(name: str, signature: "Signature[None]", interval: timedelta) -> None:
     # Expiry keeps runs from accumulating while the worker is stopped.
     seconds = interval.total_seconds()
     celery.add_periodic_task(seconds, signature, name=name, expires=2 * seconds)

@@ -13,7 +13,7 @@ from sqlalchemy import ColumnElement, select, update
 from kalitka.authorization.recipients import select_holder_ids, select_resident_ids
 from kalitka.core.batches import iterate_until_timeout
 from kalitka.core.clock import get_current_time
-from kalitka.core.database import commit_transaction, db, release_connection, run_after_commit
+from kalitka.core.database import commit_transaction, db, release_connection, run_batch_after_commit
 from kalitka.core.settings import OperatorId
 from kalitka.credentials.models import IS_UNCONFIRMED, Credential, CredentialState
 from kalitka.integrations.clients import get_operator_client
@@ -23,20 +23,18 @@ from kalitka.realtime.events import Resource, announce_change
 
 BATCH_SIZE = 500
 # No request starts after this time, so a hanging operator occupies a process for one timeout.
-BATCH_TIME_LIMIT_SECONDS = 3
-CHANGED_IDS_KEY = "changed_credential_ids"
+BATCH_TIMEOUT_SECONDS = 3
 
 logger = structlog.get_logger()
 
 
-def send_after_commit(credential_ids: Iterable[UUID]) -> None:
-    db.session.info.setdefault(CHANGED_IDS_KEY, set()).update(credential_ids)
-    run_after_commit(_send_changed_credentials, is_blocking=True)
+def send_credentials_after_commit(credential_ids: Iterable[UUID]) -> None:
+    run_batch_after_commit(_send_changed_credentials, list(credential_ids))
 
 
 def send_unconfirmed_credentials(operator: OperatorId, *conditions: ColumnElement[bool]) -> None:
     credentials = _list_unconfirmed_credentials(operator, *conditions)
-    for credential in iterate_until_timeout(credentials, BATCH_TIME_LIMIT_SECONDS):
+    for credential in iterate_until_timeout(credentials, BATCH_TIMEOUT_SECONDS):
         try:
             _send_credential(credential)
         except OperatorError as error:
@@ -47,11 +45,9 @@ def send_unconfirmed_credentials(operator: OperatorId, *conditions: ColumnElemen
             _record_confirmation(credential)
 
 
-def _send_changed_credentials() -> None:
-    # The transaction's first callback sends all of its changes as one batch.
-    if credential_ids := db.session.info.pop(CHANGED_IDS_KEY, None):
-        for operator in OperatorId:
-            send_unconfirmed_credentials(operator, Credential.id.in_(credential_ids))
+def _send_changed_credentials(credential_ids: set[UUID]) -> None:
+    for operator in OperatorId:
+        send_unconfirmed_credentials(operator, Credential.id.in_(credential_ids))
 
 
 def _list_unconfirmed_credentials(

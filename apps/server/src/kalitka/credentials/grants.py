@@ -9,21 +9,13 @@ from kalitka.authorization.access import AddressAccess
 from kalitka.core.advisory_locks import acquire_advisory_lock
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import db
-from kalitka.core.errors import ConflictError
 from kalitka.core.one_time_codes import generate_numeric_code
 from kalitka.core.settings import OperatorId
-from kalitka.credentials.delivery import send_after_commit
+from kalitka.credentials.delivery import send_credentials_after_commit
+from kalitka.credentials.errors import AddressHasNoBarrierError, AddressHasNoDoorError
 from kalitka.credentials.models import Credential, CredentialState
 from kalitka.doors.models import AddressDoor, Door
 from kalitka.integrations.operator.schemas import CredentialKind
-
-
-class AddressHasNoDoorError(ConflictError):
-    code = "address_has_no_door"
-
-
-class AddressHasNoBarrierError(ConflictError):
-    code = "address_has_no_barrier"
 
 
 def grant_code(access: AddressAccess, valid_from: datetime, valid_to: datetime) -> Credential:
@@ -79,7 +71,7 @@ def grant_reserved_credential(credential_id: UUID) -> None:
     credential = db.session.get_one(Credential, credential_id, with_for_update=True)
     credential.state = CredentialState.GRANTED
     credential.version += 1
-    send_after_commit([credential.id])
+    send_credentials_after_commit([credential.id])
 
 
 def update_credential_doors(address_id: UUID) -> None:
@@ -103,7 +95,7 @@ def update_credential_doors(address_id: UUID) -> None:
         if door_ids != credential.external_door_ids:
             credential.external_door_ids = door_ids
             credential.version += 1
-            send_after_commit([credential.id])
+            send_credentials_after_commit([credential.id])
 
 
 def _grant_credential(access: AddressAccess, credential: Credential) -> Credential:
@@ -112,7 +104,7 @@ def _grant_credential(access: AddressAccess, credential: Credential) -> Credenti
     credential.state = CredentialState.GRANTED
     db.session.add(credential)
     db.session.flush()
-    send_after_commit([credential.id])
+    send_credentials_after_commit([credential.id])
     return credential
 
 

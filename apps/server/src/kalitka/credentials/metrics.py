@@ -24,7 +24,7 @@ class UnconfirmedCredentialCollector(Collector):
         )
         try:
             for operator in OperatorId:
-                gauge.add_metric([operator], count_unconfirmed_credentials(operator))
+                gauge.add_metric([operator], _count_unconfirmed_credentials(operator))
         except SQLAlchemyError as error:
             # The other metrics are needed most during a database outage.
             logger.warning("credential_count_unavailable", error=repr(error))
@@ -32,6 +32,6 @@ class UnconfirmedCredentialCollector(Collector):
             yield gauge
 
 
-def count_unconfirmed_credentials(operator: OperatorId) -> int:
+def _count_unconfirmed_credentials(operator: OperatorId) -> int:
     statement = select(func.count()).where(Credential.operator == operator, IS_UNCONFIRMED)
     return db.session.scalars(statement).one()

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from kalitka.core.database import db
 from kalitka.core.settings import OperatorId
-from kalitka.credentials.delivery import send_after_commit
+from kalitka.credentials.delivery import send_credentials_after_commit
 from kalitka.credentials.models import Credential, CredentialState
 from kalitka.integrations.operator.schemas import CredentialKind
 
@@ -20,7 +20,7 @@ def revoke_credentials(*conditions: ColumnElement[bool]) -> None:
         .values(state=CredentialState.REVOKED, version=Credential.version + 1)
         .returning(Credential.id)
     )
-    send_after_commit(credential_ids)
+    send_credentials_after_commit(credential_ids)
 
 
 def revoke_address_credentials(address_ids: Sequence[UUID]) -> None:
@@ -49,4 +49,4 @@ def repeat_face_revocation(operator: OperatorId, credential_id: UUID) -> None:
         )
         .returning(Credential.id)
     )
-    send_after_commit(credential_ids)
+    send_credentials_after_commit(credential_ids)

@@ -1,19 +1,14 @@
-from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, select
+from sqlalchemy import ColumnElement, and_, select
 
 from kalitka.accounts.models import Role
 from kalitka.authorization.access import AddressAccess, list_address_access
-from kalitka.core.clock import get_current_time
-from kalitka.core.database import commit_transaction, db
 from kalitka.core.pagination import AnySelect, fetch_merged_page
 from kalitka.door_log import schemas
 from kalitka.doors.models import Door, DoorOpening
 from kalitka.passes.models import GuestPass
 from kalitka.users.models import User
-
-OPENING_RETENTION = timedelta(days=90)
 
 
 def list_openings(user_id: UUID, query: schemas.DoorLogQuery) -> schemas.DoorOpeningPage:
@@ -27,12 +22,6 @@ def list_openings(user_id: UUID, query: schemas.DoorLogQuery) -> schemas.DoorOpe
     )
     openings = [schemas.DoorOpening.model_validate(row) for row in rows]
     return schemas.DoorOpeningPage(items=openings, next_cursor=next_cursor)
-
-
-def delete_old_openings() -> None:
-    cutoff = get_current_time() - OPENING_RETENTION
-    db.session.execute(delete(DoorOpening).where(DoorOpening.at < cutoff))
-    commit_transaction()
 
 
 def _select_openings(user_id: UUID) -> AnySelect:

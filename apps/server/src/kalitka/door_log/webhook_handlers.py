@@ -11,7 +11,7 @@ from kalitka.doors.models import DoorOpening, OpeningMethod, OpeningResult
 from kalitka.doors.service import find_door
 from kalitka.faces.models import FaceProfile
 from kalitka.integrations.operator.events import DoorOpened
-from kalitka.passes.arrivals import announce_arrival
+from kalitka.passes.alerts import announce_arrival
 from kalitka.passes.models import GuestPass
 
 
@@ -42,7 +42,7 @@ def handle_door_opened(operator: OperatorId, event: DoorOpened) -> None:
         return
     announce_opening(opening)
     if opening.pass_id:
-        announce_arrival(opening, door.name)
+        announce_arrival(db.session.get_one(GuestPass, opening.pass_id), door, opening.at)
 
 
 def _find_credential_owner(

@@ -14,8 +14,8 @@ from sqlalchemy.exc import SQLAlchemyError
 from kalitka.authorization.recipients import select_holder_and_user_ids
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db, release_connection
-from kalitka.core.errors import BadGatewayError
 from kalitka.core.request_logging import get_request_time
+from kalitka.doors.errors import DoorResultUnknownError, DoorUnreachableError
 from kalitka.doors.models import Door, DoorOpening, OpeningMethod, OpeningResult
 from kalitka.integrations.clients import get_operator_client
 from kalitka.integrations.operator.errors import OperatorError, OperatorReplyError
@@ -31,14 +31,6 @@ logger = structlog.get_logger()
 door_open_counter = Counter(
     "kalitka_door_opens", "Open commands by operator and result.", ["operator", "result"]
 )
-
-
-class DoorUnreachableError(BadGatewayError):
-    code = "panel_unreachable"
-
-
-class DoorResultUnknownError(BadGatewayError):
-    code = "door_result_unknown"
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -60,12 +52,12 @@ class OpenCommand:
 
 def open_door(command: OpenCommand) -> DoorOpening:
     """Return the successful opening, or raise a 502 error. Commits before and after the command."""
-    opening = insert_opening(command)
+    opening = _insert_opening(command)
     commit_transaction()
     if opening is None:
-        opening = wait_for_first_attempt(command)
+        opening = _wait_for_first_attempt(command)
     else:
-        record_result(opening, command.door, send_command(opening, command.door))
+        _record_result(opening, command.door, _send_command(opening, command.door))
 
     if opening.result is OpeningResult.UNREACHABLE:
         raise DoorUnreachableError(f"The panel of door_id={command.door.id} is unreachable")
@@ -74,7 +66,7 @@ def open_door(command: OpenCommand) -> DoorOpening:
     return opening
 
 
-def insert_opening(command: OpenCommand) -> DoorOpening | None:
+def _insert_opening(command: OpenCommand) -> DoorOpening | None:
     """Return None when an earlier request has used the idempotency key."""
     return db.session.scalar(
         insert(DoorOpening)
@@ -93,7 +85,7 @@ def insert_opening(command: OpenCommand) -> DoorOpening | None:
     )
 
 
-def send_command(opening: DoorOpening, door: Door) -> OpeningResult:
+def _send_command(opening: DoorOpening, door: Door) -> OpeningResult:
     try:
         get_operator_client(door.operator).open_door(
             door.external_id, command_id=opening.id, expires_at=opening.at + COMMAND_LIFETIME
@@ -105,7 +97,7 @@ def send_command(opening: DoorOpening, door: Door) -> OpeningResult:
     return OpeningResult.OPENED
 
 
-def record_result(opening: DoorOpening, door: Door, result: OpeningResult) -> None:
+def _record_result(opening: DoorOpening, door: Door, result: OpeningResult) -> None:
     door_open_counter.labels(operator=door.operator, result=result).inc()
     # A failure in the session's own transaction would expire the objects that the response needs.
     db.session.expunge(opening)
@@ -127,7 +119,7 @@ def announce_opening(opening: DoorOpening) -> None:
     announce_change(Resource.DOORS, select_holder_and_user_ids(opening.address_id, opening.user_id))
 
 
-def wait_for_first_attempt(command: OpenCommand) -> DoorOpening:
+def _wait_for_first_attempt(command: OpenCommand) -> DoorOpening:
     """Poll the first attempt's row, because another process may be sending its command."""
     statement = select(DoorOpening).filter_by(
         address_id=command.address_id,

@@ -10,25 +10,18 @@ from kalitka.authorization.locks import lock_address
 from kalitka.core.advisory_locks import acquire_advisory_lock
 from kalitka.core.clock import get_current_time, get_seconds_until
 from kalitka.core.database import commit_transaction, db
-from kalitka.core.errors import ConflictError, InvalidInputError
+from kalitka.core.errors import InvalidInputError
 from kalitka.credentials.grants import reserve_face_credential
-from kalitka.doors.commands import DoorUnreachableError
+from kalitka.doors.errors import DoorUnreachableError
 from kalitka.doors.models import Door
 from kalitka.faces import schemas, transitions
+from kalitka.faces.errors import FaceAlreadyEnrolledError, PanelBusyError
 from kalitka.faces.models import FaceProfile, FaceState
 from kalitka.integrations.clients import get_operator_client
 from kalitka.integrations.operator import errors as operator_errors
 from kalitka.integrations.operator.schemas import DoorKind, FaceEnrolment
 
 ENROLMENT_TIMEOUT = timedelta(minutes=2)
-
-
-class PanelBusyError(ConflictError):
-    code = "panel_busy"
-
-
-class FaceAlreadyEnrolledError(ConflictError):
-    code = "face_already_enrolled"
 
 
 def start_enrolment(user_id: UUID, request: schemas.EnrolFaceRequest) -> FaceProfile:

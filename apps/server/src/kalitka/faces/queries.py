@@ -19,17 +19,15 @@ from kalitka.doors.service import list_doors
 from kalitka.faces import schemas
 from kalitka.faces.models import FaceFailureReason, FaceProfile, FaceState
 from kalitka.integrations.operator.schemas import DoorKind
-from kalitka.media.urls import build_media_url
+from kalitka.media.urls import MediaResource, build_media_url
 from kalitka.users.models import User
-
-FACE_MEDIA_TYPE = "faces"
 
 
 def list_faces(caller: Caller, address_id: UUID | None) -> list[schemas.FaceProfile]:
     access_list = list_address_access(caller.user_id, address_id)
     address_ids = [access.address.id for access in access_list]
     held_address_ids = [access.address.id for access in access_list if access.role is Role.HOLDER]
-    faces = _read_latest_faces(
+    faces = _fetch_latest_faces(
         caller,
         FaceProfile.address_id.in_(address_ids),
         or_(FaceProfile.user_id == caller.user_id, FaceProfile.address_id.in_(held_address_ids)),
@@ -46,13 +44,13 @@ def list_faces(caller: Caller, address_id: UUID | None) -> list[schemas.FaceProf
 
 
 def get_face(caller: Caller, face_id: UUID) -> schemas.FaceProfile:
-    faces = _read_latest_faces(caller, FaceProfile.id == face_id)
+    faces = _fetch_latest_faces(caller, FaceProfile.id == face_id)
     if not faces:
         raise NotFoundError(f"face_id={face_id} was not found")
     return faces[0]
 
 
-def _read_latest_faces(
+def _fetch_latest_faces(
     caller: Caller, *conditions: ColumnElement[bool]
 ) -> list[schemas.FaceProfile]:
     key_columns = (FaceProfile.user_id, FaceProfile.address_id, FaceProfile.door_id)
@@ -83,7 +81,7 @@ def _serialize_face(row: AnyRow, session_id: UUID) -> schemas.FaceProfile:
     if face.state is not FaceState.PENDING:
         face.expires_at = None
     if face.state is FaceState.ACTIVE and face.is_current_user:
-        face.photo_url = build_media_url(FACE_MEDIA_TYPE, row.id, session_id, "photo.jpg")
+        face.photo_url = build_media_url(MediaResource.FACES, row.id, session_id, "photo.jpg")
     return face
 
 

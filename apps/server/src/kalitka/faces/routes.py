@@ -1,21 +1,19 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from flask import Blueprint, Response
+from flask import Blueprint
 
 from kalitka.authorization.caller import get_caller, get_user_rate_limit_key
 from kalitka.core.openapi import define_operation
-from kalitka.core.public_views import allow_anonymous
-from kalitka.core.rate_limits import limit_by_key, limiter
+from kalitka.core.rate_limits import limiter
 from kalitka.core.schemas import AddressQuery
-from kalitka.faces import enrolment, queries, schemas, service
-from kalitka.media.urls import authenticate_media_token
+from kalitka.faces import enrolment, media_routes, queries, schemas, service
 
 # Each enrolment blocks the panel for the neighbours, for up to two minutes.
 ENROL_LIMIT_PER_USER = "20/hour;50/day"
-PHOTO_LIMIT_PER_USER = "60/minute"
 
 blueprint = Blueprint("faces", __name__)
+blueprint.register_blueprint(media_routes.blueprint)
 
 
 @blueprint.get("/faces")
@@ -42,13 +40,3 @@ def enrol_face(json: schemas.EnrolFaceRequest) -> schemas.FaceProfile:
 def delete_face(face_id: UUID) -> None:
     """Delete a face or cancel its enrolment. A holder may also delete a member's."""
     service.delete_face(get_caller().user_id, face_id)
-
-
-@blueprint.get(f"/media/{queries.FACE_MEDIA_TYPE}/<token>/photo.jpg")
-@allow_anonymous
-def get_face_photo(token: str) -> Response:
-    media_request = authenticate_media_token(queries.FACE_MEDIA_TYPE, token)
-    user_id = media_request.caller.user_id
-    with limit_by_key(PHOTO_LIMIT_PER_USER, user_id):
-        photo = service.fetch_photo(user_id, media_request.resource_id)
-    return Response(photo, mimetype="image/jpeg")

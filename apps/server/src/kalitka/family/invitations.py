@@ -8,28 +8,17 @@ from kalitka.accounts.models import OperatorAccount
 from kalitka.authorization.locks import lock_held_account
 from kalitka.core.advisory_locks import acquire_advisory_lock
 from kalitka.core.database import commit_transaction, db
-from kalitka.core.errors import ConflictError
 from kalitka.family import schemas
-from kalitka.family.messages import send_invitation, send_joined_alert
+from kalitka.family.alerts import send_joined_alert
+from kalitka.family.errors import AlreadyInvitedError, CannotInviteSelfError, FamilyLimitError
+from kalitka.family.invitation_sms import send_invitation
 from kalitka.family.models import FamilyMember, FamilyMemberState
-from kalitka.family.service import get_member
+from kalitka.family.queries import get_member
 from kalitka.family.shared_cameras import set_shared_cameras
 from kalitka.realtime.events import Resource, announce_access_change, announce_change
 from kalitka.users.models import User
 
 MAX_MEMBER_COUNT = 10
-
-
-class CannotInviteSelfError(ConflictError):
-    code = "cannot_invite_self"
-
-
-class AlreadyInvitedError(ConflictError):
-    code = "already_invited"
-
-
-class FamilyLimitError(ConflictError):
-    code = "family_limit_reached"
 
 
 def invite_member(

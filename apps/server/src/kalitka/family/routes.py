@@ -7,7 +7,7 @@ from kalitka.authorization.caller import get_caller, get_user_rate_limit_key
 from kalitka.core.openapi import define_operation
 from kalitka.core.rate_limits import limit_by_key, limiter
 from kalitka.core.schemas import AddressQuery
-from kalitka.family import invitations, schemas, service
+from kalitka.family import invitations, queries, schemas, service
 
 # Each invitation sends an SMS to a number of the caller's choice.
 INVITE_LIMIT_PER_USER = "30/day"
@@ -20,7 +20,7 @@ blueprint = Blueprint("family", __name__)
 @define_operation(tag="family", response=schemas.FamilyMemberPage, errors=[403])
 def list_family_members(query: AddressQuery) -> schemas.FamilyMemberPage:
     """List the holder's family. `addressId` selects the account of that address."""
-    members = service.list_members(get_caller().user_id, query.address_id)
+    members = queries.list_members(get_caller().user_id, query.address_id)
     return schemas.FamilyMemberPage(items=members)
 
 

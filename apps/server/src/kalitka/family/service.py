@@ -1,39 +1,15 @@
-from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select
-
-from kalitka.accounts.models import OperatorAccount
-from kalitka.authorization.access import build_account_filter, require_holder_access
 from kalitka.authorization.locks import lock_held_account
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db
-from kalitka.core.errors import ConflictError, NotFoundError
+from kalitka.core.errors import NotFoundError
 from kalitka.family import schemas
-from kalitka.family.models import FamilyMember, FamilyMemberState, SharedCamera
+from kalitka.family.errors import MemberRevokedError
+from kalitka.family.models import FamilyMember, FamilyMemberState
+from kalitka.family.queries import get_member
 from kalitka.family.shared_cameras import set_shared_cameras
 from kalitka.realtime.events import Resource, SocketEvent, announce_change, announce_event
-from kalitka.users.models import User
-
-REVOKED_MEMBER_RETENTION = timedelta(days=30)
-
-
-class MemberRevokedError(ConflictError):
-    code = "member_revoked"
-
-
-def list_members(holder_id: UUID, address_id: UUID | None) -> list[schemas.FamilyMember]:
-    if address_id is None:
-        return _read_members(OperatorAccount.user_id == holder_id)
-    account = require_holder_access(holder_id, address_id).account
-    return _read_members(OperatorAccount.id == account.id)
-
-
-def get_member(user_id: UUID, member_id: UUID) -> schemas.FamilyMember:
-    members = _read_members(FamilyMember.id == member_id, build_account_filter(user_id))
-    if not members:
-        raise NotFoundError(f"member_id={member_id} was not found")
-    return members[0]
 
 
 def lock_member(holder_id: UUID, member_id: UUID) -> FamilyMember:
@@ -69,29 +45,3 @@ def mark_member_revoked(member: FamilyMember) -> None:
     member.revoked_at = get_current_time()
     member.user_id = None
     set_shared_cameras(member, [])
-
-
-def delete_revoked_members() -> None:
-    cutoff = get_current_time() - REVOKED_MEMBER_RETENTION
-    db.session.execute(delete(FamilyMember).where(FamilyMember.revoked_at < cutoff))
-    commit_transaction()
-
-
-def _read_members(*conditions: ColumnElement[bool]) -> list[schemas.FamilyMember]:
-    camera_ids = select(SharedCamera.camera_id).where(SharedCamera.member_id == FamilyMember.id)
-    rows = db.session.execute(
-        select(
-            FamilyMember.__table__,
-            User.name,
-            func.array(camera_ids.scalar_subquery()).label("camera_ids"),
-        )
-        .join_from(FamilyMember, OperatorAccount)
-        .outerjoin(User, User.id == FamilyMember.user_id)
-        .where(*conditions)
-        .order_by(
-            FamilyMember.state == FamilyMemberState.REVOKED,
-            FamilyMember.state == FamilyMemberState.INVITED,
-            FamilyMember.invited_at,
-        )
-    )
-    return [schemas.FamilyMember.model_validate(row) for row in rows]

@@ -32,7 +32,7 @@ def render_pass(details: PassDetails, opening: DoorOpening | None) -> Response:
     # A page that stays open reloads itself when the pass starts or ends.
     next_change_at = details.valid_to if details.has_started else details.valid_from
     response.headers["Refresh"] = (
-        f"{get_seconds_until(next_change_at)}; url=?lang={select_language()}"
+        f"{get_seconds_until(next_change_at)}; url=?lang={negotiate_language()}"
     )
     return response
 
@@ -42,7 +42,7 @@ def render_notice(notice: str, status: int) -> Response:
     return _render_page("notice.html", status, notice=notice)
 
 
-def select_language() -> Language:
+def negotiate_language() -> Language:
     # Werkzeug's `best_match` prefers an exact tag, so it would answer `ru-RU,en;q=0.5` in English.
     tags = [request.args.get("lang", ""), *request.accept_languages.values()]
     codes = [tag.partition("-")[0].lower() for tag in tags]
@@ -50,7 +50,7 @@ def select_language() -> Language:
 
 
 def _render_page(template_name: str, status: int, **context: object) -> Response:
-    language = select_language()
+    language = negotiate_language()
     nonce = secrets.token_urlsafe()
     html = render_template(
         f"guest_page/{template_name}",

@@ -15,9 +15,8 @@ from kalitka.core.clock import get_current_time
 from kalitka.core.errors import BadGatewayError, NotFoundError
 from kalitka.core.public_views import allow_anonymous
 from kalitka.core.rate_limits import limit_by_key, limiter
-from kalitka.guest_page import service
-from kalitka.guest_page.rendering import render_notice, render_pass, select_language
-from kalitka.guest_page.schemas import OpenDoorForm
+from kalitka.guest_page import schemas, service
+from kalitka.guest_page.rendering import negotiate_language, render_notice, render_pass
 from kalitka.passes.models import PassState
 from kalitka.passes.queries import GUEST_PAGE_PATH
 
@@ -53,7 +52,7 @@ def show_pass(token: str) -> Response:
 def open_door(token: str) -> Response:
     """Redirect to the page, which shows the logged result or why the pass is not valid."""
     guest_pass = service.require_pass(token)
-    form = OpenDoorForm.model_validate(request.form.to_dict())
+    form = schemas.OpenDoorForm.model_validate(request.form.to_dict())
     if guest_pass.is_valid_at(get_current_time()):
         with (
             limit_by_key(OPEN_LIMIT_PER_PASS, guest_pass.id),
@@ -61,7 +60,11 @@ def open_door(token: str) -> Response:
         ):
             service.open_guest_door(guest_pass, form)
     page_url = url_for(
-        ".show_pass", token=token, lang=select_language(), key=form.key, _anchor=str(form.door_id)
+        ".show_pass",
+        token=token,
+        lang=negotiate_language(),
+        key=form.key,
+        _anchor=str(form.door_id),
     )
     return redirect(page_url, HTTPStatus.SEE_OTHER)
 

@@ -14,9 +14,9 @@ from kalitka.doors import schemas as door_schemas
 from kalitka.doors.commands import OpenCommand, open_door
 from kalitka.doors.models import Door, DoorOpening, OpeningMethod
 from kalitka.doors.service import list_doors
-from kalitka.guest_page.schemas import OpenDoorForm
+from kalitka.guest_page import schemas
 from kalitka.integrations.operator.schemas import DoorKind
-from kalitka.passes.arrivals import announce_arrival
+from kalitka.passes.alerts import announce_arrival
 from kalitka.passes.models import GuestPass
 
 # A page that is reloaded later must not claim that the door has just opened.
@@ -69,7 +69,7 @@ def describe_pass(guest_pass: GuestPass) -> PassDetails:
     )
 
 
-def open_guest_door(guest_pass: GuestPass, form: OpenDoorForm) -> None:
+def open_guest_door(guest_pass: GuestPass, form: schemas.OpenDoorForm) -> None:
     doors = list_doors([guest_pass.address_id])
     if not any(door.id == form.door_id and _covers_door(guest_pass, door) for door in doors):
         raise NotFoundError(f"pass_id={guest_pass.id} does not cover door_id={form.door_id}")
@@ -80,7 +80,8 @@ def open_guest_door(guest_pass: GuestPass, form: OpenDoorForm) -> None:
         idempotency_key=_build_idempotency_key(guest_pass.id, form.key),
         pass_id=guest_pass.id,
     )
-    announce_arrival(open_door(command), command.door.name)
+    opening = open_door(command)
+    announce_arrival(guest_pass, command.door, opening.at)
     commit_transaction()
 
 

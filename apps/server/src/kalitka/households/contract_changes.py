@@ -1,50 +1,31 @@
-"""Handles `contract.changed`, which names a contract without describing the change.
+"""Applies `contract.changed`, which names a contract without describing the change.
 
 The change is stored with the webhook's receipt and the contract is fetched after the commit.
 A periodic task repeats the fetch until it succeeds.
 """
 
-from uuid import UUID, uuid4
+from uuid import UUID
 
 import structlog
 from sqlalchemy import ColumnElement, delete, select, update
-from sqlalchemy.dialects.postgresql import insert
 
 from kalitka.accounts.models import OperatorAccount
 from kalitka.authorization.locks import lock_accounts
 from kalitka.core.batches import iterate_until_timeout
 from kalitka.core.clock import get_current_time
-from kalitka.core.database import commit_transaction, db, release_connection, run_after_commit
+from kalitka.core.database import commit_transaction, db, release_connection
 from kalitka.core.settings import OperatorId
 from kalitka.households.contract_updates import update_household
 from kalitka.households.models import ContractChange
 from kalitka.households.removal import remove_household
 from kalitka.integrations.clients import get_operator_client
 from kalitka.integrations.operator.errors import ContractNotFoundError, OperatorError
-from kalitka.integrations.operator.events import ContractChanged
 from kalitka.integrations.operator.schemas import Contract
 
 BATCH_SIZE = 50
-BATCH_TIME_LIMIT_SECONDS = 3
+BATCH_TIMEOUT_SECONDS = 3
 
 logger = structlog.get_logger()
-
-
-def handle_contract_changed(operator: OperatorId, event: ContractChanged) -> None:
-    accounts = lock_accounts(
-        OperatorAccount.operator == operator, OperatorAccount.contract_no == event.contract_no
-    )
-    if not accounts:
-        return
-    change_id = uuid4()
-    db.session.execute(
-        insert(ContractChange)
-        .values(id=change_id, account_id=accounts[0].id)
-        .on_conflict_do_update(index_elements=["account_id"], set_={"id": change_id})
-    )
-    run_after_commit(
-        lambda: apply_pending_changes(operator, ContractChange.id == change_id), is_blocking=True
-    )
 
 
 def apply_pending_changes(operator: OperatorId, *conditions: ColumnElement[bool]) -> None:
@@ -57,7 +38,7 @@ def apply_pending_changes(operator: OperatorId, *conditions: ColumnElement[bool]
         .limit(BATCH_SIZE)
     ).all()
     release_connection()
-    for change_id, account in iterate_until_timeout(changes, BATCH_TIME_LIMIT_SECONDS):
+    for change_id, account in iterate_until_timeout(changes, BATCH_TIMEOUT_SECONDS):
         _attempt_change(change_id, account)
 
 

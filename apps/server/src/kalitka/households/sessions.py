@@ -9,7 +9,7 @@ from kalitka.core.database import commit_transaction, db, run_after_commit
 from kalitka.core.errors import NotFoundError
 from kalitka.realtime.events import Resource, SocketEvent, announce_change, emit_to_sessions
 
-MAX_SESSIONS_PER_USER = 20
+MAX_SESSION_COUNT = 20
 
 
 def list_session_ids(user_id: UUID) -> Sequence[UUID]:
@@ -30,7 +30,7 @@ def revoke_excess_sessions() -> None:
         partition_by=DeviceSession.user_id, order_by=DeviceSession.last_seen_at.desc()
     )
     sessions = select(DeviceSession.id, DeviceSession.user_id, rank.label("rank")).subquery()
-    rows = db.session.execute(select(sessions).where(sessions.c.rank > MAX_SESSIONS_PER_USER)).all()
+    rows = db.session.execute(select(sessions).where(sessions.c.rank > MAX_SESSION_COUNT)).all()
     for row in rows:
         revoke_session(row.user_id, row.id)
 

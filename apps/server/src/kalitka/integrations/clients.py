@@ -13,8 +13,8 @@ from kalitka.integrations.push.sender import PushSender
 
 @dataclass(frozen=True)
 class Clients:
-    operators: dict[OperatorId, OperatorClient]
-    media_servers: dict[OperatorId, MediaMtxClient]
+    operator_clients: dict[OperatorId, OperatorClient]
+    mediamtx_clients: dict[OperatorId, MediaMtxClient]
     object_storage: ObjectStorage
     push_sender: PushSender
 
@@ -22,8 +22,8 @@ class Clients:
 def configure_clients(app: Flask, settings: Settings, push_sender: PushSender) -> None:
     operator_settings = {operator: settings.get_operator(operator) for operator in OperatorId}
     app.extensions["clients"] = Clients(
-        operators={key: OperatorClient(value) for key, value in operator_settings.items()},
-        media_servers={key: MediaMtxClient(value) for key, value in operator_settings.items()},
+        operator_clients={key: OperatorClient(value) for key, value in operator_settings.items()},
+        mediamtx_clients={key: MediaMtxClient(value) for key, value in operator_settings.items()},
         object_storage=ObjectStorage(settings.s3),
         push_sender=push_sender,
     )
@@ -35,11 +35,11 @@ def get_clients() -> Clients:
 
 
 def get_operator_client(operator: OperatorId) -> OperatorClient:
-    return get_clients().operators[operator]
+    return get_clients().operator_clients[operator]
 
 
 def get_mediamtx_client(operator: OperatorId) -> MediaMtxClient:
-    return get_clients().media_servers[operator]
+    return get_clients().mediamtx_clients[operator]
 
 
 def get_object_storage() -> ObjectStorage:

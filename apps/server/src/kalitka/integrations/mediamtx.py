@@ -47,7 +47,7 @@ class Recording(BaseModel):
         return self.start + self.duration
 
 
-RECORDING_LIST = TypeAdapter(list[Recording])
+recording_list_adapter = TypeAdapter(list[Recording])
 
 
 @dataclass(frozen=True)
@@ -90,7 +90,7 @@ class MediaMtxClient:
         parameters = {"start": start.isoformat(), "end": end.isoformat()}
         try:
             with self._open_playback("list", stream_path, parameters) as response:
-                return RECORDING_LIST.validate_json(response.read())
+                return recording_list_adapter.validate_json(response.read())
         except MediaMtxNotFoundError:
             return []
 
@@ -108,7 +108,7 @@ class MediaMtxClient:
                 shutil.copyfileobj(response, output_file, DOWNLOAD_BLOCK_BYTES)
             # After a read error of its own, MediaMTX ends the response as if it were complete.
             if b"mdat" not in list_box_types(output_path):
-                raise InvalidMp4Error("the file has no mdat box")
+                raise InvalidMp4Error("The file has no mdat box")
 
     @contextmanager
     def _open_playback(

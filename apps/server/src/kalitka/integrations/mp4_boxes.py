@@ -23,5 +23,5 @@ def list_box_types(path: Path) -> list[bytes]:
             box_types.append(box_type)
             offset = file.seek(offset + box_size)
     if offset != file_size:
-        raise InvalidMp4Error(f"boxes end at offset={offset} in a file of size={file_size}")
+        raise InvalidMp4Error(f"Boxes end at offset={offset} in a file of size={file_size}")
     return box_types

@@ -21,8 +21,8 @@ if TYPE_CHECKING:
 CONNECT_TIMEOUT_SECONDS = 1
 READ_TIMEOUT_SECONDS = 2
 BULK_READ_TIMEOUT_SECONDS = 30
-MAX_POOL_CONNECTIONS = 50
-MAX_KEYS_PER_DELETE = 1000
+MAX_CONNECTION_COUNT = 50
+DELETE_BATCH_SIZE = 1000
 READ_BLOCK_BYTES = 256 * 1024
 
 
@@ -71,8 +71,8 @@ class ObjectStorage:
 
     def delete_objects(self, keys: Sequence[str]) -> None:
         """Delete the objects at `keys`. A key without an object is not an error."""
-        for offset in range(0, len(keys), MAX_KEYS_PER_DELETE):
-            batch = keys[offset : offset + MAX_KEYS_PER_DELETE]
+        for offset in range(0, len(keys), DELETE_BATCH_SIZE):
+            batch = keys[offset : offset + DELETE_BATCH_SIZE]
             with _translate_errors(batch[0]):
                 response = self._bulk_client.delete_objects(
                     Bucket=self._bucket,
@@ -102,7 +102,7 @@ class ObjectStorage:
                 connect_timeout=CONNECT_TIMEOUT_SECONDS,
                 read_timeout=read_timeout_seconds,
                 retries={"mode": "standard", "total_max_attempts": max_attempt_count},
-                max_pool_connections=MAX_POOL_CONNECTIONS,
+                max_pool_connections=MAX_CONNECTION_COUNT,
                 # Many self-hosted S3 servers reject the trailing checksums that are the default.
                 request_checksum_calculation="when_required",
                 response_checksum_validation="when_required",
@@ -121,7 +121,7 @@ def _translate_errors(key: str) -> Iterator[None]:
         yield
     except ClientError as error:
         if error.response.get("Error", {}).get("Code") == "NoSuchKey":
-            raise ObjectNotFoundError(f"no object at key={key}") from error
+            raise ObjectNotFoundError(f"No object at key={key}") from error
         raise ObjectStorageError(f"S3 refused the request for key={key}: {error}") from error
     except BotoCoreError as error:
         raise ObjectStorageError(f"S3 request for key={key} failed: {error}") from error

@@ -47,11 +47,11 @@ def deliver_push(session_id: UUID, message: PushMessage) -> None:
 
 
 def _build_push(session_id: UUID, message: PushMessage) -> Push | None:
-    device = db.session.get(DeviceToken, session_id)
-    if device is None:
+    device_token = db.session.get(DeviceToken, session_id)
+    if device_token is None:
         return None
-    token = device.call_token if isinstance(message, CallMessage) else device.push_token
-    return Push(platform=device.platform, token=token, message=message) if token else None
+    token = device_token.call_token if isinstance(message, CallMessage) else device_token.push_token
+    return Push(platform=device_token.platform, token=token, message=message) if token else None
 
 
 def _record_failure(push: Push, reason: str, error: PushError) -> None:

@@ -27,10 +27,10 @@ def register_tokens(session_id: UUID, request: schemas.RegisterDeviceTokenReques
 
 
 def get_token_status(session_id: UUID) -> schemas.DeviceTokenStatus:
-    device = db.session.get(DeviceToken, session_id)
+    device_token = db.session.get(DeviceToken, session_id)
     return schemas.DeviceTokenStatus(
-        has_push_token=bool(device and device.push_token),
-        has_call_token=bool(device and device.call_token),
+        has_push_token=bool(device_token and device_token.push_token),
+        has_call_token=bool(device_token and device_token.call_token),
     )
 
 

@@ -34,7 +34,7 @@ class PassState(StrEnum):
     REVOKED = "revoked"
 
 
-def generate_link_token() -> str:
+def _generate_link_token() -> str:
     # Hexadecimal, because messengers read `_` as markup and drop a trailing `-` from a link.
     return secrets.token_hex(LINK_TOKEN_BYTES)
 
@@ -61,7 +61,7 @@ class GuestPass(Model):
     plate_credential_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("credentials.id", ondelete="CASCADE"), unique=True
     )
-    link_token: Mapped[str] = mapped_column(unique=True, default=generate_link_token)
+    link_token: Mapped[str] = mapped_column(unique=True, default=_generate_link_token)
     valid_from: Mapped[datetime]
     valid_to: Mapped[datetime]
     state: Mapped[PassState] = mapped_column(default=PassState.ACTIVE)

@@ -7,11 +7,12 @@ from kalitka.authorization.locks import lock_held_address
 from kalitka.authorization.recipients import select_holder_ids
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db
-from kalitka.core.errors import ConflictError, InvalidInputError
+from kalitka.core.errors import InvalidInputError
 from kalitka.credentials.grants import grant_code, grant_plate
 from kalitka.credentials.models import Credential
 from kalitka.credentials.revocation import revoke_credentials
 from kalitka.passes import schemas
+from kalitka.passes.errors import PassLimitError
 from kalitka.passes.models import GuestPass, PassState
 from kalitka.passes.queries import MAX_ACTIVE_PASS_COUNT, count_active_passes, get_pass
 from kalitka.passes.validity import find_window_violation
@@ -21,10 +22,6 @@ from kalitka.realtime.events import Resource, announce_change
 EXPIRY_BATCH_SIZE = 5000
 
 
-class PassLimitError(ConflictError):
-    code = "pass_limit_reached"
-
-
 def create_pass(user_id: UUID, request: schemas.CreatePassRequest) -> schemas.GuestPass:
     access = lock_held_address(user_id, request.address_id)
     _validate_request(request)
@@ -32,13 +29,13 @@ def create_pass(user_id: UUID, request: schemas.CreatePassRequest) -> schemas.Gu
         raise PassLimitError(
             f"address_id={request.address_id} has {MAX_ACTIVE_PASS_COUNT} active passes"
         )
-    guest_pass = add_pass(access, request)
+    guest_pass = _add_pass(access, request)
     announce_change(Resource.PASSES, [user_id])
     commit_transaction()
     return get_pass(user_id, guest_pass.id)
 
 
-def add_pass(access: AddressAccess, request: schemas.CreatePassRequest) -> GuestPass:
+def _add_pass(access: AddressAccess, request: schemas.CreatePassRequest) -> GuestPass:
     """Add the pass and its credentials to the current transaction."""
     guest_pass = GuestPass(
         address_id=access.address.id,

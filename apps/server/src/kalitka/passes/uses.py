@@ -8,14 +8,15 @@ from kalitka.barrier.models import BarrierEvent, BarrierSource
 from kalitka.core.pagination import PageQuery, fetch_page
 from kalitka.doors.models import Door, DoorOpening, OpeningResult
 from kalitka.integrations.operator.schemas import BarrierDirection
-from kalitka.passes.schemas import PassUse, PassUseKind, PassUsePage
+from kalitka.passes import schemas
 
 OPENING_KIND = case(
-    (Door.is_barrier, PassUseKind.BARRIER_OPENED.value), else_=PassUseKind.DOOR_OPENED.value
+    (Door.is_barrier, schemas.PassUseKind.BARRIER_OPENED.value),
+    else_=schemas.PassUseKind.DOOR_OPENED.value,
 )
 PASSAGE_KIND = case(
-    (BarrierEvent.direction == BarrierDirection.IN, PassUseKind.DROVE_IN.value),
-    else_=PassUseKind.DROVE_OUT.value,
+    (BarrierEvent.direction == BarrierDirection.IN, schemas.PassUseKind.DROVE_IN.value),
+    else_=schemas.PassUseKind.DROVE_OUT.value,
 )
 PASS_USES = union_all(
     select(
@@ -33,11 +34,13 @@ PASS_USES = union_all(
 ).subquery("pass_uses")
 
 
-def list_pass_uses(pass_id: UUID, query: PageQuery) -> PassUsePage:
+def list_pass_uses(pass_id: UUID, query: PageQuery) -> schemas.PassUsePage:
     rows, next_cursor = fetch_page(
         select(PASS_USES).where(PASS_USES.c.pass_id == pass_id),
         query,
         time_column=PASS_USES.c.at,
         id_column=PASS_USES.c.id,
     )
-    return PassUsePage(items=[PassUse.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return schemas.PassUsePage(
+        items=[schemas.PassUse.model_validate(row) for row in rows], next_cursor=next_cursor
+    )

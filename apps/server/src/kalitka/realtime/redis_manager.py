@@ -22,8 +22,10 @@ logger = structlog.get_logger()
 
 
 class RedisEventManager(PubSubManager):  # type: ignore[misc]  # python-socketio has no types.
-    """Replaces the stock manager, which drops events that it cannot publish, never detects a
-    silent connection and waits up to 60 s to resubscribe.
+    """Replaces python-socketio's `RedisManager`.
+
+    That class drops the events that it cannot publish, never detects an unresponsive connection
+    and waits up to 60 s to resubscribe.
     """
 
     def __init__(self, app: Flask, *, write_only: bool = False) -> None:

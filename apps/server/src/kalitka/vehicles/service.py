@@ -5,28 +5,21 @@ from sqlalchemy import ColumnElement, or_, select
 from kalitka.authorization.access import list_address_ids, list_held_address_ids
 from kalitka.authorization.locks import lock_held_address
 from kalitka.core.database import commit_transaction, db
-from kalitka.core.errors import ConflictError, NotFoundError
+from kalitka.core.errors import NotFoundError
 from kalitka.credentials.grants import grant_plate
 from kalitka.credentials.models import Credential
 from kalitka.credentials.revocation import revoke_credentials
 from kalitka.credentials.sync_status import SyncStatus, build_sync_status
 from kalitka.realtime.events import Resource, announce_change
 from kalitka.vehicles import schemas
+from kalitka.vehicles.errors import DuplicatePlateError, VehicleLimitError
 from kalitka.vehicles.models import Vehicle
 
 MAX_VEHICLE_COUNT = 20
 
 
-class DuplicatePlateError(ConflictError):
-    code = "duplicate_plate"
-
-
-class VehicleLimitError(ConflictError):
-    code = "vehicle_limit_reached"
-
-
 def list_vehicles(user_id: UUID, address_id: UUID | None) -> list[schemas.Vehicle]:
-    return _read_vehicles(
+    return _fetch_vehicles(
         Vehicle.address_id.in_(list_held_address_ids(user_id, address_id)),
         or_(~Vehicle.is_deleted, build_sync_status(Vehicle.credential_id) == SyncStatus.REVOKING),
     )
@@ -64,13 +57,13 @@ def delete_vehicle(user_id: UUID, vehicle_id: UUID) -> None:
 
 def _get_vehicle(user_id: UUID, vehicle_id: UUID) -> schemas.Vehicle:
     address_ids = list_address_ids(user_id)
-    vehicles = _read_vehicles(Vehicle.id == vehicle_id, Vehicle.address_id.in_(address_ids))
+    vehicles = _fetch_vehicles(Vehicle.id == vehicle_id, Vehicle.address_id.in_(address_ids))
     if not vehicles:
         raise NotFoundError(f"vehicle_id={vehicle_id} was not found")
     return vehicles[0]
 
 
-def _read_vehicles(*conditions: ColumnElement[bool]) -> list[schemas.Vehicle]:
+def _fetch_vehicles(*conditions: ColumnElement[bool]) -> list[schemas.Vehicle]:
     rows = db.session.execute(
         select(Vehicle.__table__, build_sync_status(Vehicle.credential_id))
         .where(*conditions)

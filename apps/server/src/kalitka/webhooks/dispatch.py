@@ -10,7 +10,7 @@ from kalitka.core.settings import OperatorId
 from kalitka.door_log.webhook_handlers import handle_door_opened
 from kalitka.doors.webhook_handlers import handle_door_status_changed
 from kalitka.faces.webhook_handlers import handle_face_enrolled, handle_face_enrolment_failed
-from kalitka.households.contract_changes import handle_contract_changed
+from kalitka.households.webhook_handlers import handle_contract_changed
 from kalitka.integrations.operator import events
 
 

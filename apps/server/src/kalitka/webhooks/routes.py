@@ -31,7 +31,7 @@ blueprint = Blueprint("webhooks", __name__)
 def receive_webhook(operator_id: str) -> Response:
     operator = OperatorId(operator_id)
     request.max_content_length = MAX_WEBHOOK_BODY_BYTES
-    verify_signature(operator)
+    _verify_signature(operator)
     webhook_id = request.headers["webhook-id"]
     if len(webhook_id) > MAX_WEBHOOK_ID_LENGTH:
         raise InvalidInputError(f"webhook-id is longer than {MAX_WEBHOOK_ID_LENGTH} characters")
@@ -50,7 +50,7 @@ def request_redelivery(error: IntegrityError) -> Response:
     return handle_api_error(ServiceUnavailableError("The event conflicts with a concurrent change"))
 
 
-def verify_signature(operator: OperatorId) -> None:
+def _verify_signature(operator: OperatorId) -> None:
     verifier = Webhook(get_settings().get_operator(operator).webhook_secret.get_secret_value())
     try:
         verifier.verify(request.get_data(), dict(request.headers), json_parse=False)

@@ -1,6 +1,5 @@
 from datetime import timedelta
 
-from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from kalitka.core.clock import get_current_time
@@ -10,32 +9,27 @@ from kalitka.integrations.operator.events import OperatorEvent
 from kalitka.webhooks.dispatch import dispatch_event
 from kalitka.webhooks.models import WebhookReceipt
 
-# Longer than the period in which an operator may repeat a webhook.
-RECEIPT_RETENTION = timedelta(days=3)
 MAX_CLOCK_SKEW = timedelta(minutes=5)
+INSERT_RECEIPT = (
+    insert(WebhookReceipt)
+    .on_conflict_do_nothing()
+    .returning(WebhookReceipt.webhook_id)
+    .execution_options(dml_strategy="raw")
+)
 
 
 def process_webhook(operator: OperatorId, webhook_id: str, event: OperatorEvent) -> None:
     inserted_id = db.session.scalar(
-        insert(WebhookReceipt)
-        .values(operator=operator, webhook_id=webhook_id)
-        .on_conflict_do_nothing()
-        .returning(WebhookReceipt.webhook_id)
+        INSERT_RECEIPT, {"operator": operator, "webhook_id": webhook_id}
     )
     if inserted_id is not None:
-        dispatch_event(operator, clamp_future_time(event))
+        dispatch_event(operator, _clamp_future_time(event))
         commit_transaction()
 
 
-def clamp_future_time(event: OperatorEvent) -> OperatorEvent:
+def _clamp_future_time(event: OperatorEvent) -> OperatorEvent:
     """A far-future time would pin a log entry, outlast its retention or freeze a status."""
     now = get_current_time()
     if event.occurred_at <= now + MAX_CLOCK_SKEW:
         return event
     return event.model_copy(update={"occurred_at": now})
-
-
-def delete_expired_receipts() -> None:
-    cutoff = get_current_time() - RECEIPT_RETENTION
-    db.session.execute(delete(WebhookReceipt).where(WebhookReceipt.received_at < cutoff))
-    commit_transaction()

@@ -1,9 +1,9 @@
 from datetime import timedelta
 
 from kalitka.core.task_queue import define_periodic_task
-from kalitka.webhooks import service
+from kalitka.webhooks import retention
 
 
 @define_periodic_task(timedelta(minutes=10))
-def delete_expired_receipts() -> None:
-    service.delete_expired_receipts()
+def apply_retention() -> None:
+    retention.delete_old_receipts()

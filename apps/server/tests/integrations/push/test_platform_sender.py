@@ -1,6 +1,6 @@
 import pytest
 
-from kalitka.core.settings import ProductionSettings
+from kalitka.core.production_settings import ProductionSettings
 from kalitka.integrations.push.platform_sender import create_push_sender
 from kalitka.integrations.push.sender import Push, PushPlatform
 from tests.integrations.push.messages import ALERT_MESSAGE

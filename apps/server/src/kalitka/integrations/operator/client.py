@@ -178,9 +178,9 @@ def _read_content(response: httpx.Response, deadline: float) -> bytes:
     for chunk in response.iter_bytes():
         content += chunk
         if len(content) > MAX_REPLY_BYTES:
-            raise errors.OperatorReplyError(f"reply exceeds {MAX_REPLY_BYTES} bytes")
+            raise errors.OperatorReplyError(f"The reply exceeds {MAX_REPLY_BYTES} bytes")
         if time.monotonic() > deadline:
-            raise errors.OperatorReplyError("reply did not finish before the timeout")
+            raise errors.OperatorReplyError("The reply did not finish before the timeout")
     return bytes(content)
 
 
@@ -188,4 +188,4 @@ def _parse_reply(schema: type[SchemaT], content: bytes) -> SchemaT:
     try:
         return schema.model_validate_json(content)
     except ValidationError as error:
-        raise errors.OperatorReplyError(f"reply is not a valid {schema.__name__}") from error
+        raise errors.OperatorReplyError(f"The reply is not a valid {schema.__name__}") from error

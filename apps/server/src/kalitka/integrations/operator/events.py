@@ -143,9 +143,9 @@ OperatorEvent = Annotated[
     Field(discriminator="type"),
 ]
 
-_event_adapter: TypeAdapter[OperatorEvent] = TypeAdapter(OperatorEvent)
+event_adapter: TypeAdapter[OperatorEvent] = TypeAdapter(OperatorEvent)
 
 
 def parse_event(body: bytes) -> OperatorEvent:
     """Parse a raw webhook body, or raise `pydantic.ValidationError`."""
-    return _event_adapter.validate_json(body)
+    return event_adapter.validate_json(body)

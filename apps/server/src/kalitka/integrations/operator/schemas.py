@@ -15,25 +15,25 @@ MAX_SDP_LENGTH = 32 * 1024
 MAX_JPEG_BYTES = 512 * 1024
 MAX_RETENTION_DAYS = 90
 # Date arithmetic overflows near years 1 and 9999.
-VALID_YEARS = range(1900, 3000)
+SUPPORTED_YEARS = range(1900, 3000)
 JPEG_SIGNATURE = b"\xff\xd8\xff"
 
 
 def validate_jpeg(content: bytes) -> bytes:
     if len(content) > MAX_JPEG_BYTES:
-        raise ValueError(f"image has {len(content)} bytes; the limit is {MAX_JPEG_BYTES}")
+        raise ValueError(f"The image has {len(content)} bytes; the limit is {MAX_JPEG_BYTES}")
     if not content.startswith(JPEG_SIGNATURE):
-        raise ValueError("image does not start with the JPEG signature")
+        raise ValueError("The image does not start with the JPEG signature")
     return content
 
 
-def validate_year(instant: datetime) -> datetime:
-    if instant.year not in VALID_YEARS:
-        raise ValueError(f"year={instant.year} is outside {VALID_YEARS}")
+def _validate_year(instant: datetime) -> datetime:
+    if instant.year not in SUPPORTED_YEARS:
+        raise ValueError(f"year={instant.year} is outside {SUPPORTED_YEARS}")
     return instant
 
 
-def validate_time_zone(name: str) -> str:
+def _validate_time_zone(name: str) -> str:
     try:
         ZoneInfo(name)
     except (ZoneInfoNotFoundError, OSError) as error:
@@ -50,8 +50,8 @@ StreamPath = Annotated[
 ]
 Text = Annotated[str, Field(min_length=1, max_length=MAX_TEXT_LENGTH, pattern=r"^[^\x00]*$")]
 Sdp = Annotated[str, Field(min_length=1, max_length=MAX_SDP_LENGTH, pattern=r"^[^\x00]*$")]
-Timestamp = Annotated[AwareDatetime, AfterValidator(validate_year)]
-TimeZoneName = Annotated[Text, AfterValidator(validate_time_zone)]
+Timestamp = Annotated[AwareDatetime, AfterValidator(_validate_year)]
+TimeZoneName = Annotated[Text, AfterValidator(_validate_time_zone)]
 Jpeg = Annotated[bytes, AfterValidator(validate_jpeg)]
 
 
@@ -163,7 +163,7 @@ class ContractVerification(ContractCodeRequest):
     @model_validator(mode="after")
     def require_one_secret(self) -> Self:
         if (self.password is None) == (self.sms_code is None):
-            raise ValueError("exactly one of password and sms_code is required")
+            raise ValueError("Exactly one of password and sms_code is required")
         return self
 
 

@@ -2,7 +2,7 @@ from collections.abc import Mapping
 
 from jwt import PyJWTError
 
-from kalitka.core.settings import ProductionSettings, exit_with_invalid_settings
+from kalitka.core.production_settings import ProductionSettings, exit_with_invalid_settings
 from kalitka.integrations.push.apns import ApnsSender
 from kalitka.integrations.push.fcm import FcmSender
 from kalitka.integrations.push.sender import Push, PushPlatform, PushSender

@@ -19,7 +19,7 @@ class AlertMessage(BaseModel):
     kind: Literal["alert"] = "alert"
     title: str
     body: str
-    channel: str = Field(description="Android notification channel and iOS thread")
+    channel: str = Field(description="Android notification channel and iOS thread.")
     data: dict[str, str]
 
 

@@ -11,15 +11,14 @@ from kalitka.authorization.access import build_account_filter, list_address_ids
 from kalitka.authorization.caller import Caller
 from kalitka.calls import schemas
 from kalitka.calls.models import CallRecord
-from kalitka.calls.transitions import IS_IN_PROGRESS, end_expired_calls
-from kalitka.calls.views import (
+from kalitka.calls.serializers import serialize_call, serialize_calls
+from kalitka.calls.session_calls import (
     IS_SESSION_RINGING,
-    CallView,
-    list_call_views,
-    select_call_views,
-    serialize_call,
-    serialize_calls,
+    SessionCall,
+    list_session_calls,
+    select_session_calls,
 )
+from kalitka.calls.transitions import IS_IN_PROGRESS, end_expired_calls
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db
 from kalitka.core.errors import NotFoundError
@@ -42,28 +41,28 @@ def require_call_access(user_id: UUID, call_id: UUID) -> CallRecord:
     return call
 
 
-def get_call_view(call_id: UUID, session_id: UUID) -> CallView:
-    views = list_call_views(CallRecord.id == call_id, DeviceSession.id == session_id)
-    if not views:
+def get_session_call(call_id: UUID, session_id: UUID) -> SessionCall:
+    session_calls = list_session_calls(CallRecord.id == call_id, DeviceSession.id == session_id)
+    if not session_calls:
         raise NotFoundError(f"call_id={call_id} or session_id={session_id} was deleted")
-    return views[0]
+    return session_calls[0]
 
 
 def get_call(caller: Caller, call_id: UUID) -> schemas.Call:
     require_call_access(caller.user_id, call_id)
-    return serialize_call(get_call_view(call_id, caller.session_id))
+    return serialize_call(get_session_call(call_id, caller.session_id))
 
 
 def list_active_calls(caller: Caller) -> schemas.CallPage:
     address_ids = list_address_ids(caller.user_id)
     _apply_deadlines(address_ids)
-    views = list_call_views(
+    session_calls = list_session_calls(
         CallRecord.address_id.in_(address_ids),
         IS_IN_PROGRESS,
         DeviceSession.id == caller.session_id,
         or_(IS_SESSION_RINGING, CallRecord.answered_by_session_id == caller.session_id),
     )
-    return schemas.CallPage(items=serialize_calls(views))
+    return schemas.CallPage(items=serialize_calls(session_calls))
 
 
 def list_calls(caller: Caller, query: schemas.CallQuery) -> schemas.CallPage:
@@ -71,7 +70,7 @@ def list_calls(caller: Caller, query: schemas.CallQuery) -> schemas.CallPage:
     _apply_deadlines(address_ids)
     has_state = CallRecord.state == query.state if query.state else true()
     rows, next_cursor = fetch_merged_page(
-        select_call_views().where(DeviceSession.id == caller.session_id),
+        select_session_calls().where(DeviceSession.id == caller.session_id),
         query,
         partitions=[
             and_(CallRecord.address_id == address_id, has_state) for address_id in address_ids
@@ -79,8 +78,8 @@ def list_calls(caller: Caller, query: schemas.CallQuery) -> schemas.CallPage:
         time_column=CallRecord.started_at,
         id_column=CallRecord.id,
     )
-    views = [CallView.from_row(row) for row in rows]
-    return schemas.CallPage(items=serialize_calls(views), next_cursor=next_cursor)
+    session_calls = [SessionCall.from_row(row) for row in rows]
+    return schemas.CallPage(items=serialize_calls(session_calls), next_cursor=next_cursor)
 
 
 def _apply_deadlines(address_ids: list[UUID]) -> None:

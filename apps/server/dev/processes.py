@@ -1,6 +1,5 @@
 """Child processes whose lifetime is a `with` block."""
 
-import shutil
 import socket
 import subprocess
 import time
@@ -10,14 +9,9 @@ from pathlib import Path
 
 from dev.ports import LOOPBACK_HOST
 
-VIDEO_PROGRAMS = ("mediamtx", "ffmpeg")
 START_TIMEOUT_SECONDS = 60
-START_POLL_SECONDS = 0.02
+START_POLL_INTERVAL_SECONDS = 0.02
 STOP_TIMEOUT_SECONDS = 3
-
-
-def find_missing_video_programs() -> list[str]:
-    return [program for program in VIDEO_PROGRAMS if shutil.which(program) is None]
 
 
 @contextmanager
@@ -43,5 +37,5 @@ def wait_for_port(process: subprocess.Popen[bytes], port: int) -> None:
         with socket.socket() as probe:
             if probe.connect_ex((LOOPBACK_HOST, port)) == 0:
                 return
-        time.sleep(START_POLL_SECONDS)
+        time.sleep(START_POLL_INTERVAL_SECONDS)
     raise RuntimeError(f"{process!r} did not listen on port={port}")

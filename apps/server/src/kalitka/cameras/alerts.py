@@ -1,24 +1,25 @@
-"""Push notifications about camera events, for the viewers who have them switched on."""
+"""Push notifications about camera events, for the viewers who have enabled them."""
 
 from collections import defaultdict
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import or_, select, union, update
+from sqlalchemy import select, union
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from kalitka.addresses.models import Address
 from kalitka.authorization.recipients import select_camera_holder_ids, select_camera_member_ids
 from kalitka.cameras.models import AddressCamera, Camera, CameraEvent
-from kalitka.cameras.service import build_notification_switch
+from kalitka.cameras.service import build_notifications_enabled_flag
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import db
 from kalitka.core.localization import Language, LocalizedText
 from kalitka.integrations.operator.schemas import CameraEventType
 from kalitka.notifications.alerts import Alert, AlertChannel, AlertType, send_alert
+from kalitka.notifications.throttling import start_alert_interval
 
 MIN_ALERT_INTERVAL = timedelta(minutes=1)
-# An operator delivers its backlog after an outage, and those events are no longer news.
+# An operator delivers its backlog after an outage, and those events need no alert.
 MAX_EVENT_AGE = timedelta(minutes=5)
 ALERT_BODIES: dict[CameraEventType, LocalizedText] = {
     CameraEventType.MOTION: {Language.EN: "Motion detected", Language.RU: "Замечено движение"},
@@ -28,7 +29,9 @@ ALERT_BODIES: dict[CameraEventType, LocalizedText] = {
 
 
 def send_event_alert(camera: Camera, event: CameraEvent) -> None:
-    if get_current_time() - event.at > MAX_EVENT_AGE or not _start_alert_interval(camera.id):
+    if get_current_time() - event.at > MAX_EVENT_AGE:
+        return
+    if not start_alert_interval(Camera, camera.id, MIN_ALERT_INTERVAL):
         return
     for address_id, user_ids in _group_subscribers_by_address(camera.id).items():
         alert = Alert(
@@ -41,14 +44,6 @@ def send_event_alert(camera: Camera, event: CameraEvent) -> None:
         send_alert(alert, user_ids)
 
 
-def _start_alert_interval(camera_id: UUID) -> bool:
-    """Return False if the camera's previous interval is still running."""
-    now = get_current_time()
-    is_due = or_(Camera.alerted_at.is_(None), Camera.alerted_at <= now - MIN_ALERT_INTERVAL)
-    statement = update(Camera).where(Camera.id == camera_id, is_due).values(alerted_at=now)
-    return db.session.scalar(statement.returning(Camera.id)) is not None
-
-
 def _group_subscribers_by_address(camera_id: UUID) -> dict[UUID, list[UUID]]:
     residents = union(
         select_camera_holder_ids(camera_id).add_columns(Address.id.label("address_id")),
@@ -58,7 +53,7 @@ def _group_subscribers_by_address(camera_id: UUID) -> dict[UUID, list[UUID]]:
         select(residents)
         .join(AddressCamera, AddressCamera.address_id == residents.c.address_id)
         .join(Camera)
-        .where(Camera.id == camera_id, build_notification_switch(residents.c.user_id))
+        .where(Camera.id == camera_id, build_notifications_enabled_flag(residents.c.user_id))
         # A user who sees the camera from two addresses is alerted once.
         .ext(distinct_on(residents.c.user_id))
     )

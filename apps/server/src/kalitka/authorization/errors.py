@@ -1,0 +1,5 @@
+from kalitka.core.errors import ForbiddenError
+
+
+class HolderOnlyError(ForbiddenError):
+    code = "holder_only"
