@@ -4,7 +4,8 @@ from dataclasses import dataclass
 
 from sqlalchemy import select
 
-from dev.seed.logins import SEEDED_PHONE, UNLINKED_CONTRACT
+from dev.seed.logins import PHONE_PREFIXES, UNLINKED_CONTRACT
+from dev.seed.names import translate_name
 from dev.simulator.control_client import SimulatorControlClient
 from dev.simulator.state import ContractRecord
 from kalitka.accounts.schemas import LinkAccountRequest
@@ -31,30 +32,47 @@ class Household:
         return db.session.scalars(query).one()
 
 
-def seed_households(simulator: SimulatorControlClient) -> tuple[Household, Household]:
+def seed_households(
+    simulator: SimulatorControlClient, language: Language
+) -> tuple[Household, Household]:
     """Return the resident's own household and the parents'."""
-    resident = User(phone=SEEDED_PHONE, name="Anna", language=Language.EN)
-    partner = User(phone="+79160000049", name="Mikhail", language=Language.EN)
-    mother = User(phone="+79160000017", name="Galina", language=Language.EN)
+    resident = _build_user("Anna", "48", language)
+    partner = _build_user("Mikhail", "49", language)
+    mother = _build_user("Galina", "17", language)
     db.session.add_all([resident, partner, mother])
     commit_transaction()
 
-    home_contract = simulator.create_contract(OperatorId.OP_A, phone=resident.phone)
-    parents_contract = simulator.create_contract(OperatorId.OP_B, phone=mother.phone)
+    home_contract = simulator.create_contract(
+        OperatorId.OP_A, phone=resident.phone, language=language.value, flat="48"
+    )
+    parents_contract = simulator.create_contract(
+        OperatorId.OP_B, phone=mother.phone, language=language.value, flat="17"
+    )
     simulator.create_contract(
         UNLINKED_CONTRACT.operator,
         phone=resident.phone,
         password=UNLINKED_CONTRACT.password,
-        label="Studio",
+        language=language.value,
+        label=translate_name("Studio", language),
     )
     home = _create_household(home_contract, holder=resident, member=partner)
     parents = _create_household(parents_contract, holder=mother, member=resident)
     invitation = FamilyMember(
-        account_id=home.address.account_id, phone="+79160000050", state=FamilyMemberState.INVITED
+        account_id=home.address.account_id,
+        phone=f"{PHONE_PREFIXES[language]}50",
+        state=FamilyMemberState.INVITED,
     )
     db.session.add(invitation)
     commit_transaction()
     return home, parents
+
+
+def _build_user(english_name: str, phone_suffix: str, language: Language) -> User:
+    return User(
+        phone=PHONE_PREFIXES[language] + phone_suffix,
+        name=translate_name(english_name, language),
+        language=language,
+    )
 
 
 def _create_household(contract: ContractRecord, holder: User, member: User) -> Household:

@@ -2,6 +2,7 @@
 
 from typing import NamedTuple
 
+from kalitka.core.localization import Language
 from kalitka.core.settings import OperatorId
 
 
@@ -11,6 +12,7 @@ class DemoContract(NamedTuple):
     password: str
 
 
-SEEDED_PHONE = "+79160000048"
+PHONE_PREFIXES = {Language.EN: "+791600000", Language.RU: "+792600000"}
+SEEDED_PHONE = f"{PHONE_PREFIXES[Language.EN]}48"
 # The simulator numbers contracts in order of creation, and this is the seed's second one at opA.
 UNLINKED_CONTRACT = DemoContract(OperatorId.OP_A, "100002", "lesnaya49")

@@ -8,6 +8,7 @@ import time_machine
 from dev.seed.door_openings import add_door_opening
 from dev.seed.households import Household
 from dev.seed.instants import get_past_instant, get_recent_instant
+from dev.seed.names import translate_name
 from dev.simulator.control_client import SimulatorControlClient
 from kalitka.core.database import commit_transaction
 from kalitka.doors.models import OpeningMethod
@@ -76,7 +77,7 @@ def _create_pass(
     request = CreatePassRequest(
         address_id=home.address.id,
         type=pass_type,
-        guest_name=guest_name,
+        guest_name=translate_name(guest_name, home.holder.language),
         plate=plate,
         valid_from=valid_from,
         valid_to=valid_from + timedelta(hours=hours),

@@ -4,6 +4,7 @@ import time_machine
 
 from dev.seed.households import Household
 from dev.seed.instants import get_past_instant, get_recent_instant
+from dev.seed.names import translate_name
 from dev.simulator.control_client import SimulatorControlClient
 from kalitka.integrations.operator.schemas import BarrierDirection
 from kalitka.vehicles.schemas import AddVehicleRequest
@@ -26,7 +27,8 @@ def seed_vehicles(simulator: SimulatorControlClient, home: Household, parents: H
         (home, "М207ТА197", "Mikhail's car", ERRANDS),
         (parents, "Е512КХ50", "Dad's car", ERRANDS),
     ]
-    for household, plate, label, trips in vehicles:
+    for household, plate, english_label, trips in vehicles:
+        label = translate_name(english_label, household.holder.language)
         request = AddVehicleRequest(address_id=household.address.id, plate=plate, label=label)
         # A passage is attributed only to a vehicle that was registered before it.
         with time_machine.travel(get_past_instant(7, "12:00").timestamp()):
