@@ -1,12 +1,12 @@
 import { findChromium, LOOPBACK_WEBRTC_FLAG } from '@kalitka/launcher/programs';
 import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
-import { E2E_PORT_OFFSET, PREVIEW_URL, USES_RUNNING_STACK } from './support/stack';
+import { PREVIEW_URL, STACK_ENVIRONMENT, USES_RUNNING_STACK } from './support/stack';
 
 const testStack: PlaywrightTestConfig['webServer'] = {
   name: 'stack',
   command: 'npm run dev -- --reset --no-reload --static-preview --without metro --without seed',
   cwd: '..',
-  env: { KALITKA_STACK: 'e2e', KALITKA_PORT_OFFSET: String(E2E_PORT_OFFSET) },
+  env: STACK_ENVIRONMENT,
   wait: { stdout: /Kalitka is ready/ },
   // The first export of the preview takes several minutes on two cores.
   timeout: 10 * 60_000,

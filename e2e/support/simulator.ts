@@ -9,6 +9,8 @@ export interface ContractOptions {
   /** Contracts with the same value share doors and cameras. By default each has its own. */
   building?: string;
   label?: string;
+  street?: string;
+  flat?: string;
   doorNames?: Record<string, string>;
   cameraNames?: Record<string, string>;
   addressCount?: number;
