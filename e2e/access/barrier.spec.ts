@@ -8,12 +8,12 @@ test("a pass's plate reported in Latin letters is a guest entry", async ({ page,
   await createPass(resident, { type: 'barrier', guestName: 'Sergey', plate: CYRILLIC_PLATE });
   await page.goto('/barrier-log');
   await page.getByRole('radio', { name: 'Guest' }).click();
-  await expect(page.getByText('No guests’ cars yet')).toBeVisible();
+  await expect(page.getByText('No guest vehicles yet')).toBeVisible();
 
   await simulator.sendBarrierEvent(resident.contract, { plate: LATIN_PLATE, direction: 'in' });
 
   await expect(page.getByRole('img', { name: CYRILLIC_PLATE })).toBeVisible();
-  await expect(page.getByText(/^In · \d\d:\d\d · Sergey$/)).toBeVisible();
+  await expect(page.getByText(/^In · \d\d:\d\d\sSergey$/)).toBeVisible();
 });
 
 test('an added vehicle opens the barrier', async ({ page, resident }) => {

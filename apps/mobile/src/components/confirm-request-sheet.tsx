@@ -48,8 +48,8 @@ export function ConfirmRequestSheet({
     <ConfirmationSheet
       {...sheetProps}
       isLoading={isSending}
-      isDisabled={!isOnline}
-      error={isOnline ? errorMessage : t('offline.required')}
+      disabledReason={isOnline ? undefined : t('offline.required')}
+      error={isOnline ? errorMessage : undefined}
       onConfirm={handleConfirm}
       onClose={handleClose}
     />

@@ -51,7 +51,12 @@ export function QueryContent<Data>({ query, skeleton, children }: QueryContentPr
       tone="danger"
       title={t('loadFailed')}
       message={getErrorMessage(query.error)}
-      action={{ label: t('actions.retry'), icon: 'refresh', onPress: () => query.refetch() }}
+      action={{
+        label: t('actions.retry'),
+        icon: 'refresh',
+        variant: 'secondary',
+        onPress: () => query.refetch(),
+      }}
     />
   );
 }

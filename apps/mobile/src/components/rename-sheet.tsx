@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Button, Sheet, type TextFieldProps } from '@kalitka/ui';
+import { Sheet, type TextFieldProps } from '@kalitka/ui';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { useIsOnline } from '@/connectivity/use-is-online';
 import { ErrorBanner } from './error-banner';
 import { FormTextField } from './form-text-field';
 import { nameSchema } from './name-schema';
-import { OfflineBanner } from './offline-banner';
+import { OnlineButton } from './online-button';
 
 const renameSchema = z.object({ name: nameSchema });
 
@@ -51,12 +51,7 @@ export function RenameSheet({
       title={title}
       onClose={onClose}
       footer={
-        <Button
-          label={t('actions.save')}
-          isLoading={isSubmitting}
-          isDisabled={!isOnline}
-          onPress={submitName}
-        />
+        <OnlineButton label={t('actions.save')} isLoading={isSubmitting} onPress={submitName} />
       }
     >
       <FormTextField
@@ -67,8 +62,7 @@ export function RenameSheet({
         returnKeyType="done"
         onSubmitEditing={isOnline && !isSubmitting ? submitName : undefined}
       />
-      <OfflineBanner />
-      <ErrorBanner error={isOnline && saveError} />
+      <ErrorBanner error={saveError} />
     </Sheet>
   );
 }

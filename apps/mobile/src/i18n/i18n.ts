@@ -5,6 +5,7 @@ import { initReactI18next } from 'react-i18next';
 import { getDeviceLanguage } from './language';
 import * as en from './locales/en';
 import * as ru from './locales/ru';
+import { russianTypography } from './russian-typography';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -15,11 +16,15 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
-  resources: { en: { ...en }, ru: { ...ru } },
-  lng: getDeviceLanguage(),
-  fallbackLng: 'en',
-  defaultNS: 'common',
-  initAsync: false,
-  interpolation: { escapeValue: false },
-});
+void i18n
+  .use(initReactI18next)
+  .use(russianTypography)
+  .init({
+    resources: { en: { ...en }, ru: { ...ru } },
+    lng: getDeviceLanguage(),
+    fallbackLng: 'en',
+    defaultNS: 'common',
+    initAsync: false,
+    postProcess: russianTypography.name,
+    interpolation: { escapeValue: false },
+  });

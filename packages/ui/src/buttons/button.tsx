@@ -63,7 +63,7 @@ export function Button({
   const isNarrowLayout = useIsNarrowLayout();
   // A narrow layout has room for either the label or the spinner, and none for the icon.
   const isIconVisible = !isLoading && !isNarrowLayout;
-  const isLabelVisible = !isLoading || !isNarrowLayout;
+  const isLabelHidden = isLoading && isNarrowLayout;
   const { foreground, background, border } = getButtonColors(variant, isDisabled);
   return (
     <ScalePressable
@@ -80,18 +80,20 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <Spinner color={foreground} />}
+      {isLoading && <Spinner color={foreground} style={isLabelHidden && StyleSheet.absoluteFill} />}
       {isIconVisible && icon && <Icon name={icon} color={foreground} />}
-      {isLabelVisible && (
-        <Text
-          variant={size === 'compact' ? 'bodyStrong' : 'rowTitle'}
-          color={foreground}
-          align="center"
-          style={[styles.label, size === 'large' && styles.largeLabel]}
-        >
-          {label}
-        </Text>
-      )}
+      <Text
+        variant={size === 'compact' ? 'bodyStrong' : 'rowTitle'}
+        color={foreground}
+        align="center"
+        style={[
+          styles.label,
+          size === 'large' && styles.largeLabel,
+          isLabelHidden && styles.hiddenLabel,
+        ]}
+      >
+        {label}
+      </Text>
     </ScalePressable>
   );
 }
@@ -110,5 +112,7 @@ const styles = StyleSheet.create({
   regular: { minHeight: CONTROL_HEIGHT },
   large: { minHeight: 60 },
   label: { flexShrink: 1 },
+  // The label keeps its space, so the button does not shrink around the spinner.
+  hiddenLabel: { opacity: 0 },
   largeLabel: { fontSize: 18, lineHeight: 24 },
 });

@@ -33,7 +33,7 @@ export function Banner({
       <Icon name={icon} size={22} color={foreground} />
       <View style={styles.content}>
         <View accessible role="alert">
-          <Text variant="bodyStrong" color={foreground}>
+          <Text variant={message ? 'bodyStrong' : 'label'} color={foreground}>
             {title}
           </Text>
           {message ? (

@@ -39,5 +39,5 @@ export function PressableField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, paddingVertical: spacing.sm },
+  value: { flexShrink: 1, paddingVertical: spacing.sm },
 });

@@ -17,7 +17,7 @@ export function BackHeader({ title, subtitle, onBack, action }: BackHeaderProps)
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-back" aria-label={labels.back} onPress={onBack} />
-      <TitleBlock title={title} subtitle={subtitle} style={styles.titles} />
+      <TitleBlock title={title} subtitle={subtitle} isCompact style={styles.titles} />
       {action}
     </View>
   );

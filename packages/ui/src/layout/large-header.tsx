@@ -26,7 +26,13 @@ export function LargeHeader({
   action,
 }: LargeHeaderProps) {
   const overlineText = overline ? (
-    <Text variant="overline" color="accent" numberOfLines={1} style={styles.overline}>
+    <Text
+      variant="overline"
+      color="accent"
+      numberOfLines={1}
+      ellipsizeMode="middle"
+      style={styles.overline}
+    >
       {overline}
     </Text>
   ) : null;

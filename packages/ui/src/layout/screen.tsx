@@ -1,8 +1,9 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles } from '../theme/theme-provider';
+import { createThemedStyles, useTheme } from '../theme/theme-provider';
 import { SCREEN_MARGIN, spacing } from '../theme/tokens';
 import { PullToRefresh } from './pull-to-refresh';
 import { useListContentStyle } from './use-list-content-style';
@@ -30,6 +31,7 @@ export function Screen({
   children,
 }: ScreenProps) {
   const styles = useStyles();
+  const { background } = useTheme().colors;
   const insets = useSafeAreaInsets();
   const contentPadding = useListContentStyle();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -61,6 +63,7 @@ export function Screen({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { marginBottom: insets.bottom }]}
           >
+            <LinearGradient colors={[`${background}00`, background]} style={styles.footerFade} />
             {footer}
           </View>
         </KeyboardStickyView>
@@ -78,5 +81,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: spacing.md,
     backgroundColor: colors.background,
+  },
+  footerFade: {
+    position: 'absolute',
+    top: -spacing.lg,
+    right: 0,
+    left: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
   },
 }));

@@ -50,6 +50,8 @@ export function RowContent({
 }: RowContentProps & RowAccessoryProps) {
   const { fontScale } = useWindowDimensions();
   const badgeSize = useIsNarrowLayout() ? 36 : 44;
+  // Inter's tabular figures also widen hyphens, which would split phone numbers and names.
+  const hasHyphen = subtitle?.includes('-');
   const titleColor = isDestructive ? 'danger' : 'textPrimary';
   return (
     <View style={[styles.row, style]}>
@@ -65,7 +67,7 @@ export function RowContent({
             title
           )}
           {subtitle ? (
-            <Text variant="detail" color="textSecondary" isTabular>
+            <Text variant="detail" color="textSecondary" isTabular={!hasHyphen}>
               {subtitle}
             </Text>
           ) : null}

@@ -15,7 +15,8 @@ interface ConfirmationSheetProps {
   onClose: () => void;
   isDestructive?: boolean;
   isLoading?: boolean;
-  isDisabled?: boolean;
+  /** Disables the confirmation button, and is shown under it. */
+  disabledReason?: string;
   /** The reason that the last attempt failed. */
   error?: string;
 }
@@ -30,7 +31,7 @@ export function ConfirmationSheet({
   onClose,
   isDestructive = true,
   isLoading,
-  isDisabled,
+  disabledReason,
   error,
 }: ConfirmationSheetProps) {
   const labels = useUiLabels();
@@ -45,9 +46,14 @@ export function ConfirmationSheet({
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
             isLoading={isLoading}
-            isDisabled={isDisabled}
+            isDisabled={Boolean(disabledReason)}
             onPress={onConfirm}
           />
+          {disabledReason ? (
+            <Text variant="detail" color="textSecondary" align="center">
+              {disabledReason}
+            </Text>
+          ) : null}
           <Button label={cancelLabel ?? labels.cancel} variant="secondary" onPress={onClose} />
         </>
       }

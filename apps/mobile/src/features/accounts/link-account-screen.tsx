@@ -1,11 +1,11 @@
-import { Banner, Button, Field, Screen, SegmentedControl } from '@kalitka/ui';
+import { Banner, Field, Screen, SegmentedControl } from '@kalitka/ui';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/back-header';
 import { DiscardChangesGuard } from '@/components/discard-changes-guard';
 import { ErrorBanner } from '@/components/error-banner';
 import { FormTextField } from '@/components/form-text-field';
-import { OfflineBanner } from '@/components/offline-banner';
+import { OnlineButton } from '@/components/online-button';
 import { useIsOnline } from '@/connectivity/use-is-online';
 import { SendCodeButton } from '@/features/auth/send-code-button';
 import { SMS_CODE_INPUT_PROPS } from '@/features/auth/sms-code-input';
@@ -25,12 +25,10 @@ export function LinkAccountScreen() {
       header={<BackHeader title={t('link.title')} subtitle={t('link.subtitle')} />}
       footer={
         <>
-          <OfflineBanner />
-          <ErrorBanner error={isOnline && link.requestError} />
-          <Button
+          <ErrorBanner error={link.requestError} />
+          <OnlineButton
             label={t('link.submit')}
             isLoading={formState.isSubmitting}
-            isDisabled={!isOnline}
             onPress={submitForm}
           />
         </>

@@ -64,9 +64,7 @@ function CodeForm({ phone, resendAtMs }: { phone: string; resendAtMs: number | n
         <IconBadge icon="chatbubble-ellipses-outline" size={56} />
         <View style={styles.recipientText}>
           <Text color="textSecondary">{t('code.sentTo')}</Text>
-          <Text variant="heading" isTabular>
-            {formatPhone(phone)}
-          </Text>
+          <Text variant="heading">{formatPhone(phone)}</Text>
         </View>
       </View>
       <SmsCodeInput
@@ -78,7 +76,7 @@ function CodeForm({ phone, resendAtMs }: { phone: string; resendAtMs: number | n
       />
       <OfflineBanner />
       <LockoutBanner remainingSeconds={signIn.lockoutSeconds} />
-      <ErrorBanner error={isOnline && signIn.error} />
+      <ErrorBanner error={signIn.error} />
       {!isLockedOut && (
         <SendCodeButton
           variant="ghost"

@@ -1,5 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Button, Logo, SCREEN_MARGIN, Screen, spacing, Text, TextLink } from '@kalitka/ui';
+import {
+  Button,
+  Logo,
+  SCREEN_MARGIN,
+  Screen,
+  spacing,
+  Text,
+  TextLink,
+  useIsNarrowLayout,
+} from '@kalitka/ui';
 import { useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +36,9 @@ export function SignInScreen() {
   const signIn = useSignIn();
   const form = useForm({ resolver: zodResolver(signInSchema), defaultValues: { phone: '' } });
   const canSendCode = isOnline && signIn.lockoutSeconds === 0;
+  // On a small phone a banner takes the illustration's space, so that the field stays visible.
+  const isNarrowLayout = useIsNarrowLayout();
+  const hasBanner = !canSendCode || signIn.error !== undefined;
 
   const submitPhone = form.handleSubmit(async ({ phone }) => {
     if (!canSendCode || signIn.isSendingCode) return;
@@ -43,7 +55,7 @@ export function SignInScreen() {
         <>
           <OfflineBanner />
           <LockoutBanner remainingSeconds={signIn.lockoutSeconds} />
-          <ErrorBanner error={isOnline && signIn.error} />
+          <ErrorBanner error={signIn.error} />
           <Button
             label={t('getCode')}
             isLoading={form.formState.isSubmitting}
@@ -53,7 +65,7 @@ export function SignInScreen() {
         </>
       }
     >
-      <CourtyardIllustration />
+      {!(isNarrowLayout && hasBanner) && <CourtyardIllustration />}
       <View style={styles.introduction}>
         <Text role="heading" variant="title">
           {t('welcome.title')}

@@ -33,7 +33,7 @@ export function BarrierEventRow({ event }: { event: BarrierEvent }) {
           t('unreadPlate')
         )
       }
-      subtitle={[outcome, formatTime(event.at), event.label].filter(Boolean).join(' · ')}
+      subtitle={[`${outcome} · ${formatTime(event.at)}`, event.label].filter(Boolean).join('\n')}
       minTextWidth={MAX_PLATE_WIDTH}
       trailing={<StatusPill tone={SOURCE_TONES[source]} label={t(`sources.${source}`)} />}
     />

@@ -8,7 +8,7 @@ const renderLog = () => renderApp({ route: '/barrier-log' });
 
 /** Adds `events` to the empty log on screen, as the server does after a webhook. */
 async function publishEvents(events: BarrierEvent[]) {
-  await screen.findByText('No cars yet');
+  await screen.findByText('No entries or exits yet');
   apiStub.state.barrierEvents = events;
   await apiStub.emit('resource.changed', { resource: 'barrier-log' });
 }
@@ -20,7 +20,7 @@ it('shows the plate, direction, time and label of a passage', async () => {
   await renderLog();
 
   expect(await screen.findByRole('img', { name: 'К456ЕН799' })).toBeOnTheScreen();
-  expect(screen.getByText('Out · 08:14 · Skoda')).toBeOnTheScreen();
+  expect(screen.getByText('Out · 08:14 Skoda')).toBeOnTheScreen();
 });
 
 it('gives the reason for a denial', async () => {
@@ -42,6 +42,29 @@ it.each([
   await renderLog();
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each([
+  { source: 'resident', expectedLabel: 'Resident' },
+  { source: 'guest', expectedLabel: 'Guest' },
+  { source: 'emergency', expectedLabel: 'Emergency' },
+] as const)('labels a passage as $expectedLabel', async ({ source, expectedLabel }) => {
+  apiStub.state.barrierEvents = [buildBarrierEvent({ source })];
+
+  await renderLog();
+
+  await screen.findByRole('img', { name: 'К456ЕН799' });
+  // The filter chip has the same label.
+  expect(screen.getAllByText(expectedLabel)).toHaveLength(2);
+});
+
+it('offers no action on an emergency vehicle', async () => {
+  apiStub.state.barrierEvents = [buildBarrierEvent({ source: 'emergency' })];
+
+  await renderLog();
+
+  await screen.findByRole('img', { name: 'К456ЕН799' });
+  expect(screen.getByRole('button')).toHaveAccessibleName('Back');
 });
 
 it('filters by source', async () => {

@@ -1,7 +1,7 @@
 import { SegmentedControl, spacing } from '@kalitka/ui';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DateTimeField } from '@/components/date-time-field';
 import { getFieldErrorMessage } from '@/i18n/error-messages';
 import { useDateFormat } from '@/i18n/use-date-format';
@@ -14,7 +14,6 @@ import {
 import { useClipFormat } from './use-clip-format';
 
 const DURATION_PRESETS_SECONDS = [30, 60, 5 * 60, MAX_CLIP_SECONDS];
-const MIN_FIELD_WIDTH = 160;
 
 interface ClipRangeFieldsProps {
   form: UseFormReturn<ClipRange>;
@@ -25,7 +24,6 @@ export function ClipRangeFields({ form: { control }, onChange }: ClipRangeFields
   const { t } = useTranslation('clips');
   const { formatShortDay, formatTimeWithSeconds } = useDateFormat();
   const { formatLength } = useClipFormat();
-  const { fontScale } = useWindowDimensions();
   const { errors } = useFormState({ control });
   const [from, to] = useWatch({ control, name: ['from', 'to'] });
   const range = { from, to };
@@ -42,7 +40,7 @@ export function ClipRangeFields({ form: { control }, onChange }: ClipRangeFields
             hasIcon={false}
             formatValue={(date) => `${formatShortDay(date)}, ${formatTimeWithSeconds(date)}`}
             onChange={(date) => onChange({ ...range, [name]: date })}
-            style={{ flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale }}
+            style={styles.field}
           />
         ))}
       </View>
@@ -58,4 +56,6 @@ export function ClipRangeFields({ form: { control }, onChange }: ClipRangeFields
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  // The fields share a row only while both values fit on one line.
+  field: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -49,10 +49,21 @@ it('refuses a range over 10 minutes without sending it', async () => {
   expect(apiStub.getRequests('POST /exports')).toHaveLength(0);
 });
 
+it("refuses a start before the camera's retention without sending it", async () => {
+  await openSheet();
+
+  await pickDateTime(/^Start/, getYesterdayAt('13:00').subtract(7, 'day'));
+  await userEvent.press(await screen.findByRole('radio', { name: '5 min' }));
+  await pressButton('Download');
+
+  expect(await screen.findByText(/go back that far/)).toBeOnTheScreen();
+  expect(apiStub.getRequests('POST /exports')).toHaveLength(0);
+});
+
 it.each([
   [
     buildError(422, 'validation_failed', { fields: { from: 'range_outside_retention' } }),
-    /does not go back that far/,
+    /doesn’t go back that far/,
   ],
   [buildError(409, 'export_limit_reached'), /already being prepared/],
 ])("explains the server's refusal %#", async (response, expectedText) => {

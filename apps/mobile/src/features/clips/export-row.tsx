@@ -3,6 +3,8 @@ import { ImageTile, ListRow, StatusPill, type Tone } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+const MIN_TEXT_WIDTH = 128;
+
 const STATE_TONES: Record<ClipExport['state'], Tone> = {
   queued: 'info',
   ready: 'success',
@@ -23,6 +25,7 @@ export function ExportRow({ clipExport, ...rowProps }: ExportRowProps) {
   return (
     <ListRow
       {...rowProps}
+      minTextWidth={MIN_TEXT_WIDTH}
       leading={
         <ImageTile
           uri={snapshotUrl}

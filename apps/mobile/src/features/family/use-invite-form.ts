@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { showSuccessToast } from '@/components/toast';
+import { useIsOnline } from '@/connectivity/use-is-online';
 import { formatPhone, phoneSchema } from '@/features/auth/phone';
 import { getErrorMessage } from '@/i18n/error-messages';
 
@@ -16,7 +17,8 @@ const PHONE_ERROR_CODES = ['already_invited', 'cannot_invite_self'];
 const inviteSchema = z.object({ phone: phoneSchema, cameraIds: z.array(z.string()) });
 
 export function useInviteForm(accountId: string, cameras: Camera[]) {
-  const { t } = useTranslation('family');
+  const { t } = useTranslation(['family', 'common']);
+  const isOnline = useIsOnline();
   const router = useRouter();
   const params = useLocalSearchParams<{ phone?: string }>();
   const [inviteFamilyMember] = useInviteFamilyMemberMutation();
@@ -64,7 +66,8 @@ export function useInviteForm(accountId: string, cameras: Camera[]) {
     confirmationProps: {
       isVisible: isConfirmationVisible,
       isLoading: form.formState.isSubmitting,
-      error: errorMessage,
+      disabledReason: isOnline ? undefined : t('common:offline.required'),
+      error: isOnline ? errorMessage : undefined,
       onConfirm: sendInvitation,
       onClose: () => setIsConfirmationVisible(false),
     },

@@ -17,20 +17,20 @@ DENIAL_TITLE: LocalizedText = {
 }
 PASSAGE_TITLES: dict[tuple[BarrierSource, BarrierDirection], LocalizedText] = {
     (BarrierSource.RESIDENT, BarrierDirection.IN): {
-        Language.EN: "Your car drove in",
-        Language.RU: "Ваша машина въехала",
+        Language.EN: "Your vehicle drove in",
+        Language.RU: "Ваш автомобиль въехал",
     },
     (BarrierSource.RESIDENT, BarrierDirection.OUT): {
-        Language.EN: "Your car drove out",
-        Language.RU: "Ваша машина выехала",
+        Language.EN: "Your vehicle drove out",
+        Language.RU: "Ваш автомобиль выехал",
     },
     (BarrierSource.GUEST, BarrierDirection.IN): {
         Language.EN: "Your guest drove in",
-        Language.RU: "Машина гостя въехала",
+        Language.RU: "Автомобиль гостя въехал",
     },
     (BarrierSource.GUEST, BarrierDirection.OUT): {
         Language.EN: "Your guest drove out",
-        Language.RU: "Машина гостя выехала",
+        Language.RU: "Автомобиль гостя выехал",
     },
 }
 

@@ -8,6 +8,9 @@ import { formatDuration } from '@/i18n/format-duration';
 import { useCallAddressLine } from '../use-call-address-line';
 import type { CallPhase } from './use-call-lifecycle';
 
+/** A longer door name takes a smaller size, to leave the screen to the visitor's picture. */
+const MAX_TITLE_LENGTH = 18;
+
 interface CallHeaderProps {
   call: Call;
   phase: CallPhase;
@@ -25,7 +28,13 @@ export function CallHeader({ call, phase, isConnecting }: CallHeaderProps) {
       <Text variant="overline" color="accent" align="center" isTabular>
         {t(`live.status.${status}`, { duration })}
       </Text>
-      <Text role="heading" variant="title" align="center" numberOfLines={2} adjustsFontSizeToFit>
+      <Text
+        role="heading"
+        variant={call.doorName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        align="center"
+        numberOfLines={2}
+        adjustsFontSizeToFit
+      >
         {call.doorName}
       </Text>
       <Text color="textSecondary" align="center" numberOfLines={1} ellipsizeMode="middle">

@@ -6,6 +6,9 @@ import { useDateFormat } from '@/i18n/use-date-format';
 import { openPlayer } from '../open-player';
 import { EVENT_TONES } from './event-types';
 
+/** On a 320-point screen this moves every type's pill under the text, not only the long ones. */
+const MIN_TEXT_WIDTH = 120;
+
 export function EventRow({ event }: { event: CameraEvent }) {
   const { t } = useTranslation('cameras');
   const time = useDateFormat().formatTimeWithSeconds(event.at);
@@ -14,6 +17,7 @@ export function EventRow({ event }: { event: CameraEvent }) {
     <ListRow
       title={event.cameraName}
       subtitle={time}
+      minTextWidth={MIN_TEXT_WIDTH}
       aria-label={`${typeLabel}, ${event.cameraName}, ${time}`}
       leading={
         <ImageTile uri={event.thumbUrl} placeholderIcon="flash-outline" style={styles.thumbnail} />

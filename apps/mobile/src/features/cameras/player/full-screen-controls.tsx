@@ -28,6 +28,7 @@ export function FullScreenControls({
     <>
       <LinearGradient
         colors={[mediaColors.scrim, 'transparent']}
+        locations={[0.45, 1]}
         style={[
           styles.topBar,
           { paddingTop: insets.top + spacing.md, paddingHorizontal: sideInset },

@@ -1,4 +1,5 @@
-import { Card, spacing } from '@kalitka/ui';
+import { Card, spacing, useTheme } from '@kalitka/ui';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { JumpToTimeButton } from './jump-to-time-button';
 import { PlayheadClock } from './playhead-clock';
@@ -6,6 +7,8 @@ import { Timeline, type TimelineProps } from './timeline';
 import { RateControl, TransportControls } from './transport-controls';
 
 export function TimelineCard({ playback, viewport }: TimelineProps) {
+  const { surface } = useTheme().colors;
+
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -13,7 +16,17 @@ export function TimelineCard({ playback, viewport }: TimelineProps) {
         <PlayheadClock playhead={playback.playhead} />
         <RateControl playback={playback} />
       </View>
-      <Timeline playback={playback} viewport={viewport} />
+      <View>
+        <Timeline playback={playback} viewport={viewport} />
+        {/* Fades both edges, where a cut-off 23:30 would read as 3:30. */}
+        <LinearGradient
+          colors={[surface, `${surface}00`, `${surface}00`, surface]}
+          locations={[0, 0.1, 0.9, 1]}
+          start={[0, 0]}
+          end={[1, 0]}
+          style={styles.edgeFade}
+        />
+      </View>
       <View style={[styles.row, styles.transportRow]}>
         <TransportControls playback={playback} markers={viewport.markers} />
       </View>
@@ -29,5 +42,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: spacing.lg,
   },
+  edgeFade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   transportRow: { marginTop: spacing.sm },
 });

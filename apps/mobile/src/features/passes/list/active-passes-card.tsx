@@ -3,6 +3,7 @@ import {
   Card,
   Divider,
   ListRow,
+  radii,
   Skeleton,
   SkeletonGroup,
   spacing,
@@ -44,7 +45,10 @@ export function ActivePassesCard({ addressId }: { addressId: string }) {
         query={query}
         skeleton={
           <SkeletonGroup>
-            <Skeleton height={52} />
+            <ListRow
+              leading={<Skeleton width={44} height={44} radius={radii.full} />}
+              title={<Skeleton width="62%" height={14} />}
+            />
           </SkeletonGroup>
         }
       >

@@ -138,7 +138,8 @@ footer,
 
 .door .opened {
   gap: 4px;
-  background: var(--success);
+  background: var(--success-surface);
+  color: var(--success);
   animation: hide 0s 4s forwards;
 }
 
