@@ -15,7 +15,7 @@ export const addTagTypes = [
   "faces",
   "family",
   "profile",
-  "device-token",
+  "device_token-token",
   "passes",
   "vehicles",
 ] as const;
@@ -450,19 +450,19 @@ const injectedRtkApi = api
         GetDeviceTokenStatusApiResponse,
         GetDeviceTokenStatusApiArg
       >({
-        query: () => ({ url: `/device-token` }),
-        providesTags: ["device-token"],
+        query: () => ({ url: `/device_token-token` }),
+        providesTags: ["device_token-token"],
       }),
       registerDeviceToken: build.mutation<
         RegisterDeviceTokenApiResponse,
         RegisterDeviceTokenApiArg
       >({
         query: (queryArg) => ({
-          url: `/device-token`,
+          url: `/device_token-token`,
           method: "PUT",
           body: queryArg.registerDeviceTokenRequest,
         }),
-        invalidatesTags: ["device-token"],
+        invalidatesTags: ["device_token-token"],
       }),
       listPasses: build.query<ListPassesApiResponse, ListPassesApiArg>({
         query: (queryArg) => ({
@@ -1115,6 +1115,7 @@ export type FamilyMember = {
   accountId: string;
   phone: string;
   userId: string | null;
+  /** Null until the member has used their access. */
   name: string | null;
   cameraIds: string[];
   state: FamilyMemberState;
