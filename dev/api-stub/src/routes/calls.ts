@@ -20,6 +20,7 @@ export function buildCall(overrides?: Partial<Call>): Call {
     endReason: null,
     expiresAt: new Date(Date.now() + RING_TIMEOUT_MS).toISOString(),
     answeredBy: null,
+    answerer: null,
     isRinging: true,
     isAnsweredHere: false,
     snapshotUrl: 'https://media.test/snapshot.jpg',
@@ -41,13 +42,12 @@ export function buildAnsweredCall(overrides?: Partial<Call>): Call {
 
 /** A call in progress that Boris, another member, has accepted. */
 export function buildCallAnsweredByMember(overrides?: Partial<Call>): Call {
-  const answeredBy = {
-    id: 'user-boris',
-    name: 'Boris',
-    phone: '+79120000002',
-    isCurrentUser: false,
-  };
-  return buildAnsweredCall({ answeredBy, isAnsweredHere: false, ...overrides });
+  return buildAnsweredCall({
+    answeredBy: 'user-boris',
+    answerer: { name: 'Boris', phone: '+79120000002', isCurrentUser: false },
+    isAnsweredHere: false,
+    ...overrides,
+  });
 }
 
 function buildAnswerFields(): Partial<Call> {
@@ -55,7 +55,8 @@ function buildAnswerFields(): Partial<Call> {
   return {
     state: 'answered',
     answeredAt: new Date().toISOString(),
-    answeredBy: { id, name, phone, isCurrentUser: true },
+    answeredBy: id,
+    answerer: { name, phone, isCurrentUser: true },
     isRinging: false,
     isAnsweredHere: true,
   };

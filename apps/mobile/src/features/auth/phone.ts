@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-const SEPARATORS = /[\s().\u2010-\u2015-]/g;
+// A number copied from Contacts is wrapped in invisible text direction marks.
+const SEPARATORS = /[\s().\u200e\u200f\u202a-\u202e\u2066-\u2069\u2010-\u2015-]/g;
 const RUSSIAN_MOBILE_NUMBER = /^(?:\+7|7|8)?(9\d{9})$/;
 
 /** Returns the E.164 form of a Russian mobile number, or `null` when `text` is not one. */

@@ -70,11 +70,11 @@ it('keeps the code for another try after a server failure', async () => {
   expect(await screen.findByText('Entrance 2')).toBeOnTheScreen();
 });
 
-it('counts down the lockout after a 423', async () => {
-  apiStub.setResponse(
-    'POST /auth/verify',
-    buildError(423, 'sign_in_locked', { retryAfterSeconds: 600 }),
-  );
+it.each([
+  { status: 400, code: 'wrong_code' },
+  { status: 423, code: 'sign_in_locked' },
+])('counts down the lockout that $code reports', async ({ status, code }) => {
+  apiStub.setResponse('POST /auth/verify', buildError(status, code, { retryAfterSeconds: 600 }));
   await requestCode();
 
   await fillField('SMS code', '000000');

@@ -13,6 +13,9 @@ import { useLanguage } from '@/i18n/use-language';
 import { useAppDispatch } from '@/store/hooks';
 import { startSession } from '@/store/session-actions';
 
+/** The wrong code that starts the lockout already states its duration. */
+const LOCKOUT_ERROR_CODES = ['sign_in_locked', 'wrong_code'];
+
 /** The two sign-in requests, with their shared error and lockout state. */
 export function useSignIn() {
   const dispatch = useAppDispatch();
@@ -25,7 +28,8 @@ export function useSignIn() {
   function handleFailure(cause: unknown) {
     const apiError = toApiError(cause);
     triggerHaptic('error');
-    if (apiError.code === 'sign_in_locked') startLockout(apiError.retryAfterSeconds ?? 0);
+    const { code, retryAfterSeconds } = apiError;
+    if (retryAfterSeconds && LOCKOUT_ERROR_CODES.includes(code)) startLockout(retryAfterSeconds);
     else setError(apiError);
   }
 

@@ -26,7 +26,7 @@ function getAnsweredOutcome({ state, endReason }: Call): CallOutcome {
   return endReason === 'talk_limit' ? 'talkLimit' : 'ended';
 }
 
-function getUnansweredOutcome({ state, answeredBy }: Call): CallOutcome {
+function getUnansweredOutcome({ state, answerer }: Call): CallOutcome {
   switch (state) {
     case 'ringing':
       // The call still rings for other members after this user declined it.
@@ -36,7 +36,7 @@ function getUnansweredOutcome({ state, answeredBy }: Call): CallOutcome {
     case 'opened':
       return 'openedElsewhere';
     case 'answered':
-      if (!answeredBy) return 'answeredOnHandset';
-      return answeredBy.isCurrentUser ? 'answeredOnOtherDevice' : 'answeredByMember';
+      if (!answerer) return 'answeredOnHandset';
+      return answerer.isCurrentUser ? 'answeredOnOtherDevice' : 'answeredByMember';
   }
 }

@@ -10,6 +10,7 @@ import {
   doorCommandChanged,
   selectDoorCommandStatus,
 } from './door-commands-slice';
+import { describeOpenError } from './open-error';
 
 /** Sends one open command and reports its result. It is never retried automatically. */
 export function openDoor(door: Door): AppThunk<Promise<void>> {
@@ -26,7 +27,8 @@ export function openDoor(door: Door): AppThunk<Promise<void>> {
     if (error) {
       setStatus('idle');
       triggerHaptic('error');
-      showErrorToast(error, door.name);
+      const { title, message } = describeOpenError(error);
+      showErrorToast(title, message ?? door.name);
       return;
     }
     setStatus('opened');

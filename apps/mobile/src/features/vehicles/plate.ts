@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const CYRILLIC_LETTERS = 'АВЕКМНОРСТУХ';
 const LATIN_LETTERS = 'ABEKMHOPCTYX';
-const SEPARATORS = /[\s._|/\u2010-\u2015-]/g;
+const SEPARATORS = /[^\p{L}\p{N}]/gu;
 const NATIONAL_PLATE = new RegExp(
   `^([${CYRILLIC_LETTERS}])(\\d{3})([${CYRILLIC_LETTERS}]{2})(\\d{2,3})$`,
 );

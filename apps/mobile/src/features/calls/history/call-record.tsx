@@ -10,10 +10,10 @@ import { CallStatePill } from './call-state-pill';
 import { RecordSnapshot } from './record-snapshot';
 import { formatTalkDuration } from './talk-duration';
 
-function getAnswererName({ answeredBy, endReason }: Call, t: TFunction<'calls'>): string | null {
+function getAnswererName({ answerer, endReason }: Call, t: TFunction<'calls'>): string | null {
   if (endReason === 'answered_on_handset') return t('record.handset');
-  if (!answeredBy) return null;
-  return answeredBy.isCurrentUser ? t('record.you') : formatUserName(answeredBy);
+  if (!answerer) return null;
+  return answerer.isCurrentUser ? t('record.you') : formatUserName(answerer);
 }
 
 export function CallRecord({ call }: { call: Call }) {

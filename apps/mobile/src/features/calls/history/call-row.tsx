@@ -12,11 +12,11 @@ import { formatTalkDuration } from './talk-duration';
 /** On a 320-point screen this moves every state's pill under the text, not only the long ones. */
 const MIN_TEXT_WIDTH = 110;
 
-function describeAnswerer({ answeredBy, endReason }: Call, t: TFunction<'calls'>): string | null {
+function describeAnswerer({ answerer, endReason }: Call, t: TFunction<'calls'>): string | null {
   if (endReason === 'answered_on_handset') return t('history.onHandset');
-  if (!answeredBy) return null;
-  if (answeredBy.isCurrentUser) return t('history.byYou');
-  return t('history.byMember', { name: formatUserName(answeredBy) });
+  if (!answerer) return null;
+  if (answerer.isCurrentUser) return t('history.byYou');
+  return t('history.byMember', { name: formatUserName(answerer) });
 }
 
 export function CallRow({ call }: { call: Call }) {

@@ -1,6 +1,6 @@
 import { Banner } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '@/i18n/error-messages';
+import { describeOpenError } from '@/features/doors/open-error';
 import type { CallAudio } from '../media/use-call-audio';
 
 interface CallNoticeProps {
@@ -15,7 +15,7 @@ export function CallNotice({ openError, hasAcceptFailed, audio }: CallNoticeProp
   const { t } = useTranslation(['calls', 'common']);
 
   if (openError) {
-    return <Banner tone="danger" title={getErrorMessage(openError)} />;
+    return <Banner tone="danger" {...describeOpenError(openError)} />;
   }
   if (hasAcceptFailed) {
     return <Banner tone="danger" title={t('live.acceptFailed')} />;

@@ -98,6 +98,15 @@ describe('Open', () => {
     expect(screen.getByRole('button', { name: 'End' })).toBeOnTheScreen();
   });
 
+  it('stops waiting for the result after 8 seconds', async () => {
+    await renderRingingCall();
+    apiStub.setResponse(OPEN_ROUTE, { delayMs: 9_000 });
+
+    await pressCallButton('Open');
+
+    expect(await screen.findByText('Panel unreachable', {}, { timeout: 20_000 })).toBeOnTheScreen();
+  });
+
   it('sends a new Idempotency-Key when the resident retries', async () => {
     await renderRingingCall();
     apiStub.setResponse(OPEN_ROUTE, buildError(502, 'panel_unreachable'));

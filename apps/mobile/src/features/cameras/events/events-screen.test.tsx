@@ -3,6 +3,7 @@ import { findVideoPlayer, getChunkName, getYesterdayAt } from '@test/camera-play
 import { pressButton } from '@test/interactions';
 import { apiStub, renderApp } from '@test/render-app';
 import { screen, userEvent } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 const VEHICLE_ROW = { name: 'Vehicle, Parking, 13:47:20' };
 const PERSON_ROW = { name: /^Person, Porch/ };
@@ -27,6 +28,16 @@ it("lists only one camera's events", async () => {
 
   expect(await screen.findByRole('button', VEHICLE_ROW)).toBeOnTheScreen();
   expect(screen.queryByRole('button', PERSON_ROW)).not.toBeOnTheScreen();
+});
+
+it('shows the thumbnail of an event', async () => {
+  const thumbUrl = 'https://media.test/vehicle.jpg';
+  apiStub.state.cameraEvents = [buildCameraEvent({ thumbUrl })];
+
+  await renderApp({ route: '/events' });
+
+  const row = await screen.findByRole('button', { name: /^Vehicle, Parking/ });
+  expect(row.findByType(Image).props.source).toEqual({ uri: thumbUrl });
 });
 
 it('filters events by type', async () => {

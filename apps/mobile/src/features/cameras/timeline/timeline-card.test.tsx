@@ -1,4 +1,4 @@
-import { buildCameraEvent } from '@test/api-stub';
+import { buildCamera, buildCameraEvent } from '@test/api-stub';
 import {
   findVideoPlayer,
   getChunkName,
@@ -39,6 +39,24 @@ it('draws each recorded range', async () => {
   await startArchivePlayback();
 
   expect(screen.getAllByTestId('recorded-range')).toHaveLength(2);
+});
+
+it('draws a marker for an event', async () => {
+  apiStub.state.cameraEvents = [buildCameraEvent({ at: getYesterdayAt('13:40').toISOString() })];
+
+  await renderPlayer('13:47:20');
+
+  expect(await screen.findByTestId('event-marker')).toBeOnTheScreen();
+});
+
+it("offers only the days of the camera's retention", async () => {
+  apiStub.state.cameras = [buildCamera({ retentionDays: 3 })];
+  apiStub.holdResponses('GET /cameras/:id/recordings');
+
+  await renderPlayer();
+
+  // Today and the three days before it.
+  expect(screen.getAllByRole('radio')).toHaveLength(4);
 });
 
 it('moves the playhead with the video', async () => {
