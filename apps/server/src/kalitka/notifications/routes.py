@@ -7,15 +7,15 @@ from kalitka.notifications import device_tokens, schemas
 blueprint = Blueprint("notifications", __name__)
 
 
-@blueprint.get("/device_token-token")
-@define_operation(tag="device_token-token", response=schemas.DeviceTokenStatus)
+@blueprint.get("/device-token")
+@define_operation(tag="device-token", response=schemas.DeviceTokenStatus)
 def get_device_token_status() -> schemas.DeviceTokenStatus:
     """Report which tokens the server holds for this phone."""
     return device_tokens.get_token_status(get_caller().session_id)
 
 
-@blueprint.put("/device_token-token")
-@define_operation(tag="device_token-token", response=schemas.DeviceTokenStatus)
+@blueprint.put("/device-token")
+@define_operation(tag="device-token", response=schemas.DeviceTokenStatus)
 def register_device_token(json: schemas.RegisterDeviceTokenRequest) -> schemas.DeviceTokenStatus:
     """Register this phone's tokens and remove them from any other session."""
     session_id = get_caller().session_id
