@@ -96,7 +96,8 @@ services:
   postgres:
     <<: *service
     image: postgres:15
-    command: postgres -c max_connections=200
+    # A ring waits for its snapshot's insert, and the default method is slow to give up on a JPEG.
+    command: postgres -c max_connections=200 -c default_toast_compression=lz4
     shm_size: 256mb
     environment:
       POSTGRES_USER: kalitka

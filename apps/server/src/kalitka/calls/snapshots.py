@@ -2,13 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import insert, select
 
 from kalitka.calls.models import CallSnapshot
 from kalitka.core.database import commit_transaction, db, release_connection
 from kalitka.core.errors import NotFoundError
 from kalitka.integrations.clients import get_object_storage
-from kalitka.integrations.object_storage import DELETE_BATCH_SIZE
 
 INSERT_SNAPSHOT = insert(CallSnapshot).execution_options(dml_strategy="raw")
 
@@ -36,18 +35,4 @@ def upload_pending_snapshots() -> None:
     while (snapshot := db.session.scalar(statement)) and snapshot.pending_jpeg:
         get_object_storage().put_object(snapshot.object_key, snapshot.pending_jpeg, "image/jpeg")
         snapshot.pending_jpeg = None
-        commit_transaction()
-
-
-def delete_orphaned_snapshots() -> None:
-    statement = (
-        select(CallSnapshot)
-        .where(CallSnapshot.call_id.is_(None))
-        .limit(DELETE_BATCH_SIZE)
-        .with_for_update(skip_locked=True)
-    )
-    while snapshots := db.session.scalars(statement).all():
-        get_object_storage().delete_objects([snapshot.object_key for snapshot in snapshots])
-        snapshot_ids = [snapshot.id for snapshot in snapshots]
-        db.session.execute(delete(CallSnapshot).where(CallSnapshot.id.in_(snapshot_ids)))
         commit_transaction()
