@@ -15,7 +15,7 @@ export const addTagTypes = [
   "faces",
   "family",
   "profile",
-  "device_token-token",
+  "device-token",
   "passes",
   "vehicles",
 ] as const;
@@ -450,19 +450,19 @@ const injectedRtkApi = api
         GetDeviceTokenStatusApiResponse,
         GetDeviceTokenStatusApiArg
       >({
-        query: () => ({ url: `/device_token-token` }),
-        providesTags: ["device_token-token"],
+        query: () => ({ url: `/device-token` }),
+        providesTags: ["device-token"],
       }),
       registerDeviceToken: build.mutation<
         RegisterDeviceTokenApiResponse,
         RegisterDeviceTokenApiArg
       >({
         query: (queryArg) => ({
-          url: `/device_token-token`,
+          url: `/device-token`,
           method: "PUT",
           body: queryArg.registerDeviceTokenRequest,
         }),
-        invalidatesTags: ["device_token-token"],
+        invalidatesTags: ["device-token"],
       }),
       listPasses: build.query<ListPassesApiResponse, ListPassesApiArg>({
         query: (queryArg) => ({
