@@ -10,11 +10,7 @@ from dev.simulator.errors import SimulatorError
 from dev.simulator.schemas import AccessResult, BarrierRequest, DoorCommandRecord, KeypadRequest
 from dev.simulator.state import SimulatorState
 from kalitka.core.settings import OperatorId
-from kalitka.integrations.operator.events import (
-    BarrierAccessAttempted,
-    DoorOpened,
-    PanelOpenMethod,
-)
+from kalitka.integrations.operator.events import BarrierAccessAttempted, DoorOpened, PanelOpenMethod
 from kalitka.integrations.operator.schemas import (
     CredentialKind,
     DoorCommand,

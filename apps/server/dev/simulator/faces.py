@@ -20,10 +20,7 @@ from dev.simulator.schemas import (
 )
 from dev.simulator.state import ContractRecord, EnrolmentRecord, OperatorState, SimulatorState
 from kalitka.core.settings import OperatorId
-from kalitka.integrations.operator.events import (
-    FaceEnrolled,
-    FaceEnrolmentFailed,
-)
+from kalitka.integrations.operator.events import FaceEnrolled, FaceEnrolmentFailed
 from kalitka.integrations.operator.schemas import CredentialKind, FaceEnrolment, OperatorErrorCode
 
 RESIDENT_VISITOR_NUMBER = 2

@@ -15,7 +15,7 @@ from schemathesis.checks import (
 
 from tests.support.access_table import API_ENDPOINTS
 from tests.support.actors import Actor
-from tests.support.endpoints import OPENAPI_PATH, find_operation_id, match_route
+from tests.support.endpoints import OPENAPI_PATH, get_operation_id, match_route
 from tests.support.storage import clear_redis
 
 CHECKS = [
@@ -45,7 +45,7 @@ schema = schemathesis.openapi.from_path(OPENAPI_PATH, config=config)
 def endpoints_by_operation_id(running_app, stored_household):
     """Each operation's first row of the access table."""
     return {
-        find_operation_id(running_app, stored_household, endpoint): endpoint
+        get_operation_id(running_app, stored_household, endpoint): endpoint
         for endpoint in reversed(API_ENDPOINTS)
     }
 

@@ -7,7 +7,7 @@ from kalitka.core.rate_limits import limit_by_key, limiter
 from tests.support.access import INVITED_PHONE
 from tests.support.access_table import ENDPOINTS, ENDPOINTS_BY_NAME
 from tests.support.actors import OPERATOR_ONLY, PUBLIC, Actor
-from tests.support.endpoints import find_view_name
+from tests.support.endpoints import get_view_name
 from tests.support.storage import list_changed_tables
 
 CLIENT_ADDRESS = "127.0.0.1"
@@ -59,7 +59,7 @@ pytestmark = pytest.mark.usefixtures("household_files")
 @pytest.fixture
 def exhaust_limit(app, household):
     def fill_counter(endpoint_name, limit, key_template):
-        view_name = find_view_name(app, household, ENDPOINTS_BY_NAME[endpoint_name])
+        view_name = get_view_name(app, household, ENDPOINTS_BY_NAME[endpoint_name])
         item = limits.parse(limit)
         key = key_template.format_map(household.values)
         assert limiter.limiter.hit(item, key, view_name, cost=item.amount)
@@ -79,7 +79,7 @@ def test_request_over_the_limit_is_refused_without_effect(
 
 def test_every_signed_in_route_is_limited_per_session(app, household, exhaust_limit):
     endpoint_names = {
-        find_view_name(app, household, endpoint): str(endpoint)
+        get_view_name(app, household, endpoint): str(endpoint)
         for endpoint in ENDPOINTS
         if endpoint.policy not in (PUBLIC, OPERATOR_ONLY)
     }.values()
@@ -110,7 +110,7 @@ def test_one_routes_limit_does_not_block_the_door(household, exhaust_limit):
     assert household.send_request("POST /doors/{door_id}/open").status_code == 200
 
 
-def test_refused_code_requests_do_not_use_up_the_phones_limit(anonymous_client, advance_clock):
+def test_refused_code_requests_do_not_exhaust_the_phones_limit(anonymous_client, advance_clock):
     for _ in range(12):
         anonymous_client.post("/auth/code", json={"phone": INVITED_PHONE})
     advance_clock(seconds=60)

@@ -1,9 +1,9 @@
 import pytest
 
-from tests.support.access import read_error
 from tests.support.access_table import API_ENDPOINTS
 from tests.support.actors import Actor
-from tests.support.endpoints import OPENAPI_DOCUMENT, OPENAPI_OPERATIONS, find_operation_id
+from tests.support.endpoints import OPENAPI_DOCUMENT, OPENAPI_OPERATIONS, get_operation_id
+from tests.support.responses import read_error
 from tests.support.sdp import VIDEO_OFFER
 
 BOUNDING_KEYWORDS = {
@@ -37,7 +37,7 @@ def is_bounded(schema):
 
 
 def is_paged(app, household, endpoint):
-    operation = OPENAPI_OPERATIONS[find_operation_id(app, household, endpoint)]
+    operation = OPENAPI_OPERATIONS[get_operation_id(app, household, endpoint)]
     return any(parameter["name"] == "limit" for parameter in operation["parameters"])
 
 
@@ -125,7 +125,5 @@ def test_overlong_text_is_named_with_its_error_type(stranger_client):
 def test_unsupported_method_lists_the_allowed_ones(anonymous_client):
     response = anonymous_client.put("/auth/code")
 
-    assert (read_error(response), set(response.allow)) == (
-        (405, "method_not_allowed"),
-        {"OPTIONS", "POST"},
-    )
+    assert read_error(response) == (405, "method_not_allowed")
+    assert set(response.allow) == {"OPTIONS", "POST"}

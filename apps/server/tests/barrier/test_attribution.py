@@ -4,14 +4,8 @@ import pytest
 
 from kalitka.core.clock import get_current_time
 from kalitka.core.settings import OperatorId
-from tests.support.access import (
-    GUEST_PLATE,
-    RESIDENT_PLATE,
-    add_vehicle,
-    create_pass,
-    list_values,
-    revoke_pass,
-)
+from tests.support.access import GUEST_PLATE, RESIDENT_PLATE, add_vehicle, create_pass, revoke_pass
+from tests.support.responses import list_values
 
 
 def list_sources(client):

@@ -7,9 +7,8 @@ SCRIPTED_CALL_ID = "scripted-call"
 
 
 @pytest.fixture
-def holder_tablet_client(holder_client, sign_in, advance_clock):
-    """The holder's second device, signed in once a new code may be sent."""
-    advance_clock(seconds=61)
+def holder_tablet_client(holder_client, sign_in):
+    """The holder's second device."""
     return sign_in(holder_client.phone)
 
 

@@ -7,6 +7,7 @@ from kalitka.auth.models import DeviceSession
 from kalitka.authorization.caller import Caller, issue_access_token
 from kalitka.core.database import db
 from tests.support.concurrency import run_in_parallel
+from tests.support.responses import read_error
 
 
 @pytest.fixture
@@ -40,7 +41,7 @@ def test_second_accept_by_another_member_is_refused(holder_client, member_client
 
     response = member_client.post(f"{family_call.url}/accept")
 
-    assert (response.status_code, response.json["code"]) == (409, "call_already_answered")
+    assert read_error(response) == (409, "call_already_answered")
 
 
 def test_second_accept_by_the_winners_other_phone_is_refused(holder_tablet_client, answered_call):
@@ -68,7 +69,7 @@ def test_accept_after_the_panel_hung_up_is_refused(holder_client, call, simulato
 
     response = holder_client.post(f"{call.url}/accept")
 
-    assert (response.status_code, response.json["code"]) == (409, "call_ended")
+    assert read_error(response) == (409, "call_ended")
 
 
 @pytest.mark.parametrize("action", ["accept", "decline", "end", "heartbeat", "open"])

@@ -1,14 +1,10 @@
-from uuid import UUID
-
 import pytest
-from sqlalchemy import select
 
-from kalitka.core.database import db
-from kalitka.family.models import FamilyMember, SharedCamera
+from tests.support.responses import list_values
 
 
 def list_call_ids(client, **query):
-    return [call["id"] for call in client.list_items("/calls", **query)]
+    return list_values(client, "/calls", "id", **query)
 
 
 @pytest.fixture
@@ -18,9 +14,9 @@ def missed_call(call, advance_clock):
 
 
 @pytest.fixture
-def door_camera_id(holder_client, door):
+def door_camera(holder_client, door):
     cameras = holder_client.list_items("/cameras")
-    return next(camera["id"] for camera in cameras if camera["doorId"] == door["id"])
+    return next(camera for camera in cameras if camera["doorId"] == door["id"])
 
 
 def test_history_pages_across_addresses_newest_first(
@@ -86,8 +82,8 @@ def test_new_call_refreshes_the_history(holder_client, start_call, socket_events
     assert socket_events.list_changed_resources(holder_client) == ["calls"]
 
 
-def test_call_links_to_the_camera_at_its_door(holder_client, missed_call, door_camera_id):
-    assert holder_client.get(missed_call.url).json["archiveCameraId"] == door_camera_id
+def test_call_links_to_the_camera_at_its_door(holder_client, missed_call, door_camera):
+    assert holder_client.get(missed_call.url).json["archiveCameraId"] == door_camera["id"]
 
 
 def test_call_at_a_door_without_a_camera_has_no_archive(holder_client, start_call):
@@ -106,10 +102,9 @@ def test_member_gets_no_link_to_an_unshared_camera(member_client, missed_call):
     assert member_client.get(missed_call.url).json["archiveCameraId"] is None
 
 
-def test_member_gets_a_link_to_a_shared_camera(app, member_client, missed_call, door_camera_id):
-    with app.app_context():
-        member_id = db.session.scalar(select(FamilyMember.id))
-        db.session.add(SharedCamera(member_id=member_id, camera_id=UUID(door_camera_id)))
-        db.session.commit()
+def test_member_gets_a_link_to_a_shared_camera(
+    member_client, missed_call, door_camera, share_cameras
+):
+    share_cameras(door_camera)
 
-    assert member_client.get(missed_call.url).json["archiveCameraId"] == door_camera_id
+    assert member_client.get(missed_call.url).json["archiveCameraId"] == door_camera["id"]

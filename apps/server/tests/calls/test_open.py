@@ -1,10 +1,10 @@
-import pytest
-from sqlalchemy import select
+from functools import partial
 
-from kalitka.core.database import db
-from kalitka.doors.models import DoorOpening
+import pytest
+
 from kalitka.integrations.operator.client import OperatorClient
 from tests.support.concurrency import run_in_parallel
+from tests.support.responses import list_values, read_error
 
 
 def open_call_door(client, call, idempotency_key="first-tap"):
@@ -40,11 +40,10 @@ def test_open_hangs_up_the_panel(holder_client, call, simulator):
     assert not simulator.get_call(call.external_id).is_active
 
 
-def test_open_is_logged_with_the_call_method(app, holder_client, call):
+def test_open_is_logged_with_the_call_method(holder_client, call):
     open_call_door(holder_client, call)
 
-    with app.app_context():
-        assert db.session.scalars(select(DoorOpening.method)).all() == ["call"]
+    assert list_values(holder_client, "/door-log", "method") == ["call"]
 
 
 def test_resent_open_succeeds_with_one_command(holder_client, call, simulator):
@@ -65,7 +64,7 @@ def test_parallel_duplicates_succeed_with_one_command(holder_client, call, simul
 def test_failed_open_leaves_the_call_up(holder_client, call, simulator):
     response = open_call_door(holder_client, call)
 
-    assert (response.status_code, response.json["code"]) == (502, "panel_unreachable")
+    assert read_error(response) == (502, "panel_unreachable")
     assert holder_client.get(call.url).json["isRinging"] is True
     assert simulator.get_call(call.external_id).is_active
 
@@ -95,14 +94,12 @@ def test_open_during_another_members_conversation_sends_no_command(
 
 
 def test_call_is_opened_when_the_panel_hangs_up_before_it_confirms(
-    holder_client, call, simulator, monkeypatch
+    holder_client, call, simulator, interleave_actions
 ):
-    send_command = OperatorClient.open_door
+    response, _ = interleave_actions(
+        partial(open_call_door, holder_client, call),
+        partial(simulator.end_call, call.external_id),
+        pause_after=(OperatorClient, "open_door"),
+    )
 
-    def open_and_hang_up(*args, **kwargs):
-        send_command(*args, **kwargs)
-        simulator.end_call(call.external_id)
-
-    monkeypatch.setattr(OperatorClient, "open_door", open_and_hang_up)
-
-    assert open_call_door(holder_client, call).json["state"] == "opened"
+    assert response.json["state"] == "opened"

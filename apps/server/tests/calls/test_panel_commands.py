@@ -5,13 +5,14 @@ import pytest
 from dev.simulator.schemas import OperatorMode
 from kalitka.calls.panel_commands import COMMAND_LIFETIME
 from kalitka.calls.tasks import resend_panel_commands
+from tests.support.access import unlink_account
 
 
 @pytest.fixture
 def unconfirmed_hang_up(holder_client, address, call, contract, simulator):
     """The holder unlinked a ringing flat during an operator outage, which is now over."""
     simulator.set_mode(contract.operator, OperatorMode.DOWN)
-    holder_client.delete(f"/accounts/{address['accountId']}")
+    unlink_account(holder_client, address)
     simulator.set_mode(contract.operator, OperatorMode.NORMAL)
 
 

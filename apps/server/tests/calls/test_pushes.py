@@ -4,6 +4,7 @@ import pytest
 
 from kalitka.calls import pushes
 from kalitka.calls.tasks import end_expired_calls
+from kalitka.core.task_queue import celery
 from kalitka.integrations.push.sender import (
     AlertMessage,
     CallMessage,
@@ -49,7 +50,7 @@ def test_signed_out_phone_gets_no_push(holder_client, contract, simulator, push_
     "task", [pushes.dispatch_call_pushes, pushes.push_incoming_call, pushes.push_call_ended]
 )
 def test_call_pushes_have_their_own_queue(task):
-    assert task.queue == "calls"
+    assert celery.amqp.router.route({}, task.name)["queue"].name == "calls"
 
 
 def test_transient_failure_is_retried_while_the_call_rings(holder_client, start_call, push_sender):
@@ -128,6 +129,7 @@ def test_member_who_declined_gets_no_missed_call_alert(
     holder_client, family_call, simulator, push_sender
 ):
     holder_client.post(f"{family_call.url}/decline")
+    push_sender.reset()
 
     simulator.end_call(family_call.external_id)
 

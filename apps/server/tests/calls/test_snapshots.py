@@ -3,6 +3,7 @@ import pytest
 from kalitka.calls.tasks import apply_retention, upload_pending_snapshots
 from kalitka.integrations.object_storage import ObjectStorageError
 from kalitka.integrations.operator.schemas import JPEG_SIGNATURE
+from tests.support.access import unlink_account
 
 JPEG = JPEG_SIGNATURE + b"visitor"
 
@@ -62,22 +63,30 @@ def test_snapshot_url_stops_working_after_sign_out(holder_client, anonymous_clie
 
 @pytest.mark.usefixtures("snapshot_url")
 @pytest.mark.parametrize(("elapsed_days", "expected_count"), [(89, 1), (90, 0)])
-def test_call_and_snapshot_are_deleted_after_90_days(
-    holder_client, s3_bucket, advance_clock, elapsed_days, expected_count
-):
+def test_call_is_deleted_after_90_days(holder_client, advance_clock, elapsed_days, expected_count):
     upload_pending_snapshots()
     advance_clock(days=elapsed_days)
 
     apply_retention()
 
     assert len(holder_client.list_items("/calls")) == expected_count
+
+
+@pytest.mark.usefixtures("snapshot_url")
+@pytest.mark.parametrize(("elapsed_days", "expected_count"), [(89, 1), (90, 0)])
+def test_snapshot_is_deleted_after_90_days(s3_bucket, advance_clock, elapsed_days, expected_count):
+    upload_pending_snapshots()
+    advance_clock(days=elapsed_days)
+
+    apply_retention()
+
     assert len(read_objects(s3_bucket)) == expected_count
 
 
 @pytest.mark.usefixtures("snapshot_url")
 def test_snapshot_is_deleted_after_an_unlink(holder_client, address, s3_bucket):
     upload_pending_snapshots()
-    holder_client.delete(f"/accounts/{address['accountId']}")
+    unlink_account(holder_client, address)
 
     apply_retention()
 

@@ -9,6 +9,7 @@ from kalitka.integrations.operator.events import CallEndReason
 from kalitka.integrations.push.sender import CallMessage
 from tests.support.concurrency import run_in_parallel
 from tests.support.push import list_messages, register_device
+from tests.support.responses import list_values
 
 
 @pytest.fixture
@@ -21,7 +22,7 @@ def count_rings(holder_client, push_sender, list_call_events):
 
 
 def list_states(client):
-    return [call["state"] for call in client.list_items("/calls")]
+    return list_values(client, "/calls", "state")
 
 
 def test_repeated_start_makes_one_call(holder_client, send_call_started, count_rings):

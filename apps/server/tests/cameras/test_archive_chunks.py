@@ -4,6 +4,7 @@ import pytest
 
 from kalitka.clips.mp4_files import probe_mp4
 from tests.support.cameras import add_seconds, build_chunk_url
+from tests.support.responses import read_error
 
 FRAME_INTERVAL = timedelta(milliseconds=100)
 
@@ -79,7 +80,7 @@ def test_chunk_outside_one_recorded_minute_is_refused(
 
     response = anonymous_client.get(build_chunk_url(personal_camera, start, duration_seconds))
 
-    assert (response.status_code, response.json["code"]) == (404, "recording_not_found")
+    assert read_error(response) == (404, "recording_not_found")
 
 
 @pytest.fixture
@@ -119,8 +120,8 @@ def test_cached_chunk_is_refused_after_retention(
 
 
 def test_cached_chunk_is_refused_to_a_revoked_member(
-    anonymous_client, cached_chunk_url, revoke_camera_member
+    anonymous_client, cached_chunk_url, revoke_member
 ):
-    revoke_camera_member()
+    revoke_member()
 
     assert anonymous_client.get(cached_chunk_url).status_code == 404

@@ -4,7 +4,7 @@ from itertools import groupby
 from kalitka.core.clock import get_current_time
 from kalitka.core.settings import OperatorId
 from kalitka.integrations.operator.events import CameraStatusChanged
-from tests.support.cameras import FLOOR_CAMERA_KEY, find_camera
+from tests.support.cameras import FLOOR_CAMERA_KEY, get_camera
 
 
 def build_offline_event(contract, occurred_at):
@@ -45,32 +45,32 @@ def test_neighbour_cannot_get_a_personal_camera(neighbour_client, personal_camer
 def test_media_urls_outlast_the_access_token(holder_client, personal_camera, advance_clock):
     advance_clock(hours=1)
 
-    assert find_camera(holder_client, group="personal") == personal_camera
+    assert get_camera(holder_client, group="personal") == personal_camera
 
 
-def test_notification_switch_is_stored(holder_client, floor_camera):
+def test_notification_toggle_is_stored(holder_client, floor_camera):
     holder_client.patch(f"/cameras/{floor_camera['id']}", json={"eventNotificationsEnabled": True})
 
-    assert find_camera(holder_client, group="floor")["eventNotificationsEnabled"]
+    assert get_camera(holder_client, group="floor")["eventNotificationsEnabled"]
 
 
-def test_notification_switch_is_per_user(holder_client, neighbour_client, floor_camera):
+def test_notification_toggle_is_per_user(holder_client, neighbour_client, floor_camera):
     holder_client.patch(f"/cameras/{floor_camera['id']}", json={"eventNotificationsEnabled": True})
 
-    assert not find_camera(neighbour_client, group="floor")["eventNotificationsEnabled"]
+    assert not get_camera(neighbour_client, group="floor")["eventNotificationsEnabled"]
 
 
-def test_notification_switch_is_per_camera(holder_client, floor_camera):
+def test_notification_toggle_is_per_camera(holder_client, floor_camera):
     holder_client.patch(f"/cameras/{floor_camera['id']}", json={"eventNotificationsEnabled": True})
 
-    yard_camera_id = find_camera(holder_client, group="yard")["id"]
+    yard_camera_id = get_camera(holder_client, group="yard")["id"]
     assert not holder_client.get(f"/cameras/{yard_camera_id}").json["eventNotificationsEnabled"]
 
 
 def test_status_webhook_marks_the_camera_offline(holder_client, simulator, contract):
     simulator.set_camera_status(contract.contract_no, FLOOR_CAMERA_KEY, online=False)
 
-    assert not find_camera(holder_client, group="floor")["online"]
+    assert not get_camera(holder_client, group="floor")["online"]
 
 
 def test_status_change_is_announced(holder_client, simulator, contract, socket_events):
@@ -85,10 +85,10 @@ def test_older_status_webhook_is_ignored(holder_client, simulator, contract):
 
     simulator.send_event(OperatorId.OP_A, older_event)
 
-    assert find_camera(holder_client, group="floor")["online"]
+    assert get_camera(holder_client, group="floor")["online"]
 
 
 def test_other_operator_cannot_change_the_status(holder_client, simulator, contract):
     simulator.send_event(OperatorId.OP_B, build_offline_event(contract, get_current_time()))
 
-    assert find_camera(holder_client, group="floor")["online"]
+    assert get_camera(holder_client, group="floor")["online"]

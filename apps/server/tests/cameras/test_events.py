@@ -7,6 +7,7 @@ from kalitka.core.clock import get_current_time
 from kalitka.core.settings import OperatorId
 from kalitka.integrations.operator.events import CameraEventDetected
 from tests.support.cameras import FLOOR_CAMERA_KEY, PERSONAL_CAMERA_KEY, add_seconds
+from tests.support.responses import list_values
 
 
 @pytest.fixture
@@ -18,10 +19,6 @@ def webhook_event(holder_client, contract):
         event_type="person",
         thumbnail=read_visitor_photo(),
     )
-
-
-def list_event_values(client, field, path="/events", **query):
-    return [event[field] for event in client.list_items(path, **query)]
 
 
 def test_pages_merge_all_cameras_newest_first(holder_client, detect_event, past_minute):
@@ -44,7 +41,7 @@ def test_events_are_filtered_by_type(holder_client, detect_event):
     detect_event(event_type="person")
     detect_event(event_type="vehicle")
 
-    assert list_event_values(holder_client, "type", type="person") == ["person"]
+    assert list_values(holder_client, "/events", "type", type="person") == ["person"]
 
 
 @pytest.mark.parametrize("path", ["/cameras/{}/events", "/events?cameraId={}"])
@@ -75,14 +72,14 @@ def test_member_sees_only_events_of_shared_cameras(member_client, member_camera,
     detect_event(FLOOR_CAMERA_KEY)
     detect_event(PERSONAL_CAMERA_KEY)
 
-    assert list_event_values(member_client, "cameraId") == [member_camera["id"]]
+    assert list_values(member_client, "/events", "cameraId") == [member_camera["id"]]
 
 
 def test_neighbour_sees_only_events_of_common_cameras(neighbour_client, floor_camera, detect_event):
     detect_event(FLOOR_CAMERA_KEY)
     detect_event(PERSONAL_CAMERA_KEY)
 
-    assert list_event_values(neighbour_client, "cameraId") == [floor_camera["id"]]
+    assert list_values(neighbour_client, "/events", "cameraId") == [floor_camera["id"]]
 
 
 def test_user_without_cameras_has_no_events(stranger_client, detect_event):
@@ -126,17 +123,17 @@ def test_event_from_the_future_is_dated_on_arrival(holder_client, detect_event):
 def test_thumbnail_is_the_webhook_image(anonymous_client, holder_client, simulator, webhook_event):
     simulator.send_event(OperatorId.OP_A, webhook_event)
 
-    [thumbnail_url] = list_event_values(holder_client, "thumbUrl")
+    [thumbnail_url] = list_values(holder_client, "/events", "thumbUrl")
     assert anonymous_client.get(thumbnail_url).data == webhook_event.thumbnail
 
 
 def test_thumbnail_is_refused_to_a_revoked_member(
-    anonymous_client, member_client, detect_event, revoke_camera_member
+    anonymous_client, member_client, member_camera, detect_event, revoke_member
 ):
     detect_event()
-    [thumbnail_url] = list_event_values(member_client, "thumbUrl")
+    [thumbnail_url] = list_values(member_client, "/events", "thumbUrl")
 
-    revoke_camera_member()
+    revoke_member()
 
     assert anonymous_client.get(thumbnail_url).status_code == 404
 
@@ -147,14 +144,14 @@ def test_event_is_kept_without_thumbnail_while_storage_is_down(
     with disconnect_object_storage():
         detect_event()
 
-    assert list_event_values(holder_client, "thumbUrl") == [None]
+    assert list_values(holder_client, "/events", "thumbUrl") == [None]
 
 
 def test_thumbnail_is_unavailable_while_storage_is_down(
     anonymous_client, holder_client, detect_event, disconnect_object_storage
 ):
     detect_event()
-    [thumbnail_url] = list_event_values(holder_client, "thumbUrl")
+    [thumbnail_url] = list_values(holder_client, "/events", "thumbUrl")
 
     with disconnect_object_storage():
         assert anonymous_client.get(thumbnail_url).status_code == 503

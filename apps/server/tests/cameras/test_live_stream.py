@@ -8,6 +8,7 @@ from dev.ports import LOOPBACK_HOST
 from dev.simulator.media.publishers import publish_footage
 from kalitka.core.database import db
 from tests.support.concurrency import wait_until
+from tests.support.responses import read_error
 
 STREAM_PATH = "living-room"
 
@@ -50,12 +51,10 @@ def test_open_segment_holds_no_database_connection(app, anonymous_client, person
         assert db.engine.pool.checkedout() == 0
 
 
-def test_stream_stops_when_the_member_is_revoked(
-    anonymous_client, member_camera, revoke_camera_member
-):
+def test_stream_stops_when_the_member_is_revoked(anonymous_client, member_camera, revoke_member):
     segment_url = get_segment_url(anonymous_client, member_camera)
 
-    revoke_camera_member()
+    revoke_member()
 
     assert anonymous_client.get(segment_url).status_code == 404
 
@@ -76,7 +75,7 @@ def test_proxy_refuses_other_file_names(anonymous_client, personal_camera, file_
 def test_camera_that_publishes_nothing_is_offline(anonymous_client, floor_camera):
     response = anonymous_client.get(floor_camera["streamUrl"])
 
-    assert (response.status_code, response.json["code"]) == (502, "camera_offline")
+    assert read_error(response) == (502, "camera_offline")
 
 
 def test_camera_reported_as_offline_has_no_stream(

@@ -5,6 +5,7 @@ import pytest
 from kalitka.cameras.time_ranges import ceil_instant
 from kalitka.core.clock import get_current_time
 from tests.support.cameras import add_seconds
+from tests.support.responses import read_error
 
 
 @pytest.fixture
@@ -80,7 +81,7 @@ def test_archive_is_unavailable_while_mediamtx_is_down(
 
     response = holder_client.get(recordings_path)
 
-    assert (response.status_code, response.json["code"]) == (502, "archive_unavailable")
+    assert read_error(response) == (502, "archive_unavailable")
 
 
 def test_neighbour_cannot_list_a_personal_archive(neighbour_client, recordings_path):

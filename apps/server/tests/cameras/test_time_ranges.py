@@ -24,8 +24,8 @@ windows = st.sets(instants, min_size=2, max_size=2).map(lambda pair: TimeRange(*
 
 @st.composite
 def disjoint_ranges(draw):
-    borders = sorted(draw(st.sets(instants, max_size=20)))
-    return [TimeRange(*pair) for pair in zip(borders[::2], borders[1::2], strict=False)]
+    boundaries = sorted(draw(st.sets(instants, max_size=20)))
+    return [TimeRange(*pair) for pair in zip(boundaries[::2], boundaries[1::2], strict=False)]
 
 
 def is_covered(ranges, instant):
@@ -61,7 +61,7 @@ def test_clipped_ranges_are_not_empty(ranges, window):
 
 
 @given(disjoint_ranges())
-def test_shrunk_ranges_have_whole_second_borders(ranges):
+def test_shrunk_ranges_have_whole_second_boundaries(ranges):
     for item in shrink_to_whole_seconds(ranges):
         assert item.start.microsecond == item.end.microsecond == 0
 
@@ -81,8 +81,8 @@ def test_shrinking_loses_at_most_two_seconds_per_range(ranges):
 
 
 @given(disjoint_ranges(), instants)
-def test_concatenation_undoes_a_split_at_any_instant(ranges, border):
-    earlier = clip_ranges(ranges, TimeRange(DAY.start, border))
-    later = clip_ranges(ranges, TimeRange(border, DAY.end))
+def test_concatenation_undoes_a_split_at_any_instant(ranges, boundary):
+    earlier = clip_ranges(ranges, TimeRange(DAY.start, boundary))
+    later = clip_ranges(ranges, TimeRange(boundary, DAY.end))
 
     assert concatenate_ranges(earlier, later) == ranges

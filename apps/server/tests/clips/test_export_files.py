@@ -3,6 +3,7 @@ import pytest
 from kalitka.clips.processing import process_export
 from kalitka.clips.tasks import apply_retention
 from tests.support.cameras import fetch_export, run_export
+from tests.support.responses import read_error
 
 
 def test_ready_export_is_announced(holder_client, queued_export, socket_events):
@@ -31,12 +32,12 @@ def test_range_beyond_the_file_is_refused(anonymous_client, ready_export):
 
 
 def test_file_is_refused_to_a_revoked_member(
-    anonymous_client, member_client, member_camera, record_video, past_minute, revoke_camera_member
+    anonymous_client, member_client, member_camera, record_video, past_minute, revoke_member
 ):
     record_video(past_minute, 5)
     export = run_export(member_client, member_camera, past_minute, 5)
 
-    revoke_camera_member()
+    revoke_member()
 
     assert anonymous_client.get(export["fileUrl"]).status_code == 404
 
@@ -62,7 +63,7 @@ def test_file_url_answers_410_after_24_hours(anonymous_client, ready_export, adv
 
     response = anonymous_client.get(ready_export["fileUrl"])
 
-    assert (response.status_code, response.json["code"]) == (410, "export_expired")
+    assert read_error(response) == (410, "export_expired")
 
 
 def test_file_url_answers_410_after_the_sweep(anonymous_client, ready_export, advance_clock):
@@ -100,7 +101,7 @@ def test_export_leaves_the_list_after_seven_days(holder_client, ready_export, ad
 @pytest.mark.parametrize(
     "path", ["/accounts/{accountId}", "/me"], ids=["unlink", "account deletion"]
 )
-def test_sweep_deletes_the_file_of_a_departed_user(
+def test_sweep_deletes_the_file_of_a_user_without_access(
     s3_bucket, holder_client, address, ready_export, path
 ):
     holder_client.delete(path.format_map(address))

@@ -8,6 +8,7 @@ from kalitka.clips.service import MAX_QUEUED_EXPORT_COUNT, QUEUE_TIMEOUT
 from kalitka.core.clock import get_current_time
 from tests.support.cameras import post_export
 from tests.support.concurrency import run_in_parallel
+from tests.support.responses import read_error
 
 
 @pytest.fixture(autouse=True)
@@ -59,7 +60,7 @@ def test_repeated_request_returns_the_same_export(request_export):
 def test_export_over_the_queue_limit_is_refused(request_export, full_queue):
     response = request_export(duration_seconds=60)
 
-    assert (response.status_code, response.json["code"]) == (409, "export_limit_reached")
+    assert read_error(response) == (409, "export_limit_reached")
 
 
 def test_parallel_requests_cannot_exceed_the_queue_limit(holder_client, request_export):
@@ -97,11 +98,9 @@ def test_export_is_hidden_from_the_rest_of_the_family(
     assert member_client.get(f"/exports/{export['id']}").status_code == 404
 
 
-def test_revoked_member_lists_no_exports(
-    member_client, member_camera, past_minute, revoke_camera_member
-):
+def test_revoked_member_lists_no_exports(member_client, member_camera, past_minute, revoke_member):
     post_export(member_client, member_camera, past_minute, 60)
 
-    revoke_camera_member()
+    revoke_member()
 
     assert member_client.list_items("/exports") == []

@@ -27,7 +27,7 @@ def test_normalize_plate_matches_the_shared_cases(text, expected):
 
 
 @given(plates, st.data())
-def test_every_spelling_normalises_to_the_same_plate(plate, data):
+def test_every_spelling_normalizes_to_the_same_plate(plate, data):
     assert normalize_plate(data.draw(spell_plate(plate))) == plate
 
 
@@ -42,7 +42,7 @@ def test_non_ascii_digit_is_rejected(plate, digit):
 
 
 @given(st.text() | plates.flatmap(spell_plate))
-def test_normalisation_is_idempotent(text):
+def test_normalization_is_idempotent(text):
     plate = normalize_plate(text)
 
     assert plate is None or normalize_plate(plate) == plate

@@ -1,10 +1,11 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from unittest.mock import patch
 
 from dev.simulator.schemas import OperatorMode
 from kalitka.core.settings import OperatorId
 from kalitka.core.task_queue import celery
 from kalitka.credentials.tasks import resend_credentials
+from kalitka.integrations.operator.client import OperatorClient
 from kalitka.integrations.operator.errors import OperatorRejectedError, OperatorReplyError
 from tests.support.access import (
     RESIDENT_PLATE,
@@ -12,9 +13,10 @@ from tests.support.access import (
     create_pass,
     fetch_own_face,
     fetch_pass,
-    list_values,
     revoke_pass,
+    unlink_account,
 )
+from tests.support.responses import list_values
 
 
 def test_pass_is_activating_until_the_operator_recovers(holder_client, address, simulate_outage):
@@ -67,7 +69,7 @@ def test_unlink_during_an_outage_revokes_every_credential(
     holder_client, address, guest_pass, vehicle, face, simulate_outage, simulator
 ):
     with simulate_outage():
-        holder_client.delete(f"/accounts/{address['accountId']}")
+        unlink_account(holder_client, address)
 
     assert simulator.list_credentials() == []
 
@@ -91,20 +93,18 @@ def test_unconfirmed_grant_is_still_revoked_at_the_operator(
 
 
 def test_confirmation_of_a_grant_does_not_confirm_a_concurrent_revocation(
-    holder_client, address, operator_client, simulator, contract
+    holder_client, address, simulator, contract, interleave_actions
 ):
-    put_credential = operator_client.put_credential
-
-    def put_then_delete_vehicle(credential):
-        put_credential(credential)
+    def delete_vehicle_during_outage():
         simulator.set_mode(contract.operator, OperatorMode.DOWN)
-        # Another thread gives these requests their own database session.
-        with ThreadPoolExecutor() as executor:
-            [vehicle] = executor.submit(holder_client.list_items, "/vehicles").result()
-            executor.submit(holder_client.delete, f"/vehicles/{vehicle['id']}").result()
+        [vehicle] = holder_client.list_items("/vehicles")
+        holder_client.delete(f"/vehicles/{vehicle['id']}")
 
-    with patch.object(operator_client, "put_credential", put_then_delete_vehicle):
-        add_vehicle(holder_client, address)
+    interleave_actions(
+        partial(add_vehicle, holder_client, address),
+        delete_vehicle_during_outage,
+        pause_after=(OperatorClient, "put_credential"),
+    )
 
     assert list_values(holder_client, "/vehicles", "syncStatus") == ["revoking"]
 

@@ -9,10 +9,9 @@ from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 import httpx
 import pytest
 
-from dev.ports import LOOPBACK_HOST
+from dev.ports import LOOPBACK_HOST, allocate_port
 from dev.production.proxy import CERTIFICATE_FILE_NAME, run_proxy
 from tests.support.concurrency import wait_until
-from tests.support.network import find_free_port
 
 DISCONNECT_HEADER = "X-Stub-Disconnect"
 
@@ -50,7 +49,7 @@ def media_requests():
 def proxy_client(tmp_path, web_requests, media_requests):
     if not shutil.which("nginx"):
         pytest.skip("not on PATH: nginx")
-    port = find_free_port()
+    port = allocate_port()
     with (
         run_upstream(web_requests) as first_web_port,
         run_upstream(web_requests) as second_web_port,

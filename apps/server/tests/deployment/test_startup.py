@@ -48,7 +48,7 @@ def load_configuration(environment):
 
 
 @pytest.fixture
-def read_refusal(environment, capsys):
+def read_startup_error(environment, capsys):
     def load_invalid_configuration(overrides):
         with pytest.raises(SystemExit):
             load_configuration(environment | overrides)
@@ -65,17 +65,17 @@ def test_random_webhook_secret_is_accepted(environment, byte_count):
 
 
 @pytest.mark.parametrize("variable", SECRET_VARIABLES + KEY_FILE_VARIABLES)
-def test_missing_secret_is_named(read_refusal, variable):
-    assert f"\n{variable}: Field required" in read_refusal({variable: ""})
+def test_missing_secret_is_named(read_startup_error, variable):
+    assert f"\n{variable}: Field required" in read_startup_error({variable: ""})
 
 
 @pytest.mark.parametrize("value", ["changeme", "ab" * 32], ids=["short", "repetitive"])
 @pytest.mark.parametrize("variable", SECRET_VARIABLES)
-def test_weak_secret_is_named_without_its_value(read_refusal, variable, value):
-    refusal = read_refusal({variable: value})
+def test_weak_secret_is_named_without_its_value(read_startup_error, variable, value):
+    error_output = read_startup_error({variable: value})
 
-    assert f"\n{variable}: " in refusal
-    assert value not in refusal
+    assert f"\n{variable}: " in error_output
+    assert value not in error_output
 
 
 @pytest.mark.parametrize(
@@ -88,27 +88,29 @@ def test_weak_secret_is_named_without_its_value(read_refusal, variable, value):
         pytest.param("whsec_" + "ABCD" * 10, id="repetitive_key"),
     ],
 )
-def test_invalid_webhook_secret_is_named(read_refusal, secret):
-    assert "\nOPERATOR_B__WEBHOOK_SECRET: " in read_refusal({"OPERATOR_B__WEBHOOK_SECRET": secret})
+def test_invalid_webhook_secret_is_named(read_startup_error, secret):
+    error_output = read_startup_error({"OPERATOR_B__WEBHOOK_SECRET": secret})
+
+    assert "\nOPERATOR_B__WEBHOOK_SECRET: " in error_output
 
 
-def test_webhook_secret_shared_by_both_operators_is_named(read_refusal, environment):
+def test_webhook_secret_shared_by_both_operators_is_named(read_startup_error, environment):
     overrides = {"OPERATOR_B__WEBHOOK_SECRET": environment["OPERATOR_A__WEBHOOK_SECRET"]}
 
-    assert "OPERATOR_A__WEBHOOK_SECRET" in read_refusal(overrides)
+    assert "OPERATOR_A__WEBHOOK_SECRET" in read_startup_error(overrides)
 
 
-def test_smtp_username_requires_a_password(read_refusal):
-    assert "\nSMS__SMTP_PASSWORD: " in read_refusal({"SMS__SMTP_USERNAME": "kalitka"})
+def test_smtp_username_requires_a_password(read_startup_error):
+    assert "\nSMS__SMTP_PASSWORD: " in read_startup_error({"SMS__SMTP_USERNAME": "kalitka"})
 
 
 @pytest.mark.parametrize("content", ["", "not a key", "{}"])
 @pytest.mark.parametrize("variable", KEY_FILE_VARIABLES)
-def test_malformed_key_file_is_named(read_refusal, tmp_path, variable, content):
+def test_malformed_key_file_is_named(read_startup_error, tmp_path, variable, content):
     key_path = tmp_path / "malformed-key"
     key_path.write_text(content)
 
-    assert f"\n{variable}: " in read_refusal({variable: str(key_path)})
+    assert f"\n{variable}: " in read_startup_error({variable: str(key_path)})
 
 
 @pytest.mark.parametrize(

@@ -2,9 +2,8 @@ import pytest
 from sqlalchemy import make_url
 
 from dev.environment import DATABASE_URL, REDIS_URL
-from dev.ports import LOOPBACK_HOST
+from dev.ports import LOOPBACK_HOST, allocate_port
 from dev.prerequisites import find_postgresql_problem, find_redis_problem
-from tests.support.network import find_free_port
 
 
 def test_running_services_have_no_problem():
@@ -27,7 +26,7 @@ def test_refused_login_is_reported_with_the_createuser_command():
     [(find_postgresql_problem, "postgresql"), (find_redis_problem, "redis")],
 )
 def test_stopped_service_is_reported_without_its_password(find_problem, scheme):
-    problem = find_problem(f"{scheme}://kalitka:hunter2@{LOOPBACK_HOST}:{find_free_port()}/0")
+    problem = find_problem(f"{scheme}://kalitka:hunter2@{LOOPBACK_HOST}:{allocate_port()}/0")
 
     assert "Install and start it" in problem
     assert "hunter2" not in problem

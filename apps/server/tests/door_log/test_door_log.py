@@ -6,7 +6,8 @@ from kalitka.core.clock import get_current_time
 from kalitka.core.settings import OperatorId
 from kalitka.door_log.tasks import apply_retention
 from kalitka.integrations.operator.events import DoorOpened
-from tests.support.access import list_values
+from tests.support.doors import open_door
+from tests.support.responses import list_values
 
 
 def list_fields(client, *fields):
@@ -24,7 +25,7 @@ def face_event(face, simulator, contract):
 
 
 def test_app_opening_is_logged_with_its_door(holder_client, door):
-    holder_client.post(f"/doors/{door['id']}/open")
+    open_door(holder_client, door)
 
     assert list_fields(holder_client, "method", "doorName", "result", "isCurrentUser") == [
         ("app", "Entrance 2", "opened", True)
@@ -60,7 +61,7 @@ def test_code_entry_is_logged_with_its_guest(holder_client, guest_pass, simulato
 def test_failed_command_is_logged_with_its_result(holder_client, door, simulator, contract):
     simulator.set_door_status(contract.contract_no, online=False)
 
-    holder_client.post(f"/doors/{door['id']}/open")
+    open_door(holder_client, door)
 
     assert list_values(holder_client, "/door-log", "result") == ["unreachable"]
 
@@ -68,22 +69,22 @@ def test_failed_command_is_logged_with_its_result(holder_client, door, simulator
 def test_member_sees_only_their_own_openings(
     holder_client, member_client, door, guest_pass, simulator, contract
 ):
-    holder_client.post(f"/doors/{door['id']}/open")
-    member_client.post(f"/doors/{door['id']}/open")
+    open_door(holder_client, door)
+    open_door(member_client, door)
     simulator.enter_code(contract.contract_no, guest_pass["code"])
 
     assert list_values(member_client, "/door-log", "userPhone") == [member_client.phone]
 
 
 def test_neighbour_does_not_see_openings_of_the_shared_door(holder_client, neighbour_client, door):
-    holder_client.post(f"/doors/{door['id']}/open")
+    open_door(holder_client, door)
 
     assert neighbour_client.list_items("/door-log") == []
 
 
 def test_log_pages_newest_first(holder_client, address):
     for door in address["doors"]:
-        holder_client.post(f"/doors/{door['id']}/open")
+        open_door(holder_client, door)
 
     cursor = holder_client.get("/door-log?limit=2").json["nextCursor"]
 
@@ -124,7 +125,7 @@ def test_other_operator_cannot_log_an_entry(holder_client, stranger_client, face
 def test_opening_is_kept_for_ninety_days(
     holder_client, door, advance_clock, elapsed_days, expected_count
 ):
-    holder_client.post(f"/doors/{door['id']}/open")
+    open_door(holder_client, door)
     advance_clock(days=elapsed_days)
 
     apply_retention()

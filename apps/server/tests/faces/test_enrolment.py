@@ -14,8 +14,9 @@ from kalitka.faces.models import FaceProfile
 from kalitka.faces.tasks import fail_overdue_enrolments
 from kalitka.integrations.operator.events import FaceEnrolled
 from kalitka.integrations.operator.schemas import FaceEnrolment
-from tests.support.access import fetch_own_face, post_face, read_created_body, read_error
+from tests.support.access import fetch_own_face, post_face
 from tests.support.concurrency import run_in_parallel
+from tests.support.responses import read_created_body, read_error
 
 
 def fetch_outcome(client):

@@ -1,4 +1,5 @@
-from tests.support.access import fetch_own_face, list_values, read_error
+from tests.support.access import fetch_own_face
+from tests.support.responses import list_values, read_error
 
 
 def test_active_face_has_the_captured_photo(anonymous_client, face):

@@ -1,18 +1,14 @@
 from functools import partial
 from unittest.mock import DEFAULT, patch
 
+from kalitka.family import invitations
 from kalitka.integrations.sms import SmsUnavailableError, send_sms
-from tests.support.access import (
-    INVITED_PHONE,
-    invite_member,
-    list_values,
-    post_invitation,
-    read_error,
-)
-from tests.support.cameras import find_camera
+from tests.support.access import INVITED_PHONE, invite_member, post_invitation
+from tests.support.cameras import get_camera
 from tests.support.concurrency import run_in_parallel
 from tests.support.devices import read_sms_code
 from tests.support.push import register_device
+from tests.support.responses import list_values, read_error
 
 
 def test_unknown_phone_stays_invited(holder_client, address, floor_camera):
@@ -38,14 +34,19 @@ def test_sms_is_resent_after_a_gateway_failure(holder_client, address, simulator
     assert len(simulator.list_sms_texts(INVITED_PHONE)) == 1
 
 
-def test_sign_in_gives_the_address_and_only_the_shared_camera(
-    holder_client, address, floor_camera, sign_in
-):
-    invite_member(holder_client, address, cameras=[floor_camera])
+def test_sign_in_gives_the_address(holder_client, address, sign_in):
+    invite_member(holder_client, address)
 
     invitee_client = sign_in(INVITED_PHONE)
 
     assert list_values(invitee_client, "/addresses", "id") == [address["id"]]
+
+
+def test_sign_in_gives_only_the_shared_camera(holder_client, address, floor_camera, sign_in):
+    invite_member(holder_client, address, cameras=[floor_camera])
+
+    invitee_client = sign_in(INVITED_PHONE)
+
     assert list_values(invitee_client, "/cameras", "id") == [floor_camera["id"]]
 
 
@@ -58,11 +59,18 @@ def test_sign_in_activates_the_invitations_of_every_holder(
     assert list_values(sign_in(INVITED_PHONE), "/addresses", "role") == ["family", "family"]
 
 
-def test_signed_in_user_joins_at_once(holder_client, address, stranger_client, socket_events):
+def test_signed_in_user_joins_at_once(holder_client, address, stranger_client):
+    invite_member(holder_client, address, stranger_client.phone)
+
+    assert list_values(stranger_client, "/addresses", "id") == [address["id"]]
+
+
+def test_joining_refreshes_the_members_addresses(
+    holder_client, address, stranger_client, socket_events
+):
     invite_member(holder_client, address, stranger_client.phone)
 
     assert "addresses" in socket_events.list_changed_resources(stranger_client)
-    assert list_values(stranger_client, "/addresses", "id") == [address["id"]]
 
 
 def test_invitation_concurrent_with_the_first_sign_in_activates(
@@ -74,7 +82,7 @@ def test_invitation_concurrent_with_the_first_sign_in_activates(
     interleave_actions(
         partial(invite_member, holder_client, address),
         partial(anonymous_client.post, "/auth/verify", json=body),
-        pause_after="kalitka.family.invitations.send_invitation",
+        pause_after=(invitations, "send_invitation"),
     )
 
     assert list_values(holder_client, "/family", "state") == ["active"]
@@ -135,7 +143,7 @@ def test_account_has_at_most_ten_members(holder_client, address):
 
 
 def test_neighbours_camera_cannot_be_shared(holder_client, address, neighbour_client):
-    neighbour_camera = find_camera(neighbour_client, group="personal")
+    neighbour_camera = get_camera(neighbour_client, group="personal")
 
     response = post_invitation(holder_client, address, cameras=[neighbour_camera])
 

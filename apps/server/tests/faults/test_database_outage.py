@@ -2,9 +2,9 @@ from contextlib import closing
 
 import pytest
 
-from tests.support.access import read_error
 from tests.support.deployment import wait_until
 from tests.support.remote_devices import AppSocket, RemoteDeviceClient
+from tests.support.responses import read_error
 
 
 @pytest.fixture(scope="module", autouse=True)

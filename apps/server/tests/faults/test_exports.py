@@ -5,7 +5,7 @@ import pytest
 from dev.recordings.timecode import read_frame_times, write_timecode_recording
 from dev.simulator.media.mediamtx import RECORDINGS_DIRECTORY_NAME
 from kalitka.core.task_queue import TaskQueue
-from tests.support.cameras import fetch_export, find_camera, post_export
+from tests.support.cameras import fetch_export, get_camera, post_export
 from tests.support.deployment import wait_until
 
 CLIP_SECONDS = 5
@@ -13,7 +13,7 @@ CLIP_SECONDS = 5
 
 @pytest.fixture
 def request_export(deployment, resident, mediamtx_process, past_minute, tmp_path):
-    camera = find_camera(resident.client, group="personal")
+    camera = get_camera(resident.client, group="personal")
     statement = "SELECT stream_path FROM cameras WHERE id = %s"
     [stream_path] = deployment.run_query(statement, camera["id"])
     archive_directory = tmp_path / RECORDINGS_DIRECTORY_NAME / stream_path

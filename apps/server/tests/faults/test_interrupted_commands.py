@@ -5,8 +5,9 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from dev.simulator.schemas import OperatorMode
-from tests.support.access import read_error
 from tests.support.deployment import wait_until
+from tests.support.doors import open_door
+from tests.support.responses import read_error
 
 IDEMPOTENCY_KEY = "interrupted-tap"
 
@@ -17,7 +18,7 @@ def pending_open(deployment, resident, operator_request_paths):
     client = resident.client.pin_to(deployment.server.web[0])
     deployment.simulator.set_mode(resident.contract.operator, OperatorMode.HANGING)
     with ThreadPoolExecutor() as executor:
-        future = executor.submit(client.open_door, resident.door, IDEMPOTENCY_KEY)
+        future = executor.submit(open_door, client, resident.door, IDEMPOTENCY_KEY)
         wait_until(lambda: any(path.endswith("/open") for path in operator_request_paths))
         yield future
 
@@ -27,7 +28,7 @@ def test_repeat_after_a_web_crash_sends_no_second_command(deployment, resident, 
     killed_web.kill()
     deployment.simulator.set_mode(resident.contract.operator, OperatorMode.NORMAL)
 
-    response = resident.client.pin_to(other_web).open_door(resident.door, IDEMPOTENCY_KEY)
+    response = open_door(resident.client.pin_to(other_web), resident.door, IDEMPOTENCY_KEY)
 
     assert read_error(response) == (502, "door_result_unknown")
     assert len(deployment.list_door_commands(resident)) == 1

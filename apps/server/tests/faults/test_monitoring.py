@@ -6,6 +6,7 @@ from kalitka.core.settings import OperatorId
 from kalitka.core.task_queue import TaskQueue
 from tests.support.access import create_pass
 from tests.support.deployment import list_log_records, read_metric, wait_until
+from tests.support.doors import open_door
 
 
 def test_every_log_line_is_a_json_record(deployment):
@@ -56,10 +57,10 @@ def test_door_opens_are_summed_over_the_processes_of_an_instance(deployment, res
     client = resident.client.pin_to(web)
     initial_count = read_metric(web, "kalitka_door_opens_total", result="opened")
 
-    client.open_door(resident.door)
+    open_door(client, resident.door)
     web.kill_children()
     web.wait_until_ready()
-    client.open_door(resident.door)
+    open_door(client, resident.door)
 
     assert read_metric(web, "kalitka_door_opens_total", result="opened") == initial_count + 2
 

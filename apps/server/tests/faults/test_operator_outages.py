@@ -5,8 +5,10 @@ import pytest
 
 from dev.simulator.schemas import OperatorMode
 from kalitka.core.settings import OperatorId
-from tests.support.access import create_pass, read_error, revoke_pass
+from tests.support.access import create_pass, revoke_pass
 from tests.support.deployment import wait_until
+from tests.support.doors import open_door
+from tests.support.responses import read_error
 
 FAILURE_MODES = [OperatorMode.HANGING, OperatorMode.GARBAGE, OperatorMode.DOWN]
 # Several times the size of the database pool.
@@ -20,11 +22,11 @@ def test_other_operator_opens_doors_while_one_hangs(deployment, resident, operat
     open_path = f"/operators/opA/doors/{resident.contract.door_ids['entrance']}/open"
 
     with ThreadPoolExecutor(BLOCKED_OPEN_COUNT) as executor:
-        open_door = partial(resident.client.pin_to(web).open_door, resident.door)
-        blocked_opens = [executor.submit(open_door) for _ in range(BLOCKED_OPEN_COUNT)]
+        send_open = partial(open_door, resident.client.pin_to(web), resident.door)
+        blocked_opens = [executor.submit(send_open) for _ in range(BLOCKED_OPEN_COUNT)]
         wait_until(lambda: operator_request_paths.count(open_path) == BLOCKED_OPEN_COUNT)
 
-        response = other_resident.client.pin_to(web).open_door(other_resident.door)
+        response = open_door(other_resident.client.pin_to(web), other_resident.door)
 
         assert response.status_code == 200
         assert not any(future.done() for future in blocked_opens)

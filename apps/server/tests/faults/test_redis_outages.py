@@ -6,12 +6,13 @@ import pytest
 from dev.push_stubs import StubResponse
 from kalitka.auth.challenges import MAX_FAILED_ATTEMPT_COUNT
 from kalitka.auth.routes import CODE_LIMIT_PER_CLIENT_ADDRESS
-from tests.support.access import create_pass, read_error, revoke_pass
-from tests.support.cameras import find_camera
+from tests.support.access import create_pass, revoke_pass
+from tests.support.cameras import get_camera
 from tests.support.concurrency import run_in_parallel
 from tests.support.deployment import generate_phone, list_log_records, wait_until
 from tests.support.devices import read_sms_code
 from tests.support.remote_devices import RemoteDeviceClient
+from tests.support.responses import read_error
 
 
 @pytest.fixture
@@ -51,7 +52,7 @@ def test_revocation_reaches_the_operator(deployment, resident, stop_redis):
 
 
 def test_camera_snapshot_is_served_without_its_cache(resident, stop_redis):
-    camera = find_camera(resident.client, group="personal")
+    camera = get_camera(resident.client, group="personal")
     stop_redis()
 
     assert resident.client.get(camera["snapshotUrl"]).status_code == 200

@@ -134,11 +134,11 @@ def test_unexpected_error_is_an_html_page(guest_pass, get_page):
 @pytest.mark.parametrize(
     ("query", "accept_language", "expected_text"),
     [
-        ("", "", "Код двери"),
-        ("", "de", "Код двери"),
-        ("", "ru-RU,en;q=0.5", "Код двери"),
+        ("", "", "Код домофона"),
+        ("", "de", "Код домофона"),
+        ("", "ru-RU,en;q=0.5", "Код домофона"),
         ("", "en-GB", "Door code"),
-        ("?lang=ru", "en-GB", "Код двери"),
+        ("?lang=ru", "en-GB", "Код домофона"),
         ("?lang=xx", "en-GB", "Door code"),
     ],
 )
@@ -156,12 +156,16 @@ def test_languages_have_the_same_texts():
     assert RUSSIAN_TEXTS.keys() == ENGLISH_TEXTS.keys()
 
 
-def test_link_is_not_cached_indexed_or_sent_as_a_referrer(guest_pass, get_page):
-    headers = get_page(guest_pass).headers
-
-    assert headers["Cache-Control"] == "no-store"
-    assert headers["X-Robots-Tag"] == "noindex, nofollow"
-    assert headers["Referrer-Policy"] == "no-referrer"
+@pytest.mark.parametrize(
+    ("header", "expected_value"),
+    [
+        ("Cache-Control", "no-store"),
+        ("X-Robots-Tag", "noindex, nofollow"),
+        ("Referrer-Policy", "no-referrer"),
+    ],
+)
+def test_header_keeps_the_link_private(guest_pass, get_page, header, expected_value):
+    assert get_page(guest_pass).headers[header] == expected_value
 
 
 def test_page_loads_no_other_resource(guest_pass, get_page):

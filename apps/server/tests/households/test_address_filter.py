@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.doors import open_door
+
 pytestmark = pytest.mark.parametrize(
     "path", ["/barrier-log", "/door-log", "/faces", "/family", "/vehicles"]
 )
@@ -7,7 +9,7 @@ pytestmark = pytest.mark.parametrize(
 
 @pytest.fixture
 def first_address_item(holder_client, member, vehicle, door, simulator, contract, path):
-    holder_client.post(f"/doors/{door['id']}/open")
+    open_door(holder_client, door)
     simulator.scan_plate(contract.contract_no, vehicle["plate"])
     [item] = holder_client.list_items(path)
     return item

@@ -6,9 +6,11 @@ import pytest
 from kalitka.core.clock import get_current_time
 from kalitka.core.settings import OperatorId
 from kalitka.households.tasks import apply_contract_changes
+from kalitka.integrations.operator.client import OperatorClient
 from kalitka.integrations.operator.events import ContractChanged
-from tests.support.access import RESIDENT_PLATE, create_pass, list_values
+from tests.support.access import RESIDENT_PLATE, create_pass
 from tests.support.cameras import PERSONAL_CAMERA_KEY
+from tests.support.responses import list_values
 
 
 @pytest.fixture
@@ -39,12 +41,17 @@ def list_door_names(client):
     return [door["name"] for door in client.list_items("/addresses")[0]["doors"]]
 
 
+def test_new_door_is_listed(holder_client, change_equipment):
+    change_equipment(doors={"back": "Back door"})
+
+    assert "Back door" in list_door_names(holder_client)
+
+
 def test_new_door_is_announced_without_a_cache_purge(
     holder_client, change_equipment, socket_events
 ):
     change_equipment(doors={"back": "Back door"})
 
-    assert "Back door" in list_door_names(holder_client)
     assert "addresses" in socket_events.list_changed_resources(holder_client)
     assert socket_events.list_payloads(holder_client, "access.revoked") == []
 
@@ -177,18 +184,13 @@ def test_contract_that_cannot_be_applied_does_not_block_the_next(
 
 
 def test_stale_contract_does_not_overwrite_a_newer_one(
-    holder_client, change_equipment, operator_client
+    holder_client, change_equipment, interleave_actions
 ):
-    get_contract = operator_client.get_contract
-
-    def get_contract_then_remove_gate(contract_no):
-        stale_contract = get_contract(contract_no)
-        with patch.object(operator_client, "get_contract", get_contract):
-            change_equipment(doors={"gate": None})
-        return stale_contract
-
-    with patch.object(operator_client, "get_contract", get_contract_then_remove_gate):
-        change_equipment()
+    interleave_actions(
+        change_equipment,
+        partial(change_equipment, doors={"gate": None}),
+        pause_after=(OperatorClient, "get_contract"),
+    )
 
     assert list_door_names(holder_client) == ["Entrance 2", "Barrier"]
 

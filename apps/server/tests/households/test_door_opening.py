@@ -1,10 +1,7 @@
 import pytest
 
-from tests.support.access import list_values
-
-
-def open_door(client, door):
-    return client.post(f"/doors/{door['id']}/open")
+from tests.support.doors import open_door
+from tests.support.responses import list_values
 
 
 def fetch_call_state(client, call):

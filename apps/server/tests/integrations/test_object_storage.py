@@ -2,6 +2,7 @@ import socket
 
 import pytest
 
+from dev.ports import LOOPBACK_HOST
 from kalitka.integrations.object_storage import (
     DELETE_BATCH_SIZE,
     ObjectNotFoundError,
@@ -42,8 +43,8 @@ def test_delete_objects_accepts_more_keys_than_one_request_holds(storage, s3_buc
 
 
 def test_unresponsive_storage_times_out(s3_settings):
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        endpoint_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
+        endpoint_url = f"http://{LOOPBACK_HOST}:{listener.getsockname()[1]}"
         storage = ObjectStorage(s3_settings.model_copy(update={"endpoint_url": endpoint_url}))
 
         with pytest.raises(ObjectStorageError):

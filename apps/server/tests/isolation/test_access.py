@@ -6,7 +6,7 @@ import pytest
 
 from tests.support.access_table import API_ENDPOINTS, ENDPOINTS
 from tests.support.actors import OTHER_USERS, PUBLIC, Actor
-from tests.support.endpoints import OPENAPI_OPERATIONS, find_operation_id, find_view_name
+from tests.support.endpoints import OPENAPI_OPERATIONS, get_operation_id, get_view_name
 from tests.support.storage import dump_database, list_changed_tables
 
 HOLDER_VALUE_NAMES = {
@@ -78,13 +78,13 @@ def list_household_rows(dump, household, ignored_phone):
 
 
 def test_every_operation_has_a_row(app, household):
-    operation_ids = {find_operation_id(app, household, endpoint) for endpoint in API_ENDPOINTS}
+    operation_ids = {get_operation_id(app, household, endpoint) for endpoint in API_ENDPOINTS}
 
     assert operation_ids == set(OPENAPI_OPERATIONS)
 
 
 def test_every_route_has_a_row(app, household):
-    view_names = {find_view_name(app, household, endpoint) for endpoint in ENDPOINTS}
+    view_names = {get_view_name(app, household, endpoint) for endpoint in ENDPOINTS}
 
     assert view_names == set(app.view_functions)
 

@@ -1,14 +1,13 @@
-from pathlib import Path
-
 from sqlalchemy import insert
 
+from dev.environment import REPOSITORY_DIRECTORY
 from kalitka.auth.models import DeviceSession
 from kalitka.core.database import Model
 from kalitka.core.task_queue import celery
 from tests.support.actors import Actor
 from tests.support.storage import dump_database, execute_statement
 
-SECURITY_PAGE_PATH = Path(__file__).parents[4] / "docs" / "security.md"
+SECURITY_PAGE_PATH = REPOSITORY_DIRECTORY / "docs" / "security.md"
 EQUIPMENT_TABLES = {"doors", "cameras"}
 # Each of these has a bounded number of rows for a user or a household.
 CURRENT_STATE_TABLES = EQUIPMENT_TABLES | {

@@ -113,12 +113,19 @@ def test_rejected_android_token_is_deleted_for_calls_too(
     assert not any(recipient_client.get("/device-token").json.values())
 
 
-def test_refused_push_is_dropped_and_keeps_its_token(recipient_client, commit_alert, push_sender):
+def test_refused_push_is_not_retried(commit_alert, push_sender):
     push_sender.queued_errors.append(PushError("403"))
 
     commit_alert()
 
     assert push_sender.pushes == []
+
+
+def test_refused_push_keeps_its_token(recipient_client, commit_alert, push_sender):
+    push_sender.queued_errors.append(PushError("403"))
+
+    commit_alert()
+
     assert recipient_client.get("/device-token").json["hasPushToken"] is True
 
 

@@ -7,8 +7,9 @@ from unittest.mock import patch
 import pytest
 
 from kalitka.core.settings import OperatorId
-from tests.support.access import GUEST_PLATE, create_pass, post_pass, read_error, revoke_pass
+from tests.support.access import GUEST_PLATE, create_pass, post_pass, revoke_pass
 from tests.support.concurrency import run_in_parallel
+from tests.support.responses import read_error
 
 
 @pytest.fixture
@@ -97,10 +98,9 @@ def test_pass_for_a_missing_barrier_grants_nothing(holder_client, address, simul
 def test_door_pass_needs_a_door(holder_client, address, simulator, contract):
     simulator.change_equipment(contract.contract_no, doors={"entrance": None, "gate": None})
 
-    assert read_error(post_pass(holder_client, address, type="door")) == (
-        409,
-        "address_has_no_door",
-    )
+    response = post_pass(holder_client, address, type="door")
+
+    assert read_error(response) == (409, "address_has_no_door")
 
 
 def test_parallel_requests_create_at_most_twenty_passes(holder_client, address):

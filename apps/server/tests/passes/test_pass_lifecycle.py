@@ -3,7 +3,8 @@ from datetime import timedelta
 import pytest
 
 from kalitka.passes.tasks import expire_passes
-from tests.support.access import GUEST_PLATE, create_pass, fetch_pass, list_values, revoke_pass
+from tests.support.access import GUEST_PLATE, create_pass, fetch_pass, revoke_pass
+from tests.support.responses import list_values
 
 
 @pytest.fixture

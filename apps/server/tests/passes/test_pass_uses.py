@@ -24,7 +24,7 @@ def test_uses_merge_doors_and_the_barrier_newest_first(pass_uses):
     ]
 
 
-def test_pass_summarises_its_uses(holder_client, guest_pass, pass_uses):
+def test_pass_summarizes_its_uses(holder_client, guest_pass, pass_uses):
     used_pass = fetch_pass(holder_client, guest_pass)
 
     assert (used_pass["useCount"], used_pass["lastUsedAt"]) == (4, pass_uses[0]["at"])

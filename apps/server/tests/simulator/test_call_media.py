@@ -4,6 +4,7 @@ from contextlib import closing
 import pytest
 from aiortc import AudioStreamTrack, RTCConfiguration, RTCPeerConnection, RTCSessionDescription
 
+from dev.ports import allocate_port
 from dev.simulator.errors import SimulatorError
 from dev.simulator.media.panel_audio import (
     PANEL_TONE_HZ,
@@ -16,7 +17,6 @@ from dev.simulator.media.whep import WhepRelay
 from dev.simulator.settings import MediaMtxPorts
 from kalitka.integrations.operator.schemas import OperatorErrorCode
 from tests.support.concurrency import wait_until
-from tests.support.network import find_free_port
 
 PHONE_TONE_HZ = 880
 SETTLED_FRAME_COUNT = 25
@@ -69,7 +69,7 @@ def test_malformed_audio_offer_is_an_invalid_request(panel_audio):
 
 
 def test_video_is_unreachable_without_mediamtx():
-    relay = WhepRelay(MediaMtxPorts(webrtc=find_free_port()))
+    relay = WhepRelay(MediaMtxPorts(webrtc=allocate_port()))
 
     with closing(relay), pytest.raises(SimulatorError) as raised:
         relay.connect_peer("v=0")

@@ -1,22 +1,14 @@
-"""Requests that grant access. A `post_` function returns the response; the others its body."""
+"""Requests that change access. A `post_` function returns the response; the others its body."""
 
 from datetime import timedelta
 from uuid import uuid4
 
 from kalitka.core.clock import get_current_time
+from tests.support.responses import read_created_body
 
 GUEST_PLATE = "А123ВС77"
 RESIDENT_PLATE = "К456ЕН799"
 INVITED_PHONE = "+79120000010"
-
-
-def read_created_body(response):
-    assert response.status_code == 201, response.json
-    return response.json
-
-
-def read_error(response):
-    return response.status_code, response.json["code"]
 
 
 def post_pass(client, address, *, starts_in=timedelta(), duration=timedelta(hours=2), **overrides):
@@ -80,5 +72,5 @@ def invite_member(client, address, phone=INVITED_PHONE, cameras=()):
     return read_created_body(post_invitation(client, address, phone, cameras))
 
 
-def list_values(client, path, field, **query):
-    return [item[field] for item in client.list_items(path, **query)]
+def unlink_account(client, address):
+    assert client.delete(f"/accounts/{address['accountId']}").status_code == 204

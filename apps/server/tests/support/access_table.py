@@ -18,7 +18,7 @@ from tests.support.sdp import AUDIO_OFFER, VIDEO_OFFER
 
 SIGN_IN = {"phone": "{holder_phone}", "code": "{sign_in_code}"}
 CONTRACT = {"operator": "opA", "contractNo": "{unlinked_contract_no}"}
-CAMERA_SWITCH = {"eventNotificationsEnabled": True}
+CAMERA_UPDATE = {"eventNotificationsEnabled": True}
 EXPORT = {"cameraId": "{camera_id}", "from": "{range_start}", "to": "{range_end}"}
 INVITATION = {"accountId": "{account_id}", "phone": INVITED_PHONE, "cameraIds": []}
 FACE = {"addressId": "{second_address_id}", "doorId": "{door_id}", "consent": True}
@@ -71,8 +71,8 @@ API_ENDPOINTS = [
     Endpoint("GET", "/cameras?addressId={address_id}", HOUSEHOLD),
     Endpoint("GET", "/cameras/{floor_camera_id}", BUILDING),
     Endpoint("GET", "/cameras/{camera_id}", PRIVATE),
-    Endpoint("PATCH", "/cameras/{floor_camera_id}", BUILDING, CAMERA_SWITCH),
-    Endpoint("PATCH", "/cameras/{camera_id}", PRIVATE, CAMERA_SWITCH),
+    Endpoint("PATCH", "/cameras/{floor_camera_id}", BUILDING, CAMERA_UPDATE),
+    Endpoint("PATCH", "/cameras/{camera_id}", PRIVATE, CAMERA_UPDATE),
     Endpoint("GET", "/cameras/{camera_id}/recordings", PRIVATE),
     Endpoint("GET", "/cameras/{floor_camera_id}/events", BUILDING),
     Endpoint("GET", "/cameras/{camera_id}/events", PRIVATE),

@@ -1,11 +1,13 @@
 from datetime import timedelta
 
+from tests.support.responses import read_created_body
+
 # The simulator's keys of the `personal_camera` and `floor_camera` fixtures.
 PERSONAL_CAMERA_KEY = "living-room"
 FLOOR_CAMERA_KEY = "floor"
 
 
-def find_camera(client, group):
+def get_camera(client, group):
     return next(camera for camera in client.list_items("/cameras") if camera["group"] == group)
 
 
@@ -31,5 +33,4 @@ def fetch_export(client, export):
 def run_export(client, camera, start, duration_seconds):
     """Request an export and return it as it is once its inline task has run."""
     response = post_export(client, camera, start, duration_seconds)
-    assert response.status_code == 201, response.json
-    return fetch_export(client, response.json)
+    return fetch_export(client, read_created_body(response))

@@ -1,7 +1,8 @@
 import json
-from pathlib import Path
 
-CASE_DIRECTORY = Path(__file__).parents[4] / "test-cases"
+from dev.environment import REPOSITORY_DIRECTORY
+
+CASE_DIRECTORY = REPOSITORY_DIRECTORY / "test-cases"
 
 
 def load_cases(name):

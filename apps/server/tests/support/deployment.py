@@ -16,8 +16,9 @@ from dev.simulator.control_client import SimulatorControlClient
 from dev.simulator.schemas import OperatorMode
 from dev.simulator.state import ContractRecord
 from kalitka.core.settings import OperatorId
-from tests.fixtures.calls import StartedCall
 from tests.support import concurrency
+from tests.support.calls import StartedCall
+from tests.support.doors import get_entrance, open_door
 from tests.support.remote_devices import RemoteDeviceClient, sign_in_remote_device
 
 # A Celery worker may wait 30 s before it reconnects, and a periodic task as long for its next run.
@@ -38,10 +39,10 @@ class Resident:
 
     @property
     def door(self):
-        return next(door for door in self.address["doors"] if door["kind"] == "entrance")
+        return get_entrance(self.address)
 
     def open_door(self, idempotency_key=None):
-        return self.client.open_door(self.door, idempotency_key)
+        return open_door(self.client, self.door, idempotency_key)
 
 
 @dataclass(frozen=True)

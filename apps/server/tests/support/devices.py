@@ -3,6 +3,7 @@ import re
 from flask.testing import FlaskClient
 
 from kalitka.authorization.caller import authenticate_token, issue_access_token
+from tests.support.responses import read_created_body
 
 
 class DeviceActions:
@@ -16,8 +17,7 @@ class DeviceActions:
     def link_contract(self, contract):
         """Link the simulator's contract and return its first address."""
         response = self.post("/accounts/link", json=build_link_body(contract))
-        assert response.status_code == 201, response.json
-        return response.json["addresses"][0]
+        return read_created_body(response)["addresses"][0]
 
 
 class DeviceClient(DeviceActions, FlaskClient):
@@ -39,10 +39,10 @@ class DeviceClient(DeviceActions, FlaskClient):
         return super().open(*args, **kwargs)
 
 
-def sign_in_device(app, simulator, phone, language="en"):
+def sign_in_device(app, simulator, phone):
     client = app.test_client(use_cookies=False)
     client.post("/auth/code", json={"phone": phone})
-    body = {"phone": phone, "code": read_sms_code(simulator, phone), "language": language}
+    body = {"phone": phone, "code": read_sms_code(simulator, phone), "language": "en"}
     return DeviceClient(app, client.post("/auth/verify", json=body).json)
 
 

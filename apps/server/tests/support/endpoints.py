@@ -85,13 +85,13 @@ def match_route(app, household, endpoint):
     return app.url_map.bind("").match(path, endpoint.method)
 
 
-def find_view_name(app, household, endpoint):
+def get_view_name(app, household, endpoint):
     view_name, _path_ids = match_route(app, household, endpoint)
     return view_name
 
 
-def find_operation_id(app, household, endpoint):
-    return to_camel(find_view_name(app, household, endpoint).rpartition(".")[2])
+def get_operation_id(app, household, endpoint):
+    return to_camel(get_view_name(app, household, endpoint).rpartition(".")[2])
 
 
 def fill_fields(fields, values):

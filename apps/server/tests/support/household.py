@@ -10,8 +10,9 @@ from kalitka.clips.processing import process_export
 from kalitka.core.clock import get_current_time
 from tests.support import access
 from tests.support.actors import Actor
-from tests.support.cameras import FLOOR_CAMERA_KEY, PERSONAL_CAMERA_KEY, find_camera, post_export
+from tests.support.cameras import FLOOR_CAMERA_KEY, PERSONAL_CAMERA_KEY, get_camera, post_export
 from tests.support.devices import read_sms_code, sign_in_device
+from tests.support.doors import get_entrance, open_door
 from tests.support.push import register_device
 from tests.support.storage import execute_statement
 
@@ -54,7 +55,7 @@ def create_household(app, simulator):
 
 
 def add_family(holder, address):
-    personal_camera, floor_camera = find_camera(holder, "personal"), find_camera(holder, "floor")
+    personal_camera, floor_camera = get_camera(holder, "personal"), get_camera(holder, "floor")
     member = access.invite_member(holder, address, PHONES[Actor.MEMBER], [floor_camera])
     revoked_member = access.invite_member(
         holder, address, PHONES[Actor.REVOKED_MEMBER], [floor_camera, personal_camera]
@@ -70,7 +71,7 @@ def add_family(holder, address):
 
 def add_credentials(clients, simulator, contract, address):
     holder = clients[Actor.HOLDER]
-    door = next(door for door in address["doors"] if door["kind"] == "entrance")
+    door = get_entrance(address)
     faces = {}
     for actor in (Actor.HOLDER, Actor.MEMBER):
         faces[actor] = access.read_created_body(access.post_face(clients[actor], door))
@@ -81,7 +82,7 @@ def add_credentials(clients, simulator, contract, address):
     assert simulator.scan_plate(contract.contract_no, vehicle["plate"])
     return {
         "door_id": door["id"],
-        "opening_id": holder.post(f"/doors/{door['id']}/open").json["id"],
+        "opening_id": open_door(holder, door).json["id"],
         "face_id": faces[Actor.HOLDER]["id"],
         "member_face_id": faces[Actor.MEMBER]["id"],
         "pass_id": guest_pass["id"],
@@ -114,7 +115,7 @@ def add_recordings(app, holder, simulator, contract):
     personal_event, floor_event = holder.list_items("/events")
     start = get_current_time().replace(second=0, microsecond=0) - timedelta(hours=2)
     with patch.object(process_export, "apply_async"):
-        response = post_export(holder, find_camera(holder, "personal"), start, 60)
+        response = post_export(holder, get_camera(holder, "personal"), start, 60)
     export = access.read_created_body(response)
     execute_statement(app, update(ClipExport).values(state=ExportState.READY))
     return {

@@ -41,10 +41,6 @@ class RemoteDeviceClient(DeviceActions):
         """Return the same session, connected to one web instance instead of the proxy."""
         return replace(self, base_url=web_service.url)
 
-    def open_door(self, door, idempotency_key=None):
-        headers = {"Idempotency-Key": idempotency_key} if idempotency_key else None
-        return self.post(f"/doors/{door['id']}/open", headers=headers)
-
 
 def sign_in_remote_device(base_url, simulator, phone):
     client = RemoteDeviceClient(base_url)

@@ -1,7 +1,8 @@
 from functools import partial
 
-from tests.support.access import RESIDENT_PLATE, add_vehicle, list_values, post_vehicle, read_error
+from tests.support.access import RESIDENT_PLATE, add_vehicle, post_vehicle
 from tests.support.concurrency import run_in_parallel
+from tests.support.responses import list_values, read_error
 
 
 def test_plate_is_stored_in_cyrillic_with_its_label(holder_client, address):

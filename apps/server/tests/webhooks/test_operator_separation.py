@@ -46,7 +46,7 @@ def test_event_with_colliding_ids_does_not_reach_the_other_operators_household(
     assert socket_events.list_changed_resources(household.clients[Actor.HOLDER]) == []
 
 
-def test_operator_cannot_use_up_the_others_webhook_id(app, anonymous_client, household):
+def test_operator_cannot_consume_the_others_webhook_id(app, anonymous_client, household):
     event = build_event(household, DoorStatusChanged)
     post_webhook(anonymous_client, sign_event(event, OperatorId.OP_B, webhook_id="same"))
 

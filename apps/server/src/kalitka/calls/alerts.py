@@ -3,9 +3,7 @@ from uuid import UUID
 
 from kalitka.auth.models import DeviceSession
 from kalitka.calls.models import CallRecord
-from kalitka.calls.session_calls import (
-    list_session_calls,
-)
+from kalitka.calls.session_calls import list_session_calls
 from kalitka.core.localization import Language, LocalizedText
 from kalitka.notifications.alerts import Alert, AlertChannel, AlertType, send_alert
 
@@ -17,9 +15,7 @@ def send_missed_call_alerts(call_id: UUID, user_ids: Sequence[UUID]) -> None:
     session_calls = list_session_calls(
         CallRecord.id == call_id, DeviceSession.user_id.in_(user_ids)
     )
-    session_calls_by_user_id = {
-        session_call.session.user_id: session_call for session_call in session_calls
-    }
+    session_calls_by_user_id = {item.session.user_id: item for item in session_calls}
     for user_id, session_call in session_calls_by_user_id.items():
         alert = Alert(
             type=AlertType.MISSED_CALL,

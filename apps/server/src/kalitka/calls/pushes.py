@@ -12,7 +12,7 @@ from kalitka.calls.session_calls import (
     select_session_calls,
 )
 from kalitka.core.clock import get_current_time
-from kalitka.core.task_queue import TaskQueue, celery, publish_task
+from kalitka.core.task_queue import TaskQueue, celery, publish_task, route_to_queue
 from kalitka.integrations.push.sender import CallMessage, SilentMessage
 from kalitka.notifications.delivery import deliver_push
 
@@ -30,16 +30,16 @@ SELECT_SESSION_IF_RINGING = SELECT_RINGING_SESSIONS.where(
 )
 
 
-@celery.task(queue=TaskQueue.CALLS)
+@route_to_queue(TaskQueue.CALLS)
+@celery.task
 def dispatch_call_pushes(call_id: UUID) -> None:
     """Start one task for each phone, so that a slow or retried push delays no other."""
     for session_call in fetch_session_calls(SELECT_RINGING_SESSIONS, call_id=call_id):
         publish_task(push_incoming_call, call_id, session_call.session.id)
 
 
-@celery.task(
-    queue=TaskQueue.CALLS, default_retry_delay=RETRY_DELAY_SECONDS, max_retries=MAX_RING_RETRY_COUNT
-)
+@route_to_queue(TaskQueue.CALLS)
+@celery.task(default_retry_delay=RETRY_DELAY_SECONDS, max_retries=MAX_RING_RETRY_COUNT)
 def push_incoming_call(call_id: UUID, session_id: UUID) -> None:
     """Every attempt checks that the call still rings for this phone."""
     for session_call in fetch_session_calls(
@@ -54,10 +54,7 @@ def push_incoming_call(call_id: UUID, session_id: UUID) -> None:
         deliver_push(session_id, message)
 
 
-@celery.task(
-    queue=TaskQueue.CALLS,
-    default_retry_delay=RETRY_DELAY_SECONDS,
-    max_retries=MAX_CALL_ENDED_RETRY_COUNT,
-)
+@route_to_queue(TaskQueue.CALLS)
+@celery.task(default_retry_delay=RETRY_DELAY_SECONDS, max_retries=MAX_CALL_ENDED_RETRY_COUNT)
 def push_call_ended(call_id: UUID, session_id: UUID) -> None:
     deliver_push(session_id, SilentMessage(data={"type": "call_ended", "callId": str(call_id)}))

@@ -24,16 +24,11 @@ SELECT_DOOR_CAMERAS = (
 
 def serialize_calls(session_calls: Sequence[SessionCall]) -> list[schemas.Call]:
     # Only ended calls link to the archive, which keeps the camera query off the ring path.
-    user_ids = {
-        session_call.session.user_id for session_call in session_calls if session_call.call.ended_at
-    }
+    user_ids = {item.session.user_id for item in session_calls if item.call.ended_at}
     cameras_by_user_id = {user_id: _list_door_cameras(user_id) for user_id in user_ids}
     return [
-        _build_schema(
-            session_call,
-            cameras_by_user_id[session_call.session.user_id] if session_call.call.ended_at else [],
-        )
-        for session_call in session_calls
+        _build_schema(item, cameras_by_user_id[item.session.user_id] if item.call.ended_at else [])
+        for item in session_calls
     ]
 
 

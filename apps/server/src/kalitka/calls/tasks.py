@@ -7,10 +7,12 @@ from kalitka.core.task_queue import (
     TaskQueue,
     define_periodic_operator_task,
     define_periodic_task,
+    route_to_queue,
 )
 
 
-@define_periodic_task(timedelta(seconds=1), queue=TaskQueue.CALLS)
+@route_to_queue(TaskQueue.CALLS)
+@define_periodic_task(timedelta(seconds=1))
 def end_expired_calls() -> None:
     transitions.end_expired_calls()
     commit_transaction()
@@ -21,12 +23,14 @@ def resend_panel_commands(operator: str) -> None:
     panel_commands.resend_commands(OperatorId(operator))
 
 
-@define_periodic_task(timedelta(seconds=30), queue=TaskQueue.EXPORTS)
+@route_to_queue(TaskQueue.EXPORTS)
+@define_periodic_task(timedelta(seconds=30))
 def upload_pending_snapshots() -> None:
     snapshots.upload_pending_snapshots()
 
 
-@define_periodic_task(timedelta(minutes=5), queue=TaskQueue.EXPORTS)
+@route_to_queue(TaskQueue.EXPORTS)
+@define_periodic_task(timedelta(minutes=5))
 def apply_retention() -> None:
     retention.delete_old_calls()
-    snapshots.delete_orphaned_snapshots()
+    retention.delete_orphaned_snapshots()

@@ -5,9 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, func, select, true, union
 
-from kalitka.authorization.access import (
-    CameraAccess,
-)
+from kalitka.authorization.access import CameraAccess
 from kalitka.cameras import schemas
 from kalitka.cameras.events import build_visibility_filter
 from kalitka.cameras.models import CameraEvent

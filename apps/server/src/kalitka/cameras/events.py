@@ -3,12 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    and_,
-    select,
-    true,
-)
+from sqlalchemy import ColumnElement, and_, select, true
 
 from kalitka.authorization.access import (
     CameraAccess,

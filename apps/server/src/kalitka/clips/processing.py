@@ -16,7 +16,7 @@ from kalitka.clips.models import ClipExport, ExportFailureReason, ExportState
 from kalitka.clips.rendering import NoRecordingError, render_clip
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db
-from kalitka.core.task_queue import TaskQueue, celery, enqueue_task
+from kalitka.core.task_queue import TaskQueue, celery, enqueue_task, route_to_queue
 from kalitka.integrations.clients import get_mediamtx_client, get_object_storage
 from kalitka.integrations.mediamtx import MediaMtxError
 from kalitka.realtime.events import Resource, announce_change
@@ -47,11 +47,8 @@ def requeue_unclaimed_exports() -> None:
     commit_transaction()
 
 
-@celery.task(
-    queue=TaskQueue.EXPORTS,
-    soft_time_limit=SOFT_TIME_LIMIT.seconds,
-    time_limit=HARD_TIME_LIMIT.seconds,
-)
+@route_to_queue(TaskQueue.EXPORTS)
+@celery.task(soft_time_limit=SOFT_TIME_LIMIT.seconds, time_limit=HARD_TIME_LIMIT.seconds)
 def process_export(export_id: UUID) -> None:
     """Process the export unless it is finished or leased, so duplicate messages are harmless."""
     export = db.session.scalar(

@@ -11,10 +11,7 @@ from kalitka.clips import schemas
 from kalitka.clips.errors import ExportLimitError
 from kalitka.clips.models import ClipExport, ExportState
 from kalitka.clips.processing import build_queued_filter, process_export
-from kalitka.clips.queries import (
-    select_exports,
-    serialize_export,
-)
+from kalitka.clips.queries import select_exports, serialize_export
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import commit_transaction, db
 from kalitka.core.errors import InvalidInputError

@@ -1,10 +1,7 @@
 from datetime import timedelta
 
 from kalitka.clips import processing, retention
-from kalitka.core.task_queue import (
-    TaskQueue,
-    define_periodic_task,
-)
+from kalitka.core.task_queue import TaskQueue, define_periodic_task, route_to_queue
 
 
 @define_periodic_task(timedelta(seconds=30))
@@ -12,7 +9,8 @@ def requeue_unclaimed_exports() -> None:
     processing.requeue_unclaimed_exports()
 
 
-@define_periodic_task(timedelta(minutes=1), queue=TaskQueue.EXPORTS)
+@route_to_queue(TaskQueue.EXPORTS)
+@define_periodic_task(timedelta(minutes=1))
 def apply_retention() -> None:
     retention.close_overdue_exports()
     retention.delete_discarded_exports()

@@ -3,12 +3,16 @@ import logging
 import structlog
 from structlog.typing import Processor
 
-# Without a level, the Socket.IO loggers also add plain-text handlers of their own.
 VERBOSE_LOGGER_NAMES = (
-    "socketio.server",
-    "engineio.server",
     "celery.beat",
     "celery.worker.strategy",
+    # Without a level, these two also add plain-text handlers of their own.
+    "engineio.server",
+    "socketio.server",
+    # It logs each exceeded key at INFO level, and a key may be a phone number.
+    "flask-limiter",
+    # It logs each URL at INFO level, and an APNs URL contains the device token.
+    "httpx",
 )
 
 
@@ -39,7 +43,3 @@ def configure_log_output(renderer: Processor, level: int = logging.INFO) -> None
     logging.captureWarnings(True)
     for logger_name in VERBOSE_LOGGER_NAMES:
         logging.getLogger(logger_name).setLevel(logging.WARNING)
-    # httpx logs each URL at INFO level, and an APNs URL contains the device token.
-    logging.getLogger("httpx").setLevel(logging.WARNING)
-    # Flask-Limiter logs each exceeded key at INFO level, and a key may be a phone number.
-    logging.getLogger("flask-limiter").setLevel(logging.WARNING)

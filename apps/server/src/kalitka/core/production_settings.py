@@ -29,7 +29,7 @@ WEBHOOK_SECRET_PATTERN = re.compile(
 INVALID_SETTINGS_EXIT_STATUS = 4
 
 
-def validate_webhook_secret(secret: SecretStr) -> SecretStr:
+def _validate_webhook_secret(secret: SecretStr) -> SecretStr:
     # The verifier skips characters outside base64, so any other text may decode to a short key.
     match = WEBHOOK_SECRET_PATTERN.fullmatch(secret.get_secret_value())
     if match is None:
@@ -38,7 +38,7 @@ def validate_webhook_secret(secret: SecretStr) -> SecretStr:
     return secret
 
 
-WebhookSecret = Annotated[SecretStr, AfterValidator(validate_webhook_secret)]
+WebhookSecret = Annotated[SecretStr, AfterValidator(_validate_webhook_secret)]
 
 
 class ProductionOperatorSettings(OperatorSettings):

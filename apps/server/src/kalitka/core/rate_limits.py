@@ -4,9 +4,7 @@ from http import HTTPStatus
 from flask import Flask, Response, g
 from flask_limiter import Limiter
 
-from kalitka.core.client_address import (
-    get_client_address,
-)
+from kalitka.core.client_address import get_client_address
 from kalitka.core.rate_limit_storage import FALLBACK_STORAGE_SCHEME
 from kalitka.core.redis_client import get_circuit_breaker, get_redis
 

@@ -1,7 +1,7 @@
 from collections.abc import Callable
 from datetime import timedelta
 from enum import StrEnum
-from typing import Any, ParamSpec
+from typing import Any, ParamSpec, TypeVar
 
 import structlog
 from celery import Celery, Signature, Task, signals
@@ -13,6 +13,7 @@ from kalitka.core.redis_client import REDIS_TIMEOUT_OPTIONS, get_circuit_breaker
 from kalitka.core.settings import OperatorId, Settings
 
 Parameters = ParamSpec("Parameters")
+TaskT = TypeVar("TaskT", bound="Task[..., Any]")
 
 
 class TaskQueue(StrEnum):
@@ -33,6 +34,7 @@ class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in
 
 
 celery = Celery("kalitka", task_cls=AppContextTask)
+task_routes: dict[str, dict[str, str]] = {}
 
 
 @signals.setup_logging.connect
@@ -49,6 +51,7 @@ def configure_task_queue(app: Flask, settings: Settings) -> None:
         broker_connection_max_retries=None,
         task_default_queue=TaskQueue.DEFAULT.value,
         task_queues=[Queue(queue.value, routing_key=queue.value) for queue in TaskQueue],
+        task_routes=task_routes,
         task_ignore_result=True,
         task_publish_retry=False,
         worker_consumer="kalitka.core.task_consumer:ReconnectingConsumer",
@@ -71,11 +74,19 @@ def publish_task(
     get_circuit_breaker().submit_write(lambda: task.apply_async(args, kwargs, headers=headers))
 
 
-def define_periodic_task(
-    interval: timedelta, *, queue: TaskQueue = TaskQueue.DEFAULT
-) -> Callable[[Callable[[], None]], "Task[[], None]"]:
+def route_to_queue(queue: TaskQueue) -> Callable[[TaskT], TaskT]:
+    """Add the task to `task_routes`, because Celery has deprecated a task's `queue` option."""
+
+    def register_route(task: TaskT) -> TaskT:
+        task_routes[task.name] = {"queue": queue.value}
+        return task
+
+    return register_route
+
+
+def define_periodic_task(interval: timedelta) -> Callable[[Callable[[], None]], "Task[[], None]"]:
     def register_task(function: Callable[[], None]) -> "Task[[], None]":
-        task = celery.task(queue=queue)(function)
+        task = celery.task(function)
         _schedule_task(task.name, task.s(), interval)
         return task
 

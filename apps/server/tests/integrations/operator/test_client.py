@@ -9,13 +9,12 @@ from uuid import uuid4
 import pytest
 from flask import Flask, Response
 
-from dev.ports import LOOPBACK_HOST
+from dev.ports import LOOPBACK_HOST, allocate_port
 from dev.simulator.app import serve_in_thread
 from dev.simulator.settings import build_operator_settings
 from kalitka.core.settings import OperatorId
 from kalitka.integrations.operator.client import OperatorClient
 from kalitka.integrations.operator.errors import OperatorReplyError, OperatorUnavailableError
-from tests.support.network import find_free_port
 
 
 def create_client(url):
@@ -42,7 +41,7 @@ def connect_to_stub():
 
 def test_refused_connection_means_that_the_request_had_no_effect():
     with (
-        create_client(f"http://{LOOPBACK_HOST}:{find_free_port()}") as client,
+        create_client(f"http://{LOOPBACK_HOST}:{allocate_port()}") as client,
         pytest.raises(OperatorUnavailableError),
     ):
         open_door(client)

@@ -46,7 +46,7 @@ def test_common_camera_alerts_nobody_by_default(detect_event, list_alerts, camer
     assert list_alerts() == []
 
 
-def test_common_camera_alerts_only_the_user_who_switched_it_on(
+def test_common_camera_alerts_only_the_user_who_enabled_it(
     neighbour_client, floor_camera, detect_event, list_alerts
 ):
     register_device(neighbour_client)
@@ -57,7 +57,7 @@ def test_common_camera_alerts_only_the_user_who_switched_it_on(
     assert (len(list_alerts(neighbour_client)), len(list_alerts())) == (1, 0)
 
 
-def test_camera_switch_silences_a_personal_camera(
+def test_camera_toggle_silences_a_personal_camera(
     holder_client, personal_camera, detect_event, list_alerts
 ):
     set_notifications(holder_client, personal_camera, is_enabled=False)

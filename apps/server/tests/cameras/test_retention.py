@@ -5,6 +5,7 @@ from kalitka.cameras.models import CameraEvent
 from kalitka.cameras.tasks import apply_retention
 from kalitka.core.database import db
 from kalitka.integrations.object_storage import ObjectStorageError
+from tests.support.access import unlink_account
 from tests.support.cameras import FLOOR_CAMERA_KEY
 
 
@@ -63,7 +64,7 @@ def test_sweep_deletes_personal_thumbnails_after_an_unlink(
     s3_bucket, holder_client, address, detect_event
 ):
     detect_event()
-    holder_client.delete(f"/accounts/{address['accountId']}")
+    unlink_account(holder_client, address)
 
     apply_retention()
 
@@ -74,7 +75,7 @@ def test_neighbour_keeps_common_events_after_an_unlink(
     holder_client, neighbour_client, address, detect_event
 ):
     detect_event(FLOOR_CAMERA_KEY)
-    holder_client.delete(f"/accounts/{address['accountId']}")
+    unlink_account(holder_client, address)
 
     apply_retention()
 
