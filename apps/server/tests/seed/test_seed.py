@@ -2,6 +2,7 @@ import pytest
 
 from dev.seed.__main__ import seed_database
 from dev.seed.logins import SEEDED_PHONE, UNLINKED_CONTRACT
+from tests.support.responses import list_values
 
 
 @pytest.fixture
@@ -33,14 +34,18 @@ def test_seeded_credentials_open_at_the_simulator(resident_client, simulator):
 
 
 def test_seeded_history_has_every_kind_of_entry(resident_client):
-    def list_values(path, field):
-        return {item[field] for item in resident_client.list_items(path)}
+    def collect_values(path, field):
+        return set(list_values(resident_client, path, field))
 
-    assert list_values("/calls", "state") == {"answered", "missed", "opened"}
-    assert list_values("/events", "type") == {"motion", "person", "vehicle"}
-    assert list_values("/passes", "state") == {"active", "expired", "revoked"}
-    assert list_values("/door-log", "method") == {"app", "call", "face", "guest"}
-    assert list_values("/barrier-log", "source") == {"resident", "guest", "emergency", "denied"}
+    assert collect_values("/calls", "state") == {"answered", "missed", "opened"}
+    assert collect_values("/events", "type") == {"motion", "person", "vehicle"}
+    assert collect_values("/passes", "state") == {"active", "expired", "revoked"}
+    assert collect_values("/door-log", "method") == {"app", "call", "face", "guest"}
+    assert collect_values("/barrier-log", "source") == {"resident", "guest", "emergency", "denied"}
+
+
+def test_seeded_member_is_named(resident_client):
+    assert list_values(resident_client, "/family", "name") == ["Mikhail", None]
 
 
 def test_second_run_changes_nothing(app, resident_client, simulator):

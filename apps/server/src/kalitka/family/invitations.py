@@ -84,4 +84,4 @@ def _activate_member(member: FamilyMember, user: User) -> None:
     account = db.session.get_one(OperatorAccount, member.account_id)
     announce_access_change([user.id])
     announce_change(Resource.FAMILY, [account.user_id])
-    send_joined_alert(account, user)
+    send_joined_alert(account, member.phone)

@@ -2,12 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, case, func, or_, select
 
 from kalitka.accounts.models import OperatorAccount
+from kalitka.addresses.models import Address
 from kalitka.authorization.access import build_account_filter, require_holder_access
+from kalitka.calls.models import CallRecord
 from kalitka.core.database import db
 from kalitka.core.errors import NotFoundError
+from kalitka.doors.models import DoorOpening
+from kalitka.faces.models import FaceProfile
 from kalitka.family import schemas
 from kalitka.family.models import FamilyMember, FamilyMemberState, SharedCamera
 from kalitka.users.models import User
@@ -32,7 +36,8 @@ def _fetch_members(*conditions: ColumnElement[bool]) -> list[schemas.FamilyMembe
     rows = db.session.execute(
         select(
             FamilyMember.__table__,
-            User.name,
+            # A holder can invite any phone, so an invitation alone must not reveal a name.
+            case((_build_usage_filter(), User.name)).label("name"),
             func.array(camera_ids.scalar_subquery()).label("camera_ids"),
         )
         .join_from(FamilyMember, OperatorAccount)
@@ -45,3 +50,14 @@ def _fetch_members(*conditions: ColumnElement[bool]) -> list[schemas.FamilyMembe
         )
     )
     return [schemas.FamilyMember.model_validate(row) for row in rows]
+
+
+def _build_usage_filter() -> ColumnElement[bool]:
+    """Match the members who have opened a door, answered a call or enrolled a face here."""
+    uses = (
+        select(DoorOpening.id).where(DoorOpening.user_id == FamilyMember.user_id),
+        select(CallRecord.id).where(CallRecord.answered_by_user_id == FamilyMember.user_id),
+        select(FaceProfile.id).where(FaceProfile.user_id == FamilyMember.user_id),
+    )
+    is_in_account = Address.account_id == FamilyMember.account_id
+    return or_(*(use.join(Address).where(is_in_account).exists() for use in uses))

@@ -19,7 +19,7 @@ class FamilyMember(ResponseSchema):
     account_id: UUID
     phone: str
     user_id: UUID | None
-    name: str | None
+    name: str | None = Field(description="Null until the member has used their access.")
     camera_ids: list[UUID]
     state: FamilyMemberState
     invited_at: datetime
