@@ -1,5 +1,6 @@
 """gunicorn settings of the production web processes. WEB_CONCURRENCY sets the process count."""
 
+import gc
 import json
 import logging
 from datetime import UTC, datetime
@@ -28,3 +29,9 @@ class JsonFormatter(logging.Formatter):
 def on_starting(_arbiter: object) -> None:
     for handler in logging.getLogger("gunicorn.error").handlers:
         handler.setFormatter(JsonFormatter())
+
+
+def post_worker_init(_worker: object) -> None:
+    # A full collection pauses every request. This excludes the loaded application from it.
+    gc.collect()
+    gc.freeze()
