@@ -34,8 +34,8 @@ const plugins: ExpoConfig['plugins'] = [
   ['expo-router', { sitemap: false }],
   ['expo-localization', { supportedLocales: ['en', 'ru'] }],
   ['expo-secure-store', { faceIDPermission: false }],
-  // Android's Core-Telecom library requires API level 26.
-  ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+  // expo-callkit-telecom's incoming call screen calls `setShowWhenLocked`, added in API level 27.
+  ['expo-build-properties', { android: { minSdkVersion: 27 } }],
   ['expo-callkit-telecom', { incomingCallTimeout: RING_TIMEOUT_SECONDS, cameraPermission: false }],
   [
     'expo-notifications',

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { App } from '@/app-root';
 import type { PlatformAdapters } from '@/platform/adapters';
+import { configureCallAudioEngine } from '@/platform/native/call-audio-engine';
 import { registerCallEndedTask } from '@/platform/native/call-ended-task';
 import { nativeDateTimePicker } from '@/platform/native/date-time-picker';
 import { nativeFileSharing } from '@/platform/native/file-sharing';
@@ -29,5 +30,6 @@ const adapters: PlatformAdapters = {
 };
 const apiBaseUrl: string = Constants.expoConfig?.extra?.apiBaseUrl;
 
+configureCallAudioEngine();
 registerCallEndedTask();
 registerRootComponent(() => <App adapters={adapters} apiBaseUrl={apiBaseUrl} />);

@@ -1,7 +1,9 @@
 import { Stack } from 'expo-router';
 import { useLinkAccountRedirect } from '@/features/accounts/use-link-account-redirect';
 import { usePurgeOnLostAddress } from '@/features/addresses/use-purge-on-lost-address';
+import { CallHistoryPrefetch } from '@/features/calls/history/call-history-prefetch';
 import { CallOverlay } from '@/features/calls/live/call-overlay';
+import { useEarlyMicrophonePrompt } from '@/features/calls/use-early-microphone-prompt';
 import { DoorQuickActions } from '@/features/doors/door-quick-actions';
 import { usePushNotifications } from '@/features/notifications/use-push-notifications';
 import { useLanguageSync } from '@/features/settings/use-language-sync';
@@ -14,6 +16,7 @@ export function SignedInLayout() {
     <SocketProvider>
       <SignedInStack />
       <DoorQuickActions />
+      <CallHistoryPrefetch />
       <CallOverlay />
     </SocketProvider>
   );
@@ -24,6 +27,7 @@ function SignedInStack() {
   usePurgeOnLostAddress();
   useLanguageSync();
   usePushNotifications();
+  useEarlyMicrophonePrompt();
   useLinkAccountRedirect();
 
   return (

@@ -1,12 +1,11 @@
 import { createContext, type PropsWithChildren, useEffect, useState } from 'react';
-import type { Socket } from 'socket.io-client';
 import { useAppServices } from '@/app-services';
 import { useIsOnline } from '@/connectivity/use-is-online';
 import { useAppStateChange } from '@/hooks/use-app-state-change';
 import { useRequiredContext } from '@/hooks/use-required-context';
 import { createSocketConnection } from './socket-connection';
 
-const SocketContext = createContext<Socket | null>(null);
+const SocketContext = createContext<ReturnType<typeof createSocketConnection> | null>(null);
 
 /** Keeps the socket connected while mounted, also in the background, where a call may be ringing. */
 export function SocketProvider({ children }: PropsWithChildren) {
@@ -32,9 +31,9 @@ export function SocketProvider({ children }: PropsWithChildren) {
     if (appState === 'active') connection.reconnect();
   });
 
-  return <SocketContext value={connection.socket}>{children}</SocketContext>;
+  return <SocketContext value={connection}>{children}</SocketContext>;
 }
 
-export function useSocket() {
+export function useSocketConnection() {
   return useRequiredContext(SocketContext, 'SocketContext');
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { ServerEvents } from './server-events';
-import { useSocket } from './socket-provider';
+import { useSocketConnection } from './socket-provider';
 
 interface SocketEvents extends ServerEvents {
   connect: undefined;
@@ -10,7 +10,7 @@ export function useSocketEvent<Name extends keyof SocketEvents>(
   eventName: Name,
   onEvent: (payload: SocketEvents[Name]) => void,
 ) {
-  const socket = useSocket();
+  const { socket } = useSocketConnection();
   const handleEvent = useEffectEvent(onEvent);
 
   useEffect(() => {

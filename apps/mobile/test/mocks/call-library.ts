@@ -7,6 +7,7 @@ const events = new EventEmitter();
 let sessions: CallSession[] = [];
 let sessionCount = 0;
 let outputPortType = 'builtInReceiver';
+let isAudioActive = false;
 
 function createListenerAdder(eventName: string) {
   return (listener: (event: unknown) => void) => {
@@ -44,7 +45,10 @@ function removeSession(id: string): void {
 
 export const callLibrary = {
   getActiveCallSession: async () => sessions[0] ?? null,
-  getAudioSession: () => ({ currentRoute: { outputs: [{ portType: outputPortType }] } }),
+  getAudioSession: () => ({
+    isActive: isAudioActive,
+    currentRoute: { outputs: [{ portType: outputPortType }] },
+  }),
   getVoIPPushToken: jest.fn(),
   registerVoIPPush: jest.fn(),
   reportIncomingCall: jest.fn(
@@ -58,15 +62,18 @@ export const callLibrary = {
   answerCall: async (id: string) => answerSession(id),
   fulfillIncomingCallConnected: jest.fn(),
   setMuted: async (id: string, isMuted: boolean) => void events.emit('muted', { id, isMuted }),
+  prepareAudioSessionForCall: jest.fn(),
   setAudioSessionPortOverride: jest.fn(),
   addCallSessionAddedListener: createListenerAdder('sessionAdded'),
   addCallSessionRemovedListener: createListenerAdder('sessionRemoved'),
   addCallAnsweredListener: createListenerAdder('answered'),
   addOutgoingCallStartedListener: createListenerAdder('outgoingStarted'),
   addCallEndedListener: createListenerAdder('ended'),
+  addReportedCallEndedListener: createListenerAdder('reportedEnded'),
   addSetMutedActionListener: createListenerAdder('muted'),
   addAudioRouteChangedListener: createListenerAdder('routeChanged'),
   addAudioSessionActivatedListener: createListenerAdder('audioActivated'),
+  addAudioSessionDeactivatedListener: createListenerAdder('audioDeactivated'),
   addVoIPPushTokenUpdatedListener: createListenerAdder('tokenUpdated'),
 };
 
@@ -82,9 +89,19 @@ export const callSystem = {
     events.emit('ended', { id, session: sessions.find((session) => session.id === id) });
     removeSession(id);
   },
+  /** Telecom fails to add the call. */
+  refuseSession(id: string) {
+    callSystem.endSession(id);
+    events.emit('reportedEnded', { id, reason: 'failed' });
+  },
   activateAudio(portType: string) {
+    isAudioActive = true;
     outputPortType = portType;
     events.emit('audioActivated');
+  },
+  deactivateAudio() {
+    isAudioActive = false;
+    events.emit('audioDeactivated');
   },
   updateToken: () => events.emit('tokenUpdated'),
   reset() {
@@ -92,5 +109,6 @@ export const callSystem = {
     events.removeAllListeners();
     sessions = [];
     sessionCount = 0;
+    isAudioActive = false;
   },
 };

@@ -16,6 +16,7 @@ import {
 } from '@test/call-screen';
 import { apiStub, createFakeAdapters, renderApp } from '@test/render-app';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 const { id: callId } = buildCall();
 
@@ -69,6 +70,16 @@ describe('the system call interface', () => {
     await startAppByAnswering();
 
     expect(await screen.findByText('Answered by another member')).toBeOnTheScreen();
+  });
+
+  it('resends an answer whose connection fails', async () => {
+    const { adapters, httpClient } = await renderRingingCall();
+    await screen.findByText('Live');
+    jest.spyOn(httpClient, 'sendRequest').mockRejectedValueOnce(new AxiosError('Network Error'));
+
+    act(() => adapters.nativeCallUi.emitAction({ type: 'answer', callId }));
+
+    expect(await screen.findByText(/^Talking/)).toBeOnTheScreen();
   });
 
   it('declines a ringing call on hang-up', async () => {

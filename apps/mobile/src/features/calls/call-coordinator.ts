@@ -73,9 +73,16 @@ export function createCallCoordinator({ dispatch, getState }: AppStore, callUi: 
     }
   }
 
+  /** Resends once: a woken app can hold a dead connection, and the lock screen has no Retry. */
+  async function sendAcceptRequest(callId: string) {
+    const request = api.endpoints.acceptCall.initiate({ callId });
+    const result = await dispatch(request);
+    return toApiError(result.error).code === 'network_error' ? dispatch(request) : result;
+  }
+
   async function acceptCall(callId: string): Promise<void> {
     dispatch(acceptRequestChanged({ callId, status: 'pending' }));
-    const { data: call, error } = await dispatch(api.endpoints.acceptCall.initiate({ callId }));
+    const { data: call, error } = await sendAcceptRequest(callId);
 
     if (call) {
       applyCall(call);

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useAppStateChange } from '@/hooks/use-app-state-change';
 import { useAdapters } from '@/platform/adapters';
+import { useSocketConnection } from '@/realtime/socket-provider';
 import { useSocketEvent } from '@/realtime/use-socket-event';
 import { useAppStore } from '@/store/hooks';
 import { type CallCoordinator, createCallCoordinator } from './call-coordinator';
@@ -9,6 +10,7 @@ import { type CallCoordinator, createCallCoordinator } from './call-coordinator'
 export function useCallCoordinator(): CallCoordinator {
   const store = useAppStore();
   const { nativeCallUi, pushGateway } = useAdapters();
+  const { reconnect: reconnectSocket } = useSocketConnection();
   const [coordinator] = useState(() => createCallCoordinator(store, nativeCallUi));
 
   useSocketEvent('call.updated', coordinator.applyCall);
@@ -24,6 +26,9 @@ export function useCallCoordinator(): CallCoordinator {
       void coordinator.refreshCall(callId);
     });
     const unsubscribeFromActions = nativeCallUi.onAction(({ type, callId }) => {
+      // Socket.IO reconnects on a timer, which Android does not run in the background. There the
+      // heartbeats of an answered call depend on the socket's pings.
+      reconnectSocket();
       if (type === 'answer') void coordinator.acceptCall(callId);
       if (type === 'hangUp') void coordinator.hangUpCall(callId);
     });
@@ -32,7 +37,7 @@ export function useCallCoordinator(): CallCoordinator {
       unsubscribeFromActions();
       coordinator.finishAllCalls();
     };
-  }, [coordinator, nativeCallUi, pushGateway]);
+  }, [coordinator, nativeCallUi, pushGateway, reconnectSocket]);
 
   return coordinator;
 }

@@ -102,12 +102,24 @@ describe('ending', () => {
     expect(callLibrary.reportCallEnded).toHaveBeenCalledWith('session-1', 'remoteEnded');
   });
 
-  it('reports a hang-up in the system interface', () => {
+  it('reports a hang-up in the system interface', async () => {
     const { handleAction } = createSubscribedCallUi();
 
     callSystem.endSession(callSystem.receivePush(CALL.callId));
 
-    expect(handleAction).toHaveBeenCalledWith({ type: 'hangUp', callId: CALL.callId });
+    await waitFor(() =>
+      expect(handleAction).toHaveBeenCalledWith({ type: 'hangUp', callId: CALL.callId }),
+    );
+  });
+
+  it('does not report a refusal by Telecom as a hang-up', async () => {
+    const { handleAction } = createSubscribedCallUi();
+
+    callSystem.refuseSession(callSystem.receivePush('refused-call'));
+    callSystem.endSession(callSystem.receivePush(CALL.callId));
+
+    await waitFor(() => expect(handleAction).toHaveBeenCalled());
+    expect(handleAction.mock.calls).toEqual([[{ type: 'hangUp', callId: CALL.callId }]]);
   });
 
   it('ends only the session of the given call', async () => {
@@ -122,6 +134,14 @@ describe('ending', () => {
 });
 
 describe('audio', () => {
+  it('configures the audio session again when a call is accepted', async () => {
+    callSystem.receivePush(CALL.callId);
+
+    await createNativeCallUi().reportAccepted(CALL);
+
+    expect(callLibrary.prepareAudioSessionForCall).toHaveBeenCalledWith(false);
+  });
+
   it('moves the audio from the earpiece to the speaker on activation', () => {
     createSubscribedCallUi();
 

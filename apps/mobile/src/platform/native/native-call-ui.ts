@@ -35,6 +35,25 @@ function subscribeToAudioChanges(handler: (change: Partial<AudioControls>) => vo
   };
 }
 
+function subscribeToHangUps(handler: ActionHandler): () => void {
+  let failedSessionId: string | undefined;
+
+  const reportedEnded = Calls.addReportedCallEndedListener(({ id, reason }) => {
+    if (reason === 'failed') failedSessionId = id;
+  });
+  const ended = Calls.addCallEndedListener(async ({ session }) => {
+    // A call that Telecom refuses emits this event too, and then `failed`. The native round trip
+    // lets the second event arrive, so that the refusal does not decline the call on every phone.
+    await Calls.getActiveCallSession();
+    const callId = getCallId(session);
+    if (callId && session.id !== failedSessionId) handler({ type: 'hangUp', callId });
+  });
+  return () => {
+    reportedEnded.remove();
+    ended.remove();
+  };
+}
+
 export function createNativeCallUi(): NativeCallUi {
   const sessions = createCallSessionRegistry();
   let pendingAnswer: { callId: string; requestId: string } | undefined;
@@ -67,6 +86,8 @@ export function createNativeCallUi(): NativeCallUi {
 
     async reportAccepted({ callId, displayName }) {
       acceptedCallId = callId;
+      // A camera player that was stopping as the call rang may have set a playback-only category.
+      Calls.prepareAudioSessionForCall(CALL_OPTIONS.hasVideo);
       if (pendingAnswer?.callId === callId) {
         await Calls.fulfillIncomingCallConnected(pendingAnswer.requestId);
         return;
@@ -96,13 +117,10 @@ export function createNativeCallUi(): NativeCallUi {
     onAction(handler) {
       // The library queues an answer until its first listener, so none is added before `handler`.
       const answered = Calls.addCallAnsweredListener((event) => void handleAnswer(event, handler));
-      const ended = Calls.addCallEndedListener(({ session }) => {
-        const callId = getCallId(session);
-        if (callId) handler({ type: 'hangUp', callId });
-      });
+      const unsubscribeFromHangUps = subscribeToHangUps(handler);
       return () => {
         answered.remove();
-        ended.remove();
+        unsubscribeFromHangUps();
       };
     },
 

@@ -1,7 +1,8 @@
 import type { Call } from '@kalitka/api-client';
 import { useEffect, useMemo } from 'react';
+import { useIsInBackground } from '@/hooks/use-is-in-background';
 import { useAdapters } from '@/platform/adapters';
-import { useSocket } from '@/realtime/socket-provider';
+import { useSocketConnection } from '@/realtime/socket-provider';
 import { useAppDispatch } from '@/store/hooks';
 import type { CallCoordinator } from '../call-coordinator';
 import type { CallOutcome } from '../call-outcome';
@@ -21,6 +22,19 @@ function getCallPhase(call: Call, outcome: CallOutcome | undefined): CallPhase {
   return call.isAnsweredHere ? 'talking' : 'ringing';
 }
 
+/**
+ * Returns the function that cancels the timer. A `delayMs` of 0 uses no timer, because Android runs
+ * none in the background.
+ */
+function runAfterDelay(callback: () => void, delayMs: number): (() => void) | undefined {
+  if (delayMs === 0) {
+    callback();
+    return undefined;
+  }
+  const timer = setTimeout(callback, delayMs);
+  return () => clearTimeout(timer);
+}
+
 /** Runs the timers and system reports of the displayed call's phase, and returns that phase. */
 export function useCallLifecycle(
   call: Call,
@@ -28,7 +42,8 @@ export function useCallLifecycle(
   coordinator: CallCoordinator,
 ): CallPhase {
   const dispatch = useAppDispatch();
-  const socket = useSocket();
+  const isInBackground = useIsInBackground();
+  const { socket } = useSocketConnection();
   const { nativeCallUi } = useAdapters();
 
   const phase = getCallPhase(call, outcome);
@@ -38,13 +53,14 @@ export function useCallLifecycle(
 
   useEffect(() => {
     if (phase !== 'ringing') return undefined;
-    const pushTimer = setTimeout(() => nativeCallUi.reportRinging(nativeCall), PUSH_TIMEOUT_MS);
-    const ringTimer = setTimeout(() => coordinator.finishCall(callId, 'missed'), RING_TIMEOUT_MS);
-    return () => {
-      clearTimeout(pushTimer);
-      clearTimeout(ringTimer);
-    };
-  }, [phase, callId, nativeCall, nativeCallUi, coordinator]);
+    const delayMs = isInBackground ? 0 : PUSH_TIMEOUT_MS;
+    return runAfterDelay(() => nativeCallUi.reportRinging(nativeCall), delayMs);
+  }, [phase, isInBackground, nativeCall, nativeCallUi]);
+
+  useEffect(() => {
+    if (phase !== 'ringing') return undefined;
+    return runAfterDelay(() => coordinator.finishCall(callId, 'missed'), RING_TIMEOUT_MS);
+  }, [phase, callId, coordinator]);
 
   useEffect(() => {
     if (phase !== 'talking') return undefined;
@@ -62,10 +78,9 @@ export function useCallLifecycle(
 
   useEffect(() => {
     if (!outcome) return undefined;
-    const delayMs = outcome === 'declined' ? 0 : OUTCOME_DISPLAY_MS;
-    const timer = setTimeout(() => dispatch(endedCallsDismissed()), delayMs);
-    return () => clearTimeout(timer);
-  }, [outcome, dispatch]);
+    const delayMs = isInBackground || outcome === 'declined' ? 0 : OUTCOME_DISPLAY_MS;
+    return runAfterDelay(() => dispatch(endedCallsDismissed()), delayMs);
+  }, [outcome, isInBackground, dispatch]);
 
   return phase;
 }

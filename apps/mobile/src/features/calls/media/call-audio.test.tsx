@@ -3,11 +3,13 @@ import { setAppState } from '@test/app-state';
 import {
   pressCallButton,
   renderAcceptedCall,
+  renderIdleApp,
   renderRingingCall,
   waitForRequests,
 } from '@test/call-screen';
 import { apiStub, createFakeAdapters } from '@test/render-app';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import type { PermissionStatus } from '@/platform/permission';
 
 const AUDIO_ROUTE = 'POST /calls/:id/audio';
@@ -90,6 +92,17 @@ describe('controls', () => {
 });
 
 describe('the microphone permission', () => {
+  it('is requested before the first call on iOS only', async () => {
+    const { microphonePermission } = createFakeAdapters();
+    microphonePermission.status = 'prompt';
+
+    await renderIdleApp({ adapters: { microphonePermission } });
+
+    await screen.findByText('No calls yet');
+    const expectedStatus = Platform.select({ ios: 'granted', android: 'prompt' });
+    await waitFor(() => expect(microphonePermission.status).toBe(expectedStatus));
+  });
+
   it('is requested on Accept', async () => {
     const { microphonePermission } = await acceptWithMicrophone('prompt', 'granted');
 
