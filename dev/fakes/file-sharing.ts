@@ -20,6 +20,9 @@ export function createFakeFileSharing(): FakeFileSharing {
       onProgress(1);
       return { uri: `file:///cache/${name}`, name, mimeType };
     },
+    deleteDownloads() {
+      downloadedUrls.length = 0;
+    },
     async shareFile(file) {
       sharedFiles.push(file);
     },

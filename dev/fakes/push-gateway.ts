@@ -5,6 +5,7 @@ import { createFakePermission, type FakePermission } from './permission';
 export interface FakePushGateway extends PushGateway {
   permission: FakePermission;
   channels: NotificationChannel[];
+  deliveredNotificationCount: number;
   emitCall(push: CallPush): void;
   /** Simulates a tap on a notification that carries `payload`. */
   emitEvent(payload: unknown): void;
@@ -21,6 +22,7 @@ export function createFakePushGateway(initialTokenSuffix = 'token'): FakePushGat
   const gateway: FakePushGateway = {
     permission: createFakePermission(),
     channels: [],
+    deliveredNotificationCount: 0,
     register: async (userId, platform) => ({
       userId,
       platform,
@@ -29,6 +31,9 @@ export function createFakePushGateway(initialTokenSuffix = 'token'): FakePushGat
     }),
     async setChannels(channels) {
       gateway.channels = channels;
+    },
+    async dismissNotifications() {
+      gateway.deliveredNotificationCount = 0;
     },
     onTokenChange: tokenChanges.subscribe,
     onCall: calls.subscribe,

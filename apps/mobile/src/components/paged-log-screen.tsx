@@ -125,6 +125,8 @@ function PagedLog<Item extends { id: string }>({
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}
+      // By default FlashList keeps the visible rows in place, which hides a new day above them.
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xxxl }}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       contentContainerStyle={contentStyle}

@@ -47,7 +47,10 @@ export function createConnectivityMonitor(options: ConnectivityMonitorOptions) {
       else setOnline(false);
     });
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active' && !isOnline) void checkConnection();
+      if (appState !== 'active' || isOnline) return;
+      // On iOS, NetInfo reports no change that happened in the background.
+      hasNetwork = true;
+      void checkConnection();
     });
 
     return () => {

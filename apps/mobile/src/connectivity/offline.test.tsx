@@ -1,4 +1,5 @@
 import { buildAddress } from '@test/api-stub';
+import { setAppState } from '@test/app-state';
 import { setNetworkConnected } from '@test/network';
 import { apiStub, renderApp, restartApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
@@ -56,6 +57,18 @@ it.each([
   setAvailable(true);
 
   expect(await screen.findByText('Dacha')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Open Entrance 2', disabled: false }),
+  ).toBeOnTheScreen();
+});
+
+it('goes online on waking when NetInfo has missed the return of the network', async () => {
+  await renderLoadedHome();
+  setNetworkConnected(false);
+  apiStub.setReachable(true);
+
+  setAppState('active');
+
   expect(
     await screen.findByRole('button', { name: 'Open Entrance 2', disabled: false }),
   ).toBeOnTheScreen();

@@ -1,3 +1,5 @@
+import { buildCall } from '@test/api-stub';
+import { publishCall } from '@test/call-screen';
 import { pressButton } from '@test/interactions';
 import { createFakeAdapters, renderApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
@@ -23,4 +25,20 @@ it('recovers from a crash on Retry', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('Entrance 2')).toBeOnTheScreen();
+});
+
+it('shows an incoming call over a screen that has crashed', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const dateTimePicker = {
+    Dialog() {
+      throw new Error('Native view failure');
+    },
+  };
+  await renderApp({ route: '/passes/new', adapters: { dateTimePicker } });
+  await screen.findByText('Something went wrong');
+  consoleError.mockRestore();
+
+  await publishCall(buildCall());
+
+  expect(await screen.findByText('Incoming call')).toBeOnTheScreen();
 });

@@ -10,6 +10,7 @@ import * as SystemUi from 'expo-system-ui';
 import { useEffect, useMemo } from 'react';
 import { useAppServices } from '@/app-services';
 import { ToastHost } from '@/components/toast';
+import { useSignOutCleanup } from '@/features/auth/use-sign-out-cleanup';
 import { useAppStateChange } from '@/hooks/use-app-state-change';
 import { useAppSelector } from '@/store/hooks';
 import { selectUserId } from '@/store/session-slice';
@@ -26,6 +27,7 @@ export function RootLayout() {
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [isDark, colors]);
 
+  useSignOutCleanup(isSignedIn);
   useEffect(() => connectivityMonitor.startMonitoring(), [connectivityMonitor]);
   useEffect(() => {
     void SystemUi.setBackgroundColorAsync(colors.background);

@@ -16,6 +16,8 @@ export interface DownloadRequest {
 export interface FileSharing {
   /** Downloads to temporary storage. Rejects on a non-2xx status and when `signal` aborts. */
   downloadFile(request: DownloadRequest): Promise<LocalFile>;
+  /** Deletes the files of `downloadFile`. Copies that the user has saved remain. */
+  deleteDownloads(): void;
   /** Opens the system share sheet. */
   shareFile(file: LocalFile): Promise<void>;
   /** Copies `file` to a directory that the user picks. */

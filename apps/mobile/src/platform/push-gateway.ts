@@ -27,6 +27,8 @@ export interface PushGateway {
   register(userId: string, platform: PushPlatform): Promise<PushRegistration>;
   /** Creates or renames the Android notification channels. */
   setChannels(channels: NotificationChannel[]): Promise<void>;
+  /** Removes this app's notifications from the lock screen and the notification list. */
+  dismissNotifications(): Promise<void>;
   onTokenChange(handler: () => void): () => void;
   /** Reports call pushes, including one that started the app. */
   onCall(handler: (push: CallPush) => void): () => void;

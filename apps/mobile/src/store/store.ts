@@ -1,13 +1,13 @@
 import { type ApiDependencies, api } from '@kalitka/api-client';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import { createTransform, type PersistConfig, persistReducer } from 'redux-persist';
 import { buildCacheSnapshot, retainCachedResults } from './offline-cache';
 import { type RootState, rootReducer } from './root-reducer';
+import { stateStorage } from './state-storage';
 
 const persistConfig: PersistConfig<RootState> = {
   key: 'root',
-  storage: AsyncStorage,
+  storage: stateStorage,
   whitelist: ['api', 'preferences', 'session'],
   transforms: [createTransform(buildCacheSnapshot, null, { whitelist: ['api'] })],
   throttle: 100,

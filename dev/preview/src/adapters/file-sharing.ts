@@ -1,6 +1,8 @@
 import type { FileSharing, LocalFile } from '@/platform/file-sharing';
 import { showShareSheet } from './share-sheet';
 
+const objectUrls: string[] = [];
+
 function saveToDownloads({ uri, name }: LocalFile): void {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 }
@@ -22,7 +24,13 @@ export const browserFileSharing: FileSharing = {
       },
     });
     const blob = await new Response(response.body.pipeThrough(progressStream)).blob();
-    return { uri: URL.createObjectURL(blob), name, mimeType };
+    const uri = URL.createObjectURL(blob);
+    objectUrls.push(uri);
+    return { uri, name, mimeType };
+  },
+
+  deleteDownloads() {
+    for (const objectUrl of objectUrls.splice(0)) URL.revokeObjectURL(objectUrl);
   },
 
   shareFile: (file) =>

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildError } from '@test/api-stub';
 import { setAppState } from '@test/app-state';
 import { apiStub, createFakeAdapters, renderApp, restartApp } from '@test/render-app';
@@ -55,10 +56,38 @@ it('stays signed in while the keychain is locked, and loads once it is unlocked'
   expect(await screen.findByText('Entrance 2')).toBeOnTheScreen();
 });
 
+it('stays signed in when a push starts the app before the first unlock', async () => {
+  await renderApp();
+  setAppState('background');
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Failed to read storage file'));
+
+  await restartApp();
+
+  expect(await screen.findByText('Entrance 2')).toBeOnTheScreen();
+});
+
 it('signs out when another device revokes the session', async () => {
   await renderApp();
 
   await apiStub.emit('session.revoked');
 
   expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
+});
+
+it('deletes downloaded clips when the session ends', async () => {
+  const { fileSharing } = (await renderApp()).adapters;
+  fileSharing.downloadedUrls.push('https://media.test/clip.mp4');
+
+  await apiStub.emit('session.revoked');
+
+  await waitFor(() => expect(fileSharing.downloadedUrls).toEqual([]));
+});
+
+it('dismisses delivered notifications when the session ends', async () => {
+  const { pushGateway } = (await renderApp()).adapters;
+  pushGateway.deliveredNotificationCount = 2;
+
+  await apiStub.emit('session.revoked');
+
+  await waitFor(() => expect(pushGateway.deliveredNotificationCount).toBe(0));
 });

@@ -12,6 +12,7 @@ jest.mock('expo-notifications', () => ({
   getDevicePushTokenAsync: async () => ({ type: 'ios', data: 'apns-token' }),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
 
@@ -134,5 +135,33 @@ describe('notifications', () => {
     notifications.getPermissionsAsync.mockResolvedValueOnce(permission);
 
     expect(await createNativePushGateway().permission.getStatus()).toBe(permission.expected);
+  });
+});
+
+describe('a notification received in the foreground', () => {
+  const content = { title: 'Guest arrived', body: 'Entrance 2', data: { type: 'guest_arrived' } };
+
+  function receiveNotification(trigger: object) {
+    createNativePushGateway();
+    emitEvent(notifications.addNotificationReceivedListener, { request: { content, trigger } });
+  }
+
+  it('is posted on its channel if it is an FCM alert', () => {
+    receiveNotification({ type: 'push', remoteMessage: { data: { channelId: 'access' } } });
+
+    expect(notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      content,
+      trigger: { channelId: 'access' },
+    });
+  });
+
+  it.each([
+    ['a silent FCM message', { type: 'push', remoteMessage: { data: { body: '{}' } } }],
+    ['an APNs alert', { type: 'push', payload: {} }],
+    ['a local notification', { type: 'channel', channelId: 'access' }],
+  ])('is not posted again if it is %s', (_description, trigger) => {
+    receiveNotification(trigger);
+
+    expect(notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
   });
 });

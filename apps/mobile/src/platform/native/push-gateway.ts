@@ -1,8 +1,14 @@
 import * as Calls from 'expo-callkit-telecom';
 import * as Notifications from 'expo-notifications';
+import { z } from 'zod';
 import type { CallPush, PushGateway } from '../push-gateway';
 import { callEndedPushSchema } from './call-ended-task';
 import { createExpoPermission } from './expo-permission';
+
+/** Only an FCM message has `remoteMessage`, and only an alert names a channel. */
+const fcmAlertTriggerSchema = z.object({
+  remoteMessage: z.object({ data: z.object({ channelId: z.string() }) }),
+});
 
 // The call library consumes an incoming-call push natively and exposes it as a call session.
 function subscribeToCallPushes(handler: (push: CallPush) => void): () => void {
@@ -38,7 +44,20 @@ function subscribeToNotificationTaps(handler: (payload: unknown) => void): () =>
   return () => subscription.remove();
 }
 
+/** In the foreground, expo-notifications does not display a data-only FCM message. */
+function presentFcmAlert({ request }: Notifications.Notification): void {
+  const { data: trigger } = fcmAlertTriggerSchema.safeParse(request.trigger);
+  if (!trigger) return;
+
+  const { title, body, data } = request.content;
+  void Notifications.scheduleNotificationAsync({
+    content: { title, body, data },
+    trigger: { channelId: trigger.remoteMessage.data.channelId },
+  });
+}
+
 function showAlertsInForeground(): void {
+  Notifications.addNotificationReceivedListener(presentFcmAlert);
   Notifications.setNotificationHandler({
     async handleNotification({ request }) {
       const isAlert = Boolean(request.content.title);
@@ -76,6 +95,8 @@ export function createNativePushGateway(): PushGateway {
         ),
       );
     },
+
+    dismissNotifications: Notifications.dismissAllNotificationsAsync,
 
     onTokenChange(handler) {
       const callTokenUpdated = Calls.addVoIPPushTokenUpdatedListener(() => handler());
