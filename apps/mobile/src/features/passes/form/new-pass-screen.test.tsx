@@ -8,7 +8,7 @@ import {
 } from '@test/api-stub';
 import { fillField, pressButton, selectOption } from '@test/interactions';
 import { apiStub, renderApp } from '@test/render-app';
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 beforeEach(() => {
@@ -129,7 +129,7 @@ it('ignores a second press while the pass is being created', async () => {
   await renderFormWithName();
 
   await pressButton('Create pass');
-  await pressButton('Create pass');
+  await userEvent.press(screen.getByRole('button', { name: 'Create pass' }));
   releaseResponses();
 
   await screen.findByRole('button', { name: 'Share pass' });
