@@ -1,6 +1,7 @@
 """The control route that writes recordings whose frames show their own time."""
 
 from pathlib import Path
+from uuid import uuid4
 
 from flask import Blueprint, Response
 
@@ -21,7 +22,9 @@ def create_recordings_blueprint(recordings_directory: Path) -> Blueprint:
         with get_simulator().lock_state(persist=True) as state:
             contract = state.get_contract(body.contract_no)
             camera = state.get_camera(contract, "living-room")
-            camera.stream_path = f"{TIMECODE_PATH_PREFIX}{contract.contract_no}"
+            if not camera.stream_path.startswith(TIMECODE_PATH_PREFIX):
+                # The server caches ranges by path, and contract numbers repeat after a reset.
+                camera.stream_path = f"{TIMECODE_PATH_PREFIX}{uuid4().hex}"
             queue_change_event(state, contract)
         duration_seconds = round((body.end - body.start).total_seconds())
         write_timecode_recording(
