@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given
+from hypothesis import example, given
 from hypothesis import strategies as st
 
 from kalitka.core.phones import normalize_phone
@@ -16,6 +16,7 @@ def test_phone_is_normalized_as_in_the_app(text, expected):
     digits=st.from_regex(r"9[0-9]{9}", fullmatch=True),
     separator=st.sampled_from(["", " ", "-", "–", ".", "\u00a0", "\u2011", "\u202f"]),
 )
+@example(prefix="+7", digits="9123456789", separator="\u202f")
 def test_prefix_and_separators_do_not_change_the_phone(prefix, digits, separator):
     text = separator.join([prefix, digits[:3], digits[3:6], digits[6:8], digits[8:]])
 

@@ -10,8 +10,10 @@ MAX_PHONE_INPUT_LENGTH = 40
 
 def normalize_phone(text: str) -> str | None:
     """Return a Russian mobile number in E.164 format, or None for any other text."""
+    # phonenumbers rejects some of the spaces that a paste contains, such as U+202F.
+    compact_text = "".join(text.split())
     try:
-        number = phonenumbers.parse(text, PHONE_REGION)
+        number = phonenumbers.parse(compact_text, PHONE_REGION)
     except phonenumbers.NumberParseException:
         return None
     is_mobile = phonenumbers.number_type(number) == phonenumbers.PhoneNumberType.MOBILE
