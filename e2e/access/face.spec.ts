@@ -16,7 +16,7 @@ test('an enrolled face opens the door and appears in the door log', async ({ pag
   const { opened } = await simulator.scanFace(resident.contract);
 
   expect(opened).toBe(true);
-  await expect(page.getByText(/Entrance 2 · by face$/)).toBeVisible();
+  await expect(page.getByText(/Entrance 2 · by\sface$/)).toBeVisible();
 });
 
 test('after Delete the state is none and the door stays closed', async ({ page, resident }) => {

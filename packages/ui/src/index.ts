@@ -5,7 +5,7 @@ export { TextLink } from './buttons/text-link';
 export { Banner } from './feedback/banner';
 export { EmptyState } from './feedback/empty-state';
 export { ProgressBar } from './feedback/progress-bar';
-export { Skeleton, SkeletonGroup, SkeletonList } from './feedback/skeleton';
+export { Skeleton, SkeletonGroup, SkeletonList, SkeletonRow } from './feedback/skeleton';
 export { Spinner } from './feedback/spinner';
 export { StatusPill } from './feedback/status-pill';
 export { ToastView } from './feedback/toast-view';

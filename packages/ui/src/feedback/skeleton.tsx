@@ -66,15 +66,13 @@ export function SkeletonGroup({ children, style }: SkeletonGroupProps) {
   );
 }
 
-interface SkeletonListProps {
-  rowCount?: number;
-  hasThumbnails?: boolean;
+interface SkeletonRowProps {
+  hasThumbnail?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SkeletonList({ rowCount = 4, hasThumbnails = false, style }: SkeletonListProps) {
-  const rowNumbers = Array.from({ length: rowCount }, (_, index) => index);
-  const leading = hasThumbnails ? (
+export function SkeletonRow({ hasThumbnail = false, style }: SkeletonRowProps) {
+  const leading = hasThumbnail ? (
     <Skeleton width={64} height={64} radius={radii.thumbnail} />
   ) : (
     <Skeleton width={44} height={44} radius={radii.full} />
@@ -85,11 +83,22 @@ export function SkeletonList({ rowCount = 4, hasThumbnails = false, style }: Ske
       <Skeleton width="38%" height={10} />
     </View>
   );
+  return <RowContent leading={leading} title={lines} style={style} />;
+}
+
+interface SkeletonListProps {
+  rowCount?: number;
+  hasThumbnails?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SkeletonList({ rowCount = 4, hasThumbnails = false, style }: SkeletonListProps) {
+  const rowNumbers = Array.from({ length: rowCount }, (_, index) => index);
   return (
     <SkeletonGroup style={style}>
       <ListCard>
         {rowNumbers.map((rowNumber) => (
-          <RowContent key={rowNumber} leading={leading} title={lines} />
+          <SkeletonRow key={rowNumber} hasThumbnail={hasThumbnails} />
         ))}
       </ListCard>
     </SkeletonGroup>

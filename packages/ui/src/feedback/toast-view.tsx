@@ -3,7 +3,7 @@ import { IconBadge } from '../primitives/icon-badge';
 import { Text } from '../primitives/text';
 import type { Tone } from '../theme/colors';
 import { createThemedStyles } from '../theme/theme-provider';
-import { radii, SCREEN_MARGIN, shadows, spacing } from '../theme/tokens';
+import { radii, shadows, spacing } from '../theme/tokens';
 import { toneIcons } from './tone-icons';
 import { useAnnouncement } from './use-announcement';
 
@@ -37,7 +37,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     alignSelf: 'stretch',
     gap: spacing.md,
-    marginHorizontal: SCREEN_MARGIN,
+    marginHorizontal: spacing.sm,
     padding: spacing.md,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,6 +1,7 @@
 import { type Address, type FaceProfile, useListFacesQuery } from '@kalitka/api-client';
-import { EmptyState, radii, Skeleton, SkeletonGroup } from '@kalitka/ui';
+import { Card, EmptyState, radii, Skeleton, SkeletonGroup, spacing } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { QueryContent } from '@/components/query-content';
 import { QueryScreen } from '@/components/query-screen';
 import { AddressBackHeader } from '@/features/addresses/address-back-header';
@@ -21,14 +22,7 @@ function Faces({ address }: { address: Address }) {
 
   return (
     <QueryScreen query={query} header={<AddressBackHeader title={t('title')} address={address} />}>
-      <QueryContent
-        query={query}
-        skeleton={
-          <SkeletonGroup>
-            <Skeleton height={420} radius={radii.card} />
-          </SkeletonGroup>
-        }
-      >
+      <QueryContent query={query} skeleton={<FaceCardSkeleton />}>
         {({ items }) => <FaceList faces={items} />}
       </QueryContent>
     </QueryScreen>
@@ -52,3 +46,20 @@ function FaceList({ faces }: { faces: FaceProfile[] }) {
     </>
   );
 }
+
+function FaceCardSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Card style={styles.skeletonCard}>
+        <Skeleton width={168} height={168} radius={radii.full} />
+        <Skeleton width="60%" height={20} />
+        <Skeleton width="85%" height={12} />
+        <Skeleton width="100%" height={52} radius={radii.control} />
+      </Card>
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeletonCard: { alignItems: 'center', gap: spacing.xl, paddingTop: spacing.xxxl },
+});

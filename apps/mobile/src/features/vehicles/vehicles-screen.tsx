@@ -1,7 +1,8 @@
 import { type Address, useListVehiclesQuery } from '@kalitka/api-client';
-import { EmptyState, radii, Skeleton, SkeletonGroup } from '@kalitka/ui';
+import { Card, EmptyState, radii, Skeleton, SkeletonGroup, SkeletonRow } from '@kalitka/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { OnlineButton } from '@/components/online-button';
 import { QueryContent } from '@/components/query-content';
 import { QueryScreen } from '@/components/query-screen';
@@ -57,8 +58,14 @@ function VehicleList({ address }: { address: Address }) {
 function VehicleListSkeleton() {
   return (
     <SkeletonGroup>
-      <Skeleton height={172} radius={radii.card} />
-      <Skeleton height={172} radius={radii.card} />
+      <Card>
+        <SkeletonRow style={styles.skeletonRow} />
+        <Skeleton height={74} radius={radii.thumbnail} />
+      </Card>
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  skeletonRow: { paddingVertical: 0 },
+});

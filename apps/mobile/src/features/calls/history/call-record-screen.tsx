@@ -1,5 +1,5 @@
 import { useGetCallQuery } from '@kalitka/api-client';
-import { radii, Skeleton, SkeletonGroup, spacing } from '@kalitka/ui';
+import { ListCard, radii, Skeleton, SkeletonGroup, SkeletonRow } from '@kalitka/ui';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -25,13 +25,16 @@ export function CallRecordScreen() {
 
 function CallRecordSkeleton() {
   return (
-    <SkeletonGroup style={styles.skeleton}>
-      <Skeleton height={280} radius={radii.card} />
-      <Skeleton height={200} radius={radii.card} />
+    <SkeletonGroup>
+      <Skeleton height="auto" radius={radii.card} style={styles.snapshot} />
+      <ListCard>
+        <SkeletonRow />
+        <SkeletonRow />
+      </ListCard>
     </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: spacing.lg },
+  snapshot: { width: '100%', aspectRatio: 1 },
 });

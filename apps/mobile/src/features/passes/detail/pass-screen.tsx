@@ -1,6 +1,16 @@
-import { IconButton, radii, Skeleton, SkeletonGroup } from '@kalitka/ui';
+import {
+  Card,
+  IconButton,
+  ListCard,
+  radii,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonRow,
+  spacing,
+} from '@kalitka/ui';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { BackHeader } from '@/components/back-header';
 import { getVisibleData, QueryContent } from '@/components/query-content';
 import { QueryScreen } from '@/components/query-screen';
@@ -44,8 +54,19 @@ export function PassScreen() {
 function PassSkeleton() {
   return (
     <SkeletonGroup>
-      <Skeleton height={340} radius={radii.card} />
-      <Skeleton height={78} radius={radii.card} />
+      <Card style={styles.skeletonCard}>
+        <Skeleton width={72} height={24} />
+        <Skeleton width="55%" height={20} />
+        <Skeleton width="100%" height={112} radius={radii.control} />
+        <Skeleton width="100%" height={40} />
+      </Card>
+      <ListCard>
+        <SkeletonRow />
+      </ListCard>
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  skeletonCard: { alignItems: 'center', gap: spacing.xl, padding: spacing.xl },
+});

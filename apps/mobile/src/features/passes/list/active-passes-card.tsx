@@ -3,9 +3,8 @@ import {
   Card,
   Divider,
   ListRow,
-  radii,
-  Skeleton,
   SkeletonGroup,
+  SkeletonRow,
   spacing,
   TextLink,
   TitleBlock,
@@ -45,10 +44,7 @@ export function ActivePassesCard({ addressId }: { addressId: string }) {
         query={query}
         skeleton={
           <SkeletonGroup>
-            <ListRow
-              leading={<Skeleton width={44} height={44} radius={radii.full} />}
-              title={<Skeleton width="62%" height={14} />}
-            />
+            <SkeletonRow style={styles.rows} />
           </SkeletonGroup>
         }
       >
