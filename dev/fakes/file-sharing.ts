@@ -1,6 +1,6 @@
 import type { FileSharing, LocalFile } from '@/platform/file-sharing';
 
-export interface FakeFileSharing extends FileSharing {
+interface FakeFileSharing extends FileSharing {
   downloadedUrls: string[];
   sharedFiles: LocalFile[];
   savedFiles: LocalFile[];

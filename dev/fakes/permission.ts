@@ -6,9 +6,9 @@ export interface FakePermission extends Permission {
   promptResult: PermissionStatus;
 }
 
-export function createFakePermission(status: PermissionStatus = 'granted'): FakePermission {
+export function createFakePermission(): FakePermission {
   const permission: FakePermission = {
-    status,
+    status: 'granted',
     promptResult: 'granted',
     getStatus: async () => permission.status,
     async request() {

@@ -1,7 +1,7 @@
 import type { QuickAction, QuickActionSelection, QuickActions } from '@/platform/quick-actions';
 import { createQueuedEmitter } from './emitter';
 
-export interface FakeQuickActions extends QuickActions {
+interface FakeQuickActions extends QuickActions {
   actions: QuickAction[];
   selectAction(selection: QuickActionSelection): void;
 }

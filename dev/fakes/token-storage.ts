@@ -1,6 +1,6 @@
 import type { TokenStorage, Tokens } from '@kalitka/api-client';
 
-export interface FakeTokenStorage extends TokenStorage {
+interface FakeTokenStorage extends TokenStorage {
   tokens: Tokens | null;
   /** While `true`, reads fail as they do before the phone's first unlock. */
   isLocked: boolean;

@@ -66,7 +66,7 @@ function FakeVideoView({ stream, contentFit, onFirstFrame }: VideoViewProps) {
   return <View testID={`fake-video-${contentFit}`} />;
 }
 
-export interface FakeWebRtc extends WebRtc {
+interface FakeWebRtc extends WebRtc {
   /** When false, video connects and no frame decodes, as with an unsupported codec. */
   canDecodeVideo: boolean;
   /** The open microphone's track, or null once it is released. */

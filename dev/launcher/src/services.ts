@@ -15,16 +15,16 @@ const lanHost = process.env.KALITKA_LAN_HOST;
 const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' };
 
 export function listServerServices(python: string, isReloadEnabled: boolean): Service[] {
-  const runModule = (moduleArguments: string) => `"${python}" -u -m ${moduleArguments}`;
-  const runWithReload = (moduleArguments: string) =>
+  const buildModuleCommand = (moduleArguments: string) => `"${python}" -u -m ${moduleArguments}`;
+  const buildReloadingCommand = (moduleArguments: string) =>
     isReloadEnabled
-      ? runModule(
-          `watchfiles --filter python --verbosity warning '${runModule(moduleArguments)}' src`,
+      ? buildModuleCommand(
+          `watchfiles --filter python --verbosity warning '${buildModuleCommand(moduleArguments)}' src`,
         )
-      : runModule(moduleArguments);
+      : buildModuleCommand(moduleArguments);
   // Each queue has its own process, so a long export never delays a ring.
-  const runWorker = (queue: string) =>
-    runWithReload(
+  const buildWorkerCommand = (queue: string) =>
+    buildReloadingCommand(
       `celery --app dev.worker:celery --quiet worker --queues ${queue} --hostname ${queue}` +
         ' --pool threads --concurrency 4 --without-gossip --without-mingle',
     );
@@ -34,25 +34,25 @@ export function listServerServices(python: string, isReloadEnabled: boolean): Se
   return [
     {
       name: 'server',
-      command: runWithReload(
+      command: buildReloadingCommand(
         `gunicorn dev.wsgi:app --bind ${lanHost ? '0.0.0.0' : '127.0.0.1'}:${ports.server}` +
           ' --worker-class gevent --keep-alive 75 --graceful-timeout 3 --log-level warning' +
           ' --no-control-socket',
       ),
       port: ports.server,
     },
-    { name: 'calls', command: runWorker('calls') },
-    { name: 'default', command: runWorker('default') },
-    { name: 'exports', command: runWorker('exports') },
+    { name: 'calls', command: buildWorkerCommand('calls') },
+    { name: 'default', command: buildWorkerCommand('default') },
+    { name: 'exports', command: buildWorkerCommand('exports') },
     {
       name: 'beat',
-      command: runWithReload(
+      command: buildReloadingCommand(
         'celery --app dev.worker:celery --quiet beat --scheduler celery.beat.Scheduler',
       ),
     },
-    { name: 'sms', command: runModule('dev.fake_sms_gateway'), port: ports.smtp },
-    { name: 's3', command: runModule('dev.fake_s3'), port: ports.s3 },
-    { name: 'simulator', command: runModule('dev.simulator'), port: ports.simulator },
+    { name: 'sms', command: buildModuleCommand('dev.fake_sms_gateway'), port: ports.smtp },
+    { name: 's3', command: buildModuleCommand('dev.fake_s3'), port: ports.s3 },
+    { name: 'simulator', command: buildModuleCommand('dev.simulator'), port: ports.simulator },
   ].map((service) => ({
     ...service,
     command: `trap '' HUP; exec ${service.command}`,

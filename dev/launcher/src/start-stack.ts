@@ -31,7 +31,7 @@ async function seedStack(python: string): Promise<void> {
   await concurrently([command], { cwd: SERVER_DIRECTORY, raw: true }).result;
 }
 
-function printAddresses(): void {
+function printUrls(): void {
   const ports = getPorts(PORT_OFFSET);
   console.log(`Browser preview    http://localhost:${ports.preview}
 Simulator console  http://localhost:${ports.simulator}
@@ -99,7 +99,7 @@ process.on('SIGHUP', stopServices);
 try {
   await waitForServices(services);
   if (!options.without.includes('seed')) await seedStack(python);
-  printAddresses();
+  printUrls();
 } catch {
   if (!isStopRequested) console.error('Seeding failed; stopping the stack.');
   stopServices();

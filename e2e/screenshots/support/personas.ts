@@ -8,7 +8,7 @@ export const LANGUAGES: Language[] = ['en', 'ru'];
 /** The users that all scenes share. A scene that changes data creates its own user instead. */
 export type PersonaName = 'holder' | 'family-member' | 'empty' | 'unlinked' | 'long-names';
 
-export type Personas = Record<PersonaName, Omit<SignedInUser, 'api'>>;
+type Personas = Record<PersonaName, Omit<SignedInUser, 'api'>>;
 
 /** Playwright's workers inherit the environment of the global setup. */
 export function savePersonas(language: Language, personas: Personas): void {

@@ -14,7 +14,7 @@ interface HttpClientOptions {
   onConnectionFailure(): void;
 }
 
-export type HttpRequest = AxiosRequestConfig & { url: string };
+type HttpRequest = AxiosRequestConfig & { url: string };
 export type HttpClient = ReturnType<typeof createHttpClient>;
 
 function isUnauthorized(error: unknown) {

@@ -17,8 +17,6 @@ interface TokenManagerOptions {
   onSessionEnded(): void;
 }
 
-export type TokenManager = ReturnType<typeof createTokenManager>;
-
 /**
  * Keeps the session's tokens in memory and in `storage`. Only a missing or refused refresh token
  * ends the session: a network or keychain error rejects the call and leaves the tokens in place.

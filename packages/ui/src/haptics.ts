@@ -1,16 +1,15 @@
 import * as Haptics from 'expo-haptics';
 
-const hapticEffects = {
+const HAPTIC_EFFECTS = {
   selection: () => Haptics.selectionAsync(),
   impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
-  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 
-export type HapticEffect = keyof typeof hapticEffects;
+export type HapticEffect = keyof typeof HAPTIC_EFFECTS;
 
 export function triggerHaptic(effect: HapticEffect): void {
   // The promise rejects on devices without a haptic engine, where no feedback is the right result.
-  hapticEffects[effect]().catch(() => undefined);
+  HAPTIC_EFFECTS[effect]().catch(() => undefined);
 }

@@ -13,7 +13,6 @@ export { useAnnouncement } from './feedback/use-announcement';
 export { Chip } from './forms/chip';
 export { ChipGroup } from './forms/chip-group';
 export { Field, type FieldProps } from './forms/field';
-export type { Option } from './forms/option-group';
 export { PressableField } from './forms/pressable-field';
 export { SegmentedControl } from './forms/segmented-control';
 export { TextField, type TextFieldProps } from './forms/text-field';

@@ -14,8 +14,6 @@ export const UiLabelsContext = createContext<UiLabels | null>(null);
 
 export function useUiLabels(): UiLabels {
   const labels = use(UiLabelsContext);
-  if (labels === null) {
-    throw new Error('useUiLabels requires a UiProvider ancestor');
-  }
+  if (labels === null) throw new Error('useUiLabels requires a UiProvider ancestor');
   return labels;
 }

@@ -1,8 +1,14 @@
 import { BackHeader as BackHeaderView } from '@kalitka/ui';
+import { router } from 'expo-router';
 import type { ComponentProps } from 'react';
-import { useGoBack } from '@/navigation/use-go-back';
+
+/** Falls back to Home when a link opened the screen with no history. */
+function navigateBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
 
 /** The header of a pushed screen, connected to the router. */
 export function BackHeader(props: Omit<ComponentProps<typeof BackHeaderView>, 'onBack'>) {
-  return <BackHeaderView {...props} onBack={useGoBack()} />;
+  return <BackHeaderView {...props} onBack={navigateBack} />;
 }

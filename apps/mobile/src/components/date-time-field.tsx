@@ -12,7 +12,6 @@ interface DateTimeFieldProps extends FieldProps {
   /** Replaces the default format, "Sat 9 Jan, 14:30". */
   formatValue?(date: Date): string;
   hasIcon?: boolean;
-  isDisabled?: boolean;
 }
 
 export function DateTimeField({

@@ -9,7 +9,7 @@ interface ServerSwitchRowProps
   saveValue(value: boolean): Promise<unknown>;
 }
 
-/** A switch for a value on the server. It moves at once, and moves back if saving fails. */
+/** A switch for a value on the server. It updates optimistically and reverts on failure. */
 export function ServerSwitchRow({ value, saveValue, ...rowProps }: ServerSwitchRowProps) {
   const isOnline = useIsOnline();
   const [optimisticValue, setOptimisticValue] = useOptimistic(value);

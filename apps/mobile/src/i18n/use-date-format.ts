@@ -21,13 +21,13 @@ function capitalize(text: string) {
 }
 
 function createDateFormat(t: TFunction, language: string) {
-  const format = (instant: Instant, pattern: string) =>
+  const formatInstant = (instant: Instant, pattern: string) =>
     dayjs(instant).locale(language).format(pattern);
-  const formatTime = (instant: Instant) => format(instant, 'HH:mm');
+  const formatTime = (instant: Instant) => formatInstant(instant, 'HH:mm');
 
   function formatDayName(instant: Instant, pattern: string) {
     const relativeDay = getRelativeDay(instant);
-    return relativeDay ? t(`dates.${relativeDay}`) : format(instant, pattern);
+    return relativeDay ? t(`dates.${relativeDay}`) : formatInstant(instant, pattern);
   }
 
   const formatDay = (instant: Instant) => capitalize(formatDayName(instant, t('dates.dayPattern')));
@@ -38,10 +38,12 @@ function createDateFormat(t: TFunction, language: string) {
     /** `14:05` */
     formatTime,
     /** `14:05:20` */
-    formatTimeWithSeconds: (instant: Instant) => format(instant, 'HH:mm:ss'),
+    formatTimeWithSeconds: (instant: Instant) => formatInstant(instant, 'HH:mm:ss'),
     /** `14:05` today, and `7 Jan` on any other day */
     formatTimeOrDate: (instant: Instant) =>
-      getRelativeDay(instant) === 'today' ? formatTime(instant) : format(instant, 'D\u00a0MMM'),
+      getRelativeDay(instant) === 'today'
+        ? formatTime(instant)
+        : formatInstant(instant, 'D\u00a0MMM'),
     /** `Today` or `Thu 7 Jan` */
     formatDay,
     /** `Today` or `Thu 7` */
@@ -49,7 +51,7 @@ function createDateFormat(t: TFunction, language: string) {
       capitalize(formatDayName(instant, t('dates.shortDayPattern'))),
     /** `Sat 9 Jan, 13:00` */
     formatDateTime: (instant: Instant) =>
-      `${capitalize(format(instant, t('dates.dayPattern')))}, ${formatTime(instant)}`,
+      `${capitalize(formatInstant(instant, t('dates.dayPattern')))}, ${formatTime(instant)}`,
     /** `Today, 13:47` or `Thu 7 Jan, 13:47` */
     formatRelativeDateTime: (instant: Instant) => `${formatDay(instant)}, ${formatTime(instant)}`,
     /** For the middle of a sentence: `today` or `7 January` */

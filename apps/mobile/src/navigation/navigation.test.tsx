@@ -2,7 +2,7 @@ import { buildCall } from '@test/api-stub';
 import { publishCall } from '@test/call-screen';
 import { pressButton } from '@test/interactions';
 import { createFakeAdapters, renderApp } from '@test/render-app';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 it('leads from an unknown route to Home', async () => {
   await renderApp({ route: '/no-such-page' });
@@ -10,6 +10,19 @@ it('leads from an unknown route to Home', async () => {
   await pressButton('Go to my addresses');
 
   expect(await screen.findByText('Entrance 2')).toBeOnTheScreen();
+});
+
+it('opens a screen once on a double tap', async () => {
+  await renderApp({ route: '/settings' });
+  const row = await screen.findByRole('button', { name: /Addresses and accounts/ });
+
+  act(() => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+  await pressButton('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 });
 
 it('recovers from a crash on Retry', async () => {

@@ -1,10 +1,9 @@
 import { EmptyState, Screen } from '@kalitka/ui';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 export function NotFoundScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <Screen>
       <EmptyState

@@ -5,7 +5,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { endSession } from '@/store/session-actions';
 import { useSocketEvent } from './use-socket-event';
 
-/** Keeps the cache and the session in step with the server. */
+/** Synchronises the cache and the session with the server. */
 export function useLiveUpdates() {
   const dispatch = useAppDispatch();
 

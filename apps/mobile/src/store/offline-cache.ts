@@ -5,7 +5,7 @@ export const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 // Android cannot read an AsyncStorage value over 2 MB, and a Cyrillic character takes two bytes.
 export const MAX_CACHE_CHARACTER_COUNT = 750_000;
 
-/** These describe the present moment, so a stored copy would mislead. */
+/** The results of these endpoints are valid only at the time of the request. */
 const VOLATILE_ENDPOINT_NAMES = new Set<string | undefined>([
   'getDeviceTokenStatus',
   'getRecordings',

@@ -12,9 +12,7 @@ function BrowserDateTimeInput({ value, onChange }: DateTimeInputProps) {
       defaultValue={dayjs(value).format('YYYY-MM-DDTHH:mm')}
       onChange={({ target }) => {
         // The value is empty while one of its parts is incomplete.
-        if (target.value) {
-          onChange(new Date(target.value));
-        }
+        if (target.value) onChange(new Date(target.value));
       }}
       style={{
         padding: spacing.lg,

@@ -34,7 +34,7 @@ export const browserFileSharing: FileSharing = {
   },
 
   shareFile: (file) =>
-    showShareSheet(file.name, { label: 'Save to Files', run: () => saveToDownloads(file) }),
+    showShareSheet(file.name, { label: 'Save to Files', onSelect: () => saveToDownloads(file) }),
 
   async saveFile(file) {
     saveToDownloads(file);

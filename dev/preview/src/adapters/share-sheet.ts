@@ -1,6 +1,6 @@
 interface ShareAction {
   label: string;
-  run(): void;
+  onSelect(): void;
 }
 
 const SHEET_STYLE = `margin: auto auto 0; box-sizing: border-box; width: 100%; max-width: 480px;
@@ -18,7 +18,7 @@ export function showShareSheet(content: string, action: ShareAction): Promise<vo
 
   form.append(
     Object.assign(document.createElement('p'), { textContent: content }),
-    Object.assign(createButton(action.label), { onclick: action.run }),
+    Object.assign(createButton(action.label), { onclick: action.onSelect }),
     createButton('Close'),
   );
   Object.assign(dialog, { ariaLabel: 'Share sheet', style: SHEET_STYLE }).append(form);

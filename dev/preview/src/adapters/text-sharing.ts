@@ -3,6 +3,9 @@ import { showShareSheet } from './share-sheet';
 
 export const browserTextSharing: TextSharing = {
   async shareText(text) {
-    await showShareSheet(text, { label: 'Copy', run: () => navigator.clipboard.writeText(text) });
+    await showShareSheet(text, {
+      label: 'Copy',
+      onSelect: () => navigator.clipboard.writeText(text),
+    });
   },
 };

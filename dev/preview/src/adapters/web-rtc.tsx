@@ -6,15 +6,15 @@ function attachStream(element: HTMLMediaElement, stream: RemoteStream): void {
 }
 
 function BrowserVideoView({ stream, contentFit, onFirstFrame }: VideoViewProps) {
-  const videoRef = useRef<HTMLVideoElement>(null);
+  const videoElement = useRef<HTMLVideoElement>(null);
 
   useEffect(() => {
-    if (videoRef.current) attachStream(videoRef.current, stream);
+    if (videoElement.current) attachStream(videoElement.current, stream);
   }, [stream]);
 
   return (
     <video
-      ref={videoRef}
+      ref={videoElement}
       data-testid="call-video"
       autoPlay
       muted

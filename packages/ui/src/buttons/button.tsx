@@ -17,7 +17,7 @@ interface ButtonColors {
   border?: ColorName;
 }
 
-const variantColors: Record<ButtonVariant, ButtonColors> = {
+const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
   primary: { foreground: 'onAccent', background: 'accent' },
   secondary: { foreground: 'textPrimary', background: 'surface', border: 'border' },
   ghost: { foreground: 'accent' },
@@ -28,16 +28,14 @@ const variantColors: Record<ButtonVariant, ButtonColors> = {
 };
 
 function getButtonColors(variant: ButtonVariant, isDisabled: boolean): ButtonColors {
-  if (!isDisabled) {
-    return variantColors[variant];
-  }
-  const isFilled = variantColors[variant].background !== undefined;
+  if (!isDisabled) return VARIANT_COLORS[variant];
+  const isFilled = VARIANT_COLORS[variant].background !== undefined;
   return { foreground: 'textSecondary', background: isFilled ? 'surfaceMuted' : undefined };
 }
 
 export interface ButtonProps {
   label: string;
-  onPress: () => void;
+  onPress(): void;
   variant?: ButtonVariant;
   size?: 'compact' | 'regular' | 'large';
   icon?: IconName;

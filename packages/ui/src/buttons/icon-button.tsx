@@ -25,7 +25,7 @@ type IconButtonVariant = keyof ReturnType<typeof getVariantColors>;
 interface IconButtonProps {
   icon: IconName;
   'aria-label': string;
-  onPress: () => void;
+  onPress(): void;
   variant?: IconButtonVariant;
   size?: number;
   /** Visible text under the circle. */

@@ -16,7 +16,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 interface ScalePressableProps
   extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> {
-  onPress?: () => void;
+  onPress?(): void;
   haptic?: HapticEffect;
   style?: StyleProp<ViewStyle>;
 }
@@ -31,9 +31,7 @@ export function ScalePressable({ haptic, onPress, style, ...pressableProps }: Sc
   }));
 
   function handlePress() {
-    if (haptic) {
-      triggerHaptic(haptic);
-    }
+    if (haptic) triggerHaptic(haptic);
     onPress?.();
   }
 

@@ -6,7 +6,7 @@ import { ScalePressable } from './scale-pressable';
 
 export interface LinkAction {
   label: string;
-  onPress: () => void;
+  onPress(): void;
   'aria-label'?: string;
 }
 

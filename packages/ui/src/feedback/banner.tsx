@@ -2,7 +2,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { type LinkAction, TextLink } from '../buttons/text-link';
 import { Icon, type IconName } from '../primitives/icon';
 import { Text } from '../primitives/text';
-import { type Tone, toneColors } from '../theme/colors';
+import { TONE_COLORS, type Tone } from '../theme/colors';
 import { useTheme } from '../theme/theme-provider';
 import { radii, spacing } from '../theme/tokens';
 import { toneIcons } from './tone-icons';
@@ -26,7 +26,7 @@ export function Banner({
   style,
 }: BannerProps) {
   const { colors } = useTheme();
-  const { foreground, background } = toneColors[tone];
+  const { foreground, background } = TONE_COLORS[tone];
   useAnnouncement(tone === 'danger' ? title : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>

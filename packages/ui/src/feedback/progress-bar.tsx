@@ -1,4 +1,4 @@
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../theme/theme-provider';
 import { radii } from '../theme/tokens';
 
@@ -6,10 +6,9 @@ interface ProgressBarProps {
   /** The completed fraction, clamped to the range from 0 to 1. */
   progress: number;
   'aria-label': string;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({ progress, 'aria-label': accessibleName, style }: ProgressBarProps) {
+export function ProgressBar({ progress, 'aria-label': accessibleName }: ProgressBarProps) {
   const styles = useStyles();
   const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
   return (
@@ -20,7 +19,7 @@ export function ProgressBar({ progress, 'aria-label': accessibleName, style }: P
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, style]}
+      style={styles.track}
     >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>

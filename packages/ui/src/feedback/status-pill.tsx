@@ -1,20 +1,19 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../primitives/text';
-import { type Tone, toneColors } from '../theme/colors';
+import { TONE_COLORS, type Tone } from '../theme/colors';
 import { useTheme } from '../theme/theme-provider';
 import { radii, spacing } from '../theme/tokens';
 
 interface StatusPillProps {
   label: string;
   tone?: Tone;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function StatusPill({ label, tone = 'neutral', style }: StatusPillProps) {
+export function StatusPill({ label, tone = 'neutral' }: StatusPillProps) {
   const { colors } = useTheme();
-  const { foreground, background } = toneColors[tone];
+  const { foreground, background } = TONE_COLORS[tone];
   return (
-    <View style={[styles.pill, { backgroundColor: colors[background] }, style]}>
+    <View style={[styles.pill, { backgroundColor: colors[background] }]}>
       <Text variant="caption" color={foreground} numberOfLines={1}>
         {label}
       </Text>

@@ -4,8 +4,6 @@ import { AccessibilityInfo } from 'react-native';
 /** Speaks `message` through the screen reader. The `alert` role alone is silent on iOS. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
+    if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }

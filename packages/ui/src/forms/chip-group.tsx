@@ -21,7 +21,6 @@ export function ChipGroup<Value extends OptionValue>({
   onChange,
   isWrapping = false,
   'aria-label': accessibleName,
-  style,
 }: ChipGroupProps<Value>) {
   const scrollView = useRef<ScrollView>(null);
   const chipLayouts = useRef(new Map<Value | null | undefined, LayoutRectangle>());
@@ -30,8 +29,8 @@ export function ChipGroup<Value extends OptionValue>({
   // The selection can change without a press, to a chip that is scrolled out of view.
   useEffect(() => {
     const layout = chipLayouts.current.get(value);
-    if (layout)
-      scrollView.current?.scrollTo({ x: Math.max(0, layout.x - (windowWidth - layout.width) / 2) });
+    if (!layout) return;
+    scrollView.current?.scrollTo({ x: Math.max(0, layout.x - (windowWidth - layout.width) / 2) });
   }, [value, windowWidth]);
 
   const chips = options.map((option) => (
@@ -50,7 +49,7 @@ export function ChipGroup<Value extends OptionValue>({
     <View
       role="radiogroup"
       aria-label={accessibleName}
-      style={[styles.group, isWrapping ? styles.wrappingGroup : styles.scrollingGroup, style]}
+      style={[styles.group, isWrapping ? styles.wrappingGroup : styles.scrollingGroup]}
     >
       {isWrapping ? (
         chips

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { ScalePressable } from '../buttons/scale-pressable';
-import { Icon, type IconName } from '../primitives/icon';
 import { Text } from '../primitives/text';
 import { createThemedStyles } from '../theme/theme-provider';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../theme/tokens';
@@ -10,25 +9,22 @@ export const CHIP_TOUCH_PADDING = spacing.xs;
 
 interface ChipProps {
   label: string;
-  onPress: () => void;
-  /** When defined, the chip has the `radio` role and reports this state. */
-  isSelected?: boolean;
-  icon?: IconName;
+  onPress(): void;
+  isSelected: boolean;
 }
 
-export function Chip({ label, onPress, isSelected, icon }: ChipProps) {
+export function Chip({ label, onPress, isSelected }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'background' : 'textPrimary';
   return (
     <ScalePressable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role="radio"
       aria-checked={isSelected}
       haptic="selection"
       onPress={onPress}
       style={styles.touchTarget}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="label" color={color} numberOfLines={1}>
           {label}
         </Text>
@@ -43,7 +39,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
     minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET - 2 * CHIP_TOUCH_PADDING,
     paddingHorizontal: 14,

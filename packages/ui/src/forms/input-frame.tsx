@@ -8,7 +8,7 @@ interface InputFrameProps {
   icon?: IconName;
   isFocused?: boolean;
   isInvalid: boolean;
-  isDisabled: boolean;
+  isDisabled?: boolean;
   children: ReactNode;
 }
 

@@ -1,8 +1,6 @@
-import type { StyleProp, ViewStyle } from 'react-native';
-
 export type OptionValue = string | number;
 
-export interface Option<Value extends OptionValue> {
+interface Option<Value extends OptionValue> {
   value: Value;
   label: string;
 }
@@ -11,7 +9,6 @@ export interface Option<Value extends OptionValue> {
 export interface OptionGroupProps<Value extends OptionValue> {
   options: readonly Option<Value>[];
   value: Value | null | undefined;
-  onChange: (value: NoInfer<Value>) => void;
+  onChange(value: NoInfer<Value>): void;
   'aria-label': string;
-  style?: StyleProp<ViewStyle>;
 }

@@ -8,27 +8,16 @@ import { InputFrame } from './input-frame';
 
 interface PressableFieldProps extends FieldProps {
   value: string;
-  onPress: () => void;
+  onPress(): void;
   icon?: IconName;
-  isDisabled?: boolean;
 }
 
 /** A field whose value is chosen in a picker. Its accessible name is "`label`, `value`". */
-export function PressableField({
-  value,
-  onPress,
-  icon,
-  isDisabled = false,
-  ...fieldProps
-}: PressableFieldProps) {
+export function PressableField({ value, onPress, icon, ...fieldProps }: PressableFieldProps) {
   return (
     <Field {...fieldProps}>
-      <ScalePressable
-        aria-label={`${fieldProps.label}, ${value}`}
-        disabled={isDisabled}
-        onPress={onPress}
-      >
-        <InputFrame icon={icon} isInvalid={Boolean(fieldProps.error)} isDisabled={isDisabled}>
+      <ScalePressable aria-label={`${fieldProps.label}, ${value}`} onPress={onPress}>
+        <InputFrame icon={icon} isInvalid={Boolean(fieldProps.error)}>
           <Text variant="input" isTabular style={styles.value}>
             {value}
           </Text>

@@ -10,11 +10,10 @@ export function SegmentedControl<Value extends OptionValue>({
   value,
   onChange,
   'aria-label': accessibleName,
-  style,
 }: OptionGroupProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={accessibleName} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={accessibleName} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

@@ -8,7 +8,7 @@ import { TitleBlock } from './title-block';
 interface BackHeaderProps {
   title: string;
   subtitle?: string;
-  onBack: () => void;
+  onBack(): void;
   action?: ReactNode;
 }
 

@@ -12,7 +12,7 @@ const OVERLINE_TOUCH_PADDING = (MIN_TOUCH_TARGET - typography.overline.lineHeigh
 interface LargeHeaderProps {
   title: string;
   overline?: string;
-  onOverlinePress?: () => void;
+  onOverlinePress?(): void;
   /** Tells screen-reader users what `onOverlinePress` does. */
   overlineHint?: string;
   action?: ReactNode;

@@ -4,7 +4,7 @@ import { useTheme } from '../theme/theme-provider';
 
 interface PullToRefreshProps extends Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> {
   /** When it returns a promise, the spinner stays until the promise settles. */
-  onRefresh: () => unknown;
+  onRefresh(): unknown;
 }
 
 export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps) {

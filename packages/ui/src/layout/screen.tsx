@@ -15,7 +15,7 @@ interface ScreenProps {
   header?: ReactNode;
   /** Stays at the bottom edge, and above the keyboard while that is open. */
   footer?: ReactNode;
-  onRefresh?: () => unknown;
+  onRefresh?(): unknown;
   /** When false, `children` fill the screen without padding, as a virtualised list requires. */
   isScrollable?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -2,7 +2,7 @@ import { ScalePressable } from '../buttons/scale-pressable';
 import { Icon } from '../primitives/icon';
 import { RowContent, type RowContentProps } from './row-content';
 
-const indicatorIcons = {
+const INDICATOR_ICONS = {
   checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
   radio: { checked: 'checkmark-circle', unchecked: 'ellipse-outline' },
 } as const;
@@ -11,11 +11,11 @@ interface ChoiceRowProps extends Omit<RowContentProps, 'trailing'> {
   role: 'checkbox' | 'radio';
   title: string;
   isChecked: boolean;
-  onPress: () => void;
+  onPress(): void;
 }
 
 export function ChoiceRow({ role, isChecked, onPress, ...contentProps }: ChoiceRowProps) {
-  const { checked, unchecked } = indicatorIcons[role];
+  const { checked, unchecked } = INDICATOR_ICONS[role];
   const color = isChecked && !contentProps.isDisabled ? 'accent' : 'textSecondary';
   return (
     <ScalePressable

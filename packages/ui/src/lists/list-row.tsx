@@ -3,7 +3,7 @@ import { Icon } from '../primitives/icon';
 import { RowContent, type RowContentProps } from './row-content';
 
 interface ListRowProps extends RowContentProps {
-  onPress?: () => void;
+  onPress?(): void;
   hasChevron?: boolean;
   'aria-label'?: string;
 }
@@ -22,9 +22,7 @@ export function ListRow({
       accessory={hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     />
   );
-  if (!onPress) {
-    return content;
-  }
+  if (!onPress) return content;
   return (
     <ScalePressable
       aria-label={accessibleName}

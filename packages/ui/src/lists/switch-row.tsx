@@ -11,7 +11,7 @@ const THUMB_TRAVEL = 20;
 interface SwitchRowProps extends Omit<RowContentProps, 'trailing'> {
   title: string;
   value: boolean;
-  onValueChange: (value: boolean) => void;
+  onValueChange(value: boolean): void;
 }
 
 /** The whole row is the switch, so it is one touch target and one screen-reader element. */

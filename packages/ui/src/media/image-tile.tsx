@@ -1,6 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ScalePressable } from '../buttons/scale-pressable';
 import { Icon, type IconName } from '../primitives/icon';
@@ -24,13 +23,11 @@ interface TileContentProps {
 }
 
 interface ImageTileProps extends TileContentProps {
-  onPress?: () => void;
+  onPress?(): void;
   radius?: number;
   'aria-label'?: string;
   /** Must set the size, for example with `width` and `aspectRatio`. */
   style?: StyleProp<ViewStyle>;
-  /** Drawn over the image. */
-  children?: ReactNode;
 }
 
 export function ImageTile({
@@ -38,7 +35,6 @@ export function ImageTile({
   radius = radii.thumbnail,
   'aria-label': accessibleName,
   style,
-  children,
   ...contentProps
 }: ImageTileProps) {
   const { colors } = useTheme();
@@ -47,15 +43,10 @@ export function ImageTile({
     { borderRadius: radius, backgroundColor: colors.surfaceMuted },
     style,
   ];
-  const content = (
-    <>
-      {contentProps.unavailableMessage ? (
-        <UnavailableContent {...contentProps} />
-      ) : (
-        <ImageContent {...contentProps} />
-      )}
-      {children}
-    </>
+  const content = contentProps.unavailableMessage ? (
+    <UnavailableContent {...contentProps} />
+  ) : (
+    <ImageContent {...contentProps} />
   );
 
   if (onPress) {

@@ -1,16 +1,11 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../primitives/text';
 import { mediaColors } from '../theme/colors';
 import { radii, spacing } from '../theme/tokens';
 
-interface LiveBadgeProps {
-  label: string;
-  style?: StyleProp<ViewStyle>;
-}
-
-export function LiveBadge({ label, style }: LiveBadgeProps) {
+export function LiveBadge({ label }: { label: string }) {
   return (
-    <View style={[styles.badge, style]}>
+    <View style={styles.badge}>
       <View style={styles.dot} />
       <Text variant="overline" style={styles.label}>
         {label}

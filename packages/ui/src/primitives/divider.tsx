@@ -4,9 +4,7 @@ import { useTheme } from '../theme/theme-provider';
 
 export function Divider({ isDashed = false }: { isDashed?: boolean }) {
   const { colors } = useTheme();
-  if (!isDashed) {
-    return <View style={{ height: 1, backgroundColor: colors.border }} />;
-  }
+  if (!isDashed) return <View style={{ height: 1, backgroundColor: colors.border }} />;
   // iOS draws a dashed border only when all four sides have one.
   return (
     <Svg width="100%" height={1}>

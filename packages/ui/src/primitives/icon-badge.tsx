@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { type Tone, toneColors } from '../theme/colors';
+import { TONE_COLORS, type Tone } from '../theme/colors';
 import { useTheme } from '../theme/theme-provider';
 import { radii } from '../theme/tokens';
 import { Icon, type IconName } from './icon';
@@ -12,7 +12,7 @@ interface IconBadgeProps {
 
 export function IconBadge({ icon, tone = 'accent', size = 44 }: IconBadgeProps) {
   const { colors } = useTheme();
-  const { foreground, background } = toneColors[tone];
+  const { foreground, background } = TONE_COLORS[tone];
   return (
     <View
       style={[styles.badge, { width: size, height: size, backgroundColor: colors[background] }]}

@@ -9,7 +9,7 @@ const KEYHOLE_PATH = 'M47.8 52.5 46.5 61h7l-1.3-8.5a5 5 0 1 0-4.4 0z';
 const GATE_PATH = LEFT_PLANK_PATH + RIGHT_PLANK_PATH + CENTER_PLANK_PATH + KEYHOLE_PATH;
 
 /** The Kalitka mark: a wicket gate on the brand colour, as on the app icon. */
-export function Logo({ size = 72 }: { size?: number }) {
+export function Logo({ size }: { size: number }) {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
       <Rect width={100} height={100} rx={24} fill={palettes.light.brand} />

@@ -11,8 +11,8 @@ interface ConfirmationSheetProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  onConfirm: () => void;
-  onClose: () => void;
+  onConfirm(): void;
+  onClose(): void;
   isDestructive?: boolean;
   isLoading?: boolean;
   /** Disables the confirmation button, and is shown under it. */

@@ -32,23 +32,17 @@ export function SheetProvider({ children }: { children: ReactNode }) {
 /** Returns true from the moment that a sheet may open until its exit animation has finished. */
 export function useIsSheetPresented(isVisible: boolean): boolean {
   const context = use(SheetContext);
-  if (context === null) {
-    throw new Error('Sheet requires a UiProvider ancestor');
-  }
+  if (context === null) throw new Error('Sheet requires a UiProvider ancestor');
   const { presentedSheetId, setPresentedSheetId } = context;
   const sheetId = useId();
   const isPresented = presentedSheetId === sheetId;
 
   useEffect(() => {
-    if (isVisible && presentedSheetId === null) {
-      setPresentedSheetId(sheetId);
-    }
+    if (isVisible && presentedSheetId === null) setPresentedSheetId(sheetId);
   }, [isVisible, presentedSheetId, setPresentedSheetId, sheetId]);
 
   useEffect(() => {
-    if (isVisible || !isPresented) {
-      return undefined;
-    }
+    if (isVisible || !isPresented) return;
     const timer = setTimeout(() => setPresentedSheetId(null), SHEET_EXIT_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isVisible, isPresented, setPresentedSheetId]);

@@ -17,7 +17,7 @@ const labels: UiLabels = {
 interface SiblingSheetsProps {
   visibleTitle: 'First' | 'Second';
   isFirstMounted?: boolean;
-  onClose?: () => void;
+  onClose?(): void;
 }
 
 function SiblingSheets({

@@ -16,7 +16,7 @@ const MAX_PANEL_WIDTH = 520;
 interface SheetProps {
   isVisible: boolean;
   /** Called on a backdrop press, a downward drag, Android's back button and VoiceOver's escape. */
-  onClose: () => void;
+  onClose(): void;
   title: string;
   subtitle?: string;
   /** Stays visible under the scrolling `children`. */
@@ -27,9 +27,7 @@ interface SheetProps {
 /** A bottom sheet. Sibling sheets open one at a time; to stack two, render one inside the other. */
 export function Sheet(props: SheetProps) {
   const isPresented = useIsSheetPresented(props.isVisible);
-  if (!isPresented) {
-    return null;
-  }
+  if (!isPresented) return null;
   return (
     <Modal
       transparent

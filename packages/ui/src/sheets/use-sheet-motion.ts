@@ -28,9 +28,7 @@ export function useSheetMotion(isVisible: boolean, onClose: () => void) {
     .onEnd(({ translationY, velocityY }) => {
       // The offset always returns to 0, because `onClose` may leave the sheet open.
       dragOffset.set(withSpring(0, springs.sheet));
-      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) {
-        scheduleOnRN(onClose);
-      }
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
     });
 
   const backdropStyle = useAnimatedStyle(() => ({ opacity: openProgress.get() }));

@@ -1,4 +1,4 @@
-import { type ColorName, palettes, toneColors } from './colors';
+import { type ColorName, palettes, TONE_COLORS } from './colors';
 
 const MIN_CONTRAST_RATIO = 4.5;
 
@@ -29,7 +29,7 @@ const colorPairs: { foreground: ColorName; background: ColorName }[] = [
   { foreground: 'danger', background: 'surface' },
   { foreground: 'onAccent', background: 'accent' },
   { foreground: 'onAccent', background: 'danger' },
-  ...Object.values(toneColors),
+  ...Object.values(TONE_COLORS),
 ];
 
 describe.each(Object.entries(palettes))('%s palette', (_colorScheme, colors) => {

@@ -65,7 +65,7 @@ export const mediaColors = {
 
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger' | 'info';
 
-export const toneColors: Record<Tone, { foreground: ColorName; background: ColorName }> = {
+export const TONE_COLORS: Record<Tone, { foreground: ColorName; background: ColorName }> = {
   neutral: { foreground: 'textSecondary', background: 'surfaceMuted' },
   accent: { foreground: 'accent', background: 'accentSurface' },
   success: { foreground: 'success', background: 'successSurface' },

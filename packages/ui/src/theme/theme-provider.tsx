@@ -2,17 +2,17 @@ import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { type ColorScheme, type Colors, palettes } from './colors';
 
-export interface Theme {
+interface Theme {
   colorScheme: ColorScheme;
   colors: Colors;
 }
 
-const themes: Record<ColorScheme, Theme> = {
+const THEMES: Record<ColorScheme, Theme> = {
   light: { colorScheme: 'light', colors: palettes.light },
   dark: { colorScheme: 'dark', colors: palettes.dark },
 };
 
-const ThemeContext = createContext(themes.light);
+const ThemeContext = createContext(THEMES.light);
 
 interface ThemeProviderProps {
   colorScheme: ColorScheme;
@@ -21,7 +21,7 @@ interface ThemeProviderProps {
 
 /** Sets the colour scheme of a subtree. Nest it to keep one screen dark in a light app. */
 export function ThemeProvider({ colorScheme, children }: ThemeProviderProps) {
-  return <ThemeContext value={themes[colorScheme]}>{children}</ThemeContext>;
+  return <ThemeContext value={THEMES[colorScheme]}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {
@@ -33,8 +33,8 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
   const styleSheets = {
-    light: StyleSheet.create(buildStyles(themes.light)),
-    dark: StyleSheet.create(buildStyles(themes.dark)),
+    light: StyleSheet.create(buildStyles(THEMES.light)),
+    dark: StyleSheet.create(buildStyles(THEMES.dark)),
   };
   // biome-ignore lint/correctness/noComponentHookFactories: called only at module level.
   return function useStyles() {

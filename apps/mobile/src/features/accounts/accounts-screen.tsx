@@ -1,6 +1,6 @@
 import { useListAccountsQuery } from '@kalitka/api-client';
 import { IconButton, SkeletonList } from '@kalitka/ui';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/back-header';
 import { QueryContent } from '@/components/query-content';
@@ -10,13 +10,12 @@ import { AccountCard } from './account-card';
 
 export function AccountsScreen() {
   const { t } = useTranslation(['accounts', 'addresses']);
-  const router = useRouter();
   const query = useListAccountsQuery();
   const linkButton = (
     <IconButton
       icon="add"
       aria-label={t('addresses:linkAccount')}
-      onPress={() => router.push('/link-account')}
+      onPress={() => router.navigate('/link-account')}
     />
   );
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { toApiError, useLinkAccountMutation, useSendLinkCodeMutation } from '@kalitka/api-client';
 import { triggerHaptic } from '@kalitka/ui';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,6 @@ const RESEND_INTERVAL_SECONDS = 60;
 
 export function useLinkAccountForm() {
   const { t } = useTranslation('accounts');
-  const router = useRouter();
   const dispatch = useAppDispatch();
   const refresh = useRefresh();
   const [linkAccount] = useLinkAccountMutation();
@@ -53,7 +52,7 @@ export function useLinkAccountForm() {
     const { data, error } = await linkAccount({ linkAccountRequest: { ...contract, ...secret } });
     if (!data) return handleFailure(error);
 
-    // Marks the input as saved, so that leaving the screen asks no question.
+    // Clears the dirty state, so that DiscardChangesGuard allows the navigation.
     form.reset(form.getValues());
     const [linkedAddress] = data.addresses;
     if (linkedAddress) dispatch(activeAddressSelected(linkedAddress.id));

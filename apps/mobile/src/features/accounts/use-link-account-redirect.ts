@@ -1,4 +1,4 @@
-import { usePathname, useRouter } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useAddressesQuery } from '@/features/addresses/use-addresses-query';
 
@@ -7,7 +7,6 @@ import { useAddressesQuery } from '@/features/addresses/use-addresses-query';
  * closes it when an address appears, for example through a family invitation.
  */
 export function useLinkAccountRedirect() {
-  const router = useRouter();
   const isLinkAccountOpen = usePathname() === '/link-account';
   const addressCount = useAddressesQuery().currentData?.items.length;
   const previousAddressCount = useRef<number>(undefined);

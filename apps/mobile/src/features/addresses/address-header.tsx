@@ -1,6 +1,6 @@
 import type { Address } from '@kalitka/api-client';
 import { Button, ChoiceRow, LargeHeader, ListCard, Sheet } from '@kalitka/ui';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '@/store/hooks';
@@ -13,7 +13,6 @@ import { useAddressesQuery } from './use-addresses-query';
 /** A tab's header. Its overline names the active address and opens the address switcher. */
 export function AddressHeader({ title, action }: { title: string; action?: ReactNode }) {
   const { t } = useTranslation(['addresses', 'common']);
-  const router = useRouter();
   const dispatch = useAppDispatch();
   const addresses = useAddressesQuery().currentData?.items;
   const activeAddress = useActiveAddress();
@@ -27,7 +26,7 @@ export function AddressHeader({ title, action }: { title: string; action?: React
 
   function openLinkAccount() {
     setIsSwitcherVisible(false);
-    router.push('/link-account');
+    router.navigate('/link-account');
   }
 
   return (

@@ -1,5 +1,5 @@
 import { BackHeader, Button, IconBadge, Screen, spacing, Text } from '@kalitka/ui';
-import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +23,6 @@ export function SignInCodeScreen() {
 
 function CodeForm({ phone, resendAtMs }: { phone: string; resendAtMs: number | null }) {
   const { t } = useTranslation('auth');
-  const router = useRouter();
   const isOnline = useIsOnline();
   const signIn = useSignIn();
   const [code, setCode] = useState('');

@@ -9,7 +9,7 @@ import {
   TextLink,
   useIsNarrowLayout,
 } from '@kalitka/ui';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,7 +31,6 @@ const signInSchema = z.object({ phone: phoneSchema });
 
 export function SignInScreen() {
   const { t } = useTranslation('auth');
-  const router = useRouter();
   const isOnline = useIsOnline();
   const signIn = useSignIn();
   const form = useForm({ resolver: zodResolver(signInSchema), defaultValues: { phone: '' } });

@@ -24,13 +24,13 @@ const NATIVE_END_REASONS: Record<CallOutcome, NativeCallEndReason> = {
   talkLimit: 'remoteEnded',
 };
 
-const ONE_TIME_QUERY = { subscribe: false, forceRefetch: true };
+const UNCACHED_QUERY_OPTIONS = { subscribe: false, forceRefetch: true };
 
 export type CallCoordinator = ReturnType<typeof createCallCoordinator>;
 
 /**
- * Keeps the store, the server and the system's call interface in agreement. Socket events, pushes
- * and button presses all pass through it, and each of its functions is safe to repeat.
+ * Synchronises the store, the server and the system's call interface. Socket events, pushes
+ * and button presses all pass through it, and each of its functions is idempotent.
  */
 export function createCallCoordinator({ dispatch, getState }: AppStore, callUi: NativeCallUi) {
   /** Includes pushed calls that ring in the system's interface and could not be fetched yet. */
@@ -51,7 +51,9 @@ export function createCallCoordinator({ dispatch, getState }: AppStore, callUi: 
 
   async function refreshCall(callId: string): Promise<void> {
     unfinishedCallIds.add(callId);
-    const result = await dispatch(api.endpoints.getCall.initiate({ callId }, ONE_TIME_QUERY));
+    const result = await dispatch(
+      api.endpoints.getCall.initiate({ callId }, UNCACHED_QUERY_OPTIONS),
+    );
     if (result.isSuccess) {
       applyCall(result.data);
     } else if (toApiError(result.error).status === 404) {
@@ -59,10 +61,10 @@ export function createCallCoordinator({ dispatch, getState }: AppStore, callUi: 
     }
   }
 
-  /** Catches up on the events that were missed while the app was suspended or disconnected. */
+  /** Fetches the state changes that occurred while the app was suspended or disconnected. */
   async function synchronizeCalls(): Promise<void> {
     const result = await dispatch(
-      api.endpoints.listActiveCalls.initiate(undefined, ONE_TIME_QUERY),
+      api.endpoints.listActiveCalls.initiate(undefined, UNCACHED_QUERY_OPTIONS),
     );
     if (!result.isSuccess) return;
 

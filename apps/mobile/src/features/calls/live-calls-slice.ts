@@ -2,7 +2,7 @@ import type { Call } from '@kalitka/api-client';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { type CallOutcome, getCallOutcome } from './call-outcome';
 
-export interface AcceptRequest {
+interface AcceptRequest {
   callId: string;
   status: 'pending' | 'failed';
 }

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Camera, type ClipExport, useCreateExportMutation } from '@kalitka/api-client';
-import { Banner, Divider, Sheet } from '@kalitka/ui';
+import { Divider, Sheet } from '@kalitka/ui';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { applyFieldErrors } from '@/components/apply-field-errors';
+import { ErrorBanner } from '@/components/error-banner';
 import { OnlineButton } from '@/components/online-button';
-import { getErrorMessage } from '@/i18n/error-messages';
 import { ClipRangeFields } from './clip-range-fields';
 import { type ClipRange, createClipRange, createClipRangeSchema } from './clip-range-schema';
 import { ExportPanel } from './export-panel';
@@ -45,34 +45,34 @@ function ExportForm({
   const { t } = useTranslation('clips');
   const [createExport] = useCreateExportMutation();
   const [clipExport, setClipExport] = useState<ClipExport | null>(null);
+  const [requestError, setRequestError] = useState<unknown>();
   const form = useForm<ClipRange>({
     resolver: zodResolver(createClipRangeSchema(availableFrom)),
     defaultValues: createClipRange(initialStart, DEFAULT_CLIP_SECONDS),
   });
-  const { errors, isSubmitting } = form.formState;
+  const { isSubmitting } = form.formState;
 
   function changeRange(range: ClipRange) {
     setClipExport(null);
+    setRequestError(undefined);
     form.setValue('from', range.from);
     form.setValue('to', range.to);
-    form.trigger();
+    void form.trigger();
   }
 
-  async function requestExport({ from, to }: ClipRange) {
+  const submitForm = form.handleSubmit(async ({ from, to }) => {
+    setRequestError(undefined);
     const { data, error } = await createExport({
       createExportRequest: { cameraId: camera.id, from: from.toISOString(), to: to.toISOString() },
     });
-    if (data) {
-      setClipExport(data);
-    } else if (!applyFieldErrors(error, form)) {
-      form.setError('root', { message: getErrorMessage(error) });
-    }
-  }
+    if (data) setClipExport(data);
+    else if (!applyFieldErrors(error, form)) setRequestError(error);
+  });
 
   return (
     <>
       <ClipRangeFields form={form} onChange={changeRange} />
-      {errors.root?.message && <Banner tone="danger" title={errors.root.message} />}
+      <ErrorBanner error={requestError} />
       {clipExport ? (
         <>
           <Divider />
@@ -87,7 +87,7 @@ function ExportForm({
           label={t('download.submit')}
           icon="download-outline"
           isLoading={isSubmitting}
-          onPress={form.handleSubmit(requestExport)}
+          onPress={submitForm}
         />
       )}
     </>

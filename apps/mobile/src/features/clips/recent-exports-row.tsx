@@ -9,7 +9,7 @@ export function RecentExportsRow() {
       icon="film-outline"
       title={t('recent.title')}
       subtitle={t('recent.subtitle')}
-      onPress={() => router.push('/exports')}
+      onPress={() => router.navigate('/exports')}
     />
   );
 }

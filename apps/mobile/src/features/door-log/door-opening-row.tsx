@@ -1,10 +1,11 @@
 import type { DoorOpening, OpeningMethod } from '@kalitka/api-client';
 import { type IconName, ListRow, StatusPill, type Tone } from '@kalitka/ui';
+import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { formatUserName } from '@/features/auth/user-name';
-import { openPass } from '@/features/passes/open-pass';
 import { useDateFormat } from '@/i18n/use-date-format';
+import { getPassHref } from '@/navigation/hrefs';
 
 const METHOD_BADGES: Record<OpeningMethod, { icon: IconName; iconTone: Tone }> = {
   app: { icon: 'phone-portrait-outline', iconTone: 'accent' },
@@ -38,7 +39,7 @@ export function DoorOpeningRow({ opening }: { opening: DoorOpening }) {
           />
         )
       }
-      onPress={passId ? () => openPass(passId) : undefined}
+      onPress={passId ? () => router.navigate(getPassHref(passId)) : undefined}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { Door } from '@kalitka/api-client';
 import { ConfirmationSheet } from '@kalitka/ui';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast } from '@/components/toast';
@@ -19,7 +19,6 @@ import { openDoor } from './open-door';
 export function DoorQuickActions() {
   const { t } = useTranslation('doors');
   const { quickActions } = useAdapters();
-  const router = useRouter();
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const address = useActiveAddress();

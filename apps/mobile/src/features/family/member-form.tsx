@@ -5,7 +5,7 @@ import {
   useUpdateFamilyMemberMutation,
 } from '@kalitka/api-client';
 import { Banner, ListCard, SkeletonList } from '@kalitka/ui';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmRequestButton } from '@/components/confirm-request-button';
@@ -29,12 +29,11 @@ function hasSameIds(firstIds: string[], secondIds: string[]) {
 export function MemberForm({ address, member }: { address: Address; member: FamilyMember }) {
   const { t } = useTranslation(['family', 'common']);
   const { formatInlineDateTime } = useDateFormat();
-  const router = useRouter();
   const camerasQuery = useShareableCameras(member.accountId);
-  const [updateFamilyMember, update] = useUpdateFamilyMemberMutation();
+  const [updateFamilyMember, updateRequest] = useUpdateFamilyMemberMutation();
   const [draftCameraIds, setDraftCameraIds] = useState<string[]>();
   const cameraIds = draftCameraIds ?? member.cameraIds;
-  const hasUnsavedChanges = !update.isSuccess && !hasSameIds(cameraIds, member.cameraIds);
+  const hasUnsavedChanges = !updateRequest.isSuccess && !hasSameIds(cameraIds, member.cameraIds);
 
   async function saveCameras() {
     const { error } = await updateFamilyMember({
@@ -52,11 +51,11 @@ export function MemberForm({ address, member }: { address: Address; member: Fami
       header={<AddressBackHeader title={t('member.title')} address={address} />}
       footer={
         <>
-          <ErrorBanner error={update.error} />
+          <ErrorBanner error={updateRequest.error} />
           {hasUnsavedChanges && (
             <OnlineButton
               label={t('common:actions.save')}
-              isLoading={update.isLoading}
+              isLoading={updateRequest.isLoading}
               onPress={saveCameras}
             />
           )}
@@ -80,7 +79,7 @@ export function MemberForm({ address, member }: { address: Address; member: Fami
           <CameraPicker cameras={cameras} selectedIds={cameraIds} onChange={setDraftCameraIds} />
         )}
       </QueryContent>
-      <DiscardChangesGuard hasUnsavedChanges={hasUnsavedChanges && !update.isLoading} />
+      <DiscardChangesGuard hasUnsavedChanges={hasUnsavedChanges && !updateRequest.isLoading} />
     </QueryScreen>
   );
 }

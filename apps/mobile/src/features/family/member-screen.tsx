@@ -1,5 +1,5 @@
 import { type Address, type FamilyMember, useListFamilyMembersQuery } from '@kalitka/api-client';
-import { useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequireQueryData } from '@/components/require-query-data';
@@ -33,7 +33,6 @@ function MemberFormLoader({ address }: { address: Address }) {
 
 /** Closes the screen of a member who was revoked, on this phone or another, or who has left. */
 function ReturnToFamily() {
-  const router = useRouter();
-  useFocusEffect(useCallback(() => router.dismissTo('/family'), [router]));
+  useFocusEffect(useCallback(() => router.dismissTo('/family'), []));
   return null;
 }

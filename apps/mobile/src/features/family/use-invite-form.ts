@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Camera, toApiError, useInviteFamilyMemberMutation } from '@kalitka/api-client';
 import { triggerHaptic } from '@kalitka/ui';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,6 @@ const inviteSchema = z.object({ phone: phoneSchema, cameraIds: z.array(z.string(
 export function useInviteForm(accountId: string, cameras: Camera[]) {
   const { t } = useTranslation(['family', 'common']);
   const isOnline = useIsOnline();
-  const router = useRouter();
   const params = useLocalSearchParams<{ phone?: string }>();
   const [inviteFamilyMember] = useInviteFamilyMemberMutation();
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -54,7 +53,7 @@ export function useInviteForm(accountId: string, cameras: Camera[]) {
     if (error) return handleFailure(error);
 
     setIsConfirmationVisible(false);
-    // Marks the input as saved, so that leaving the screen asks no question.
+    // Clears the dirty state, so that DiscardChangesGuard allows the navigation.
     form.reset(form.getValues());
     showSuccessToast(t('invite.sent'));
     router.dismissTo('/family');

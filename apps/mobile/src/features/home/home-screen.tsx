@@ -1,6 +1,6 @@
 import { useListAddressesQuery } from '@kalitka/api-client';
 import { IconButton, LargeHeader } from '@kalitka/ui';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { QueryContent } from '@/components/query-content';
 import { QueryScreen } from '@/components/query-screen';
@@ -12,7 +12,6 @@ import { AddressCardSkeleton } from './address-card-skeleton';
 
 export function HomeScreen() {
   const { t } = useTranslation(['addresses', 'common']);
-  const router = useRouter();
   const query = useListAddressesQuery();
   const activeAddress = useActiveAddress();
 
@@ -20,7 +19,7 @@ export function HomeScreen() {
     <IconButton
       icon="add"
       aria-label={t('linkAccount')}
-      onPress={() => router.push('/link-account')}
+      onPress={() => router.navigate('/link-account')}
     />
   );
 

@@ -1,5 +1,6 @@
 import type { Href } from 'expo-router';
 import { z } from 'zod';
+import { getCallRecordHref, getPassHref, getPlayerHref } from '@/navigation/hrefs';
 
 const addressId = z.string();
 
@@ -14,16 +15,13 @@ const notificationSchema = z.discriminatedUnion('type', [
 function getScreenHref(notification: z.infer<typeof notificationSchema>): Href {
   switch (notification.type) {
     case 'missed_call':
-      return { pathname: '/calls/[id]', params: { id: notification.callId } };
+      return getCallRecordHref(notification.callId);
     case 'camera_event':
-      return {
-        pathname: '/cameras/[id]',
-        params: { id: notification.cameraId, at: notification.at },
-      };
+      return getPlayerHref(notification.cameraId, notification.at);
     case 'barrier_event':
       return '/barrier-log';
     case 'guest_arrived':
-      return { pathname: '/passes/[id]', params: { id: notification.passId } };
+      return getPassHref(notification.passId);
     case 'family_joined':
       return '/family';
   }

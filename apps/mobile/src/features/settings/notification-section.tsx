@@ -1,6 +1,6 @@
 import { type User, useUpdateProfileMutation } from '@kalitka/api-client';
 import { ListCard, ListRow, SectionHeader } from '@kalitka/ui';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ServerSwitchRow } from '@/components/server-switch-row';
 import { NotificationsBanner } from '@/features/notifications/notifications-banner';
@@ -13,7 +13,6 @@ const TOGGLES = [
 
 export function NotificationSection({ user }: { user: User }) {
   const { t } = useTranslation('settings');
-  const router = useRouter();
   const [updateProfile] = useUpdateProfileMutation();
 
   return (
@@ -37,7 +36,7 @@ export function NotificationSection({ user }: { user: User }) {
           icon="pulse-outline"
           title={t('callCheck.title')}
           subtitle={t('callCheck.subtitle')}
-          onPress={() => router.push('/settings/call-check')}
+          onPress={() => router.navigate('/settings/call-check')}
         />
       </ListCard>
     </>

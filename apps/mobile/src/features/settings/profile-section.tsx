@@ -1,6 +1,6 @@
 import { type User, useUpdateProfileMutation } from '@kalitka/api-client';
 import { Icon, ListCard, ListRow } from '@kalitka/ui';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RenameSheet } from '@/components/rename-sheet';
@@ -9,7 +9,6 @@ import { formatPhone } from '@/features/auth/phone';
 
 export function ProfileSection({ user }: { user: User }) {
   const { t } = useTranslation(['settings', 'accounts']);
-  const router = useRouter();
   const addressCount = useAddressesQuery().currentData?.items.length;
   const [updateProfile] = useUpdateProfileMutation();
   const [isRenameVisible, setIsRenameVisible] = useState(false);
@@ -28,7 +27,7 @@ export function ProfileSection({ user }: { user: User }) {
           icon="home-outline"
           title={t('accounts:title')}
           subtitle={addressCount ? t('addressCount', { count: addressCount }) : undefined}
-          onPress={() => router.push('/settings/accounts')}
+          onPress={() => router.navigate('/settings/accounts')}
         />
       </ListCard>
       <RenameSheet

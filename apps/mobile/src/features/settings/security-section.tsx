@@ -1,6 +1,6 @@
 import { useDeleteProfileMutation, useSignOutMutation } from '@kalitka/api-client';
 import { ListCard, ListRow, SectionHeader } from '@kalitka/ui';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmRequestSheet } from '@/components/confirm-request-sheet';
@@ -9,7 +9,6 @@ import { endSession } from '@/store/session-actions';
 
 export function SecuritySection() {
   const { t } = useTranslation('settings');
-  const router = useRouter();
   const [signOut] = useSignOutMutation();
   const [deleteProfile] = useDeleteProfileMutation();
 
@@ -21,7 +20,7 @@ export function SecuritySection() {
           icon="phone-portrait-outline"
           title={t('devices.title')}
           subtitle={t('devices.subtitle')}
-          onPress={() => router.push('/settings/devices')}
+          onPress={() => router.navigate('/settings/devices')}
         />
         <EndSessionRow action="signOut" sendRequest={() => signOut().unwrap()} />
         <EndSessionRow action="deleteProfile" sendRequest={() => deleteProfile().unwrap()} />

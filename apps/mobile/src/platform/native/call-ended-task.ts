@@ -14,9 +14,7 @@ async function stopRinging(payload: NotificationTaskPayload): Promise<void> {
 
   const session = await getActiveCallSession();
   const isSameCall = session?.incomingCallEvent?.serverCallId === push.data.callId;
-  if (isSameCall && session.status === 'ringing') {
-    await reportCallEnded(session.id, 'remoteEnded');
-  }
+  if (isSameCall && session.status === 'ringing') await reportCallEnded(session.id, 'remoteEnded');
 }
 
 /**

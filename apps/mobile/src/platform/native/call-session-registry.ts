@@ -1,6 +1,6 @@
 import * as Calls from 'expo-callkit-telecom';
 
-export interface CallSessionRegistry {
+interface CallSessionRegistry {
   findSessionId(callId: string): Promise<string | undefined>;
   findCallId(sessionId: string): Promise<string | undefined>;
 }

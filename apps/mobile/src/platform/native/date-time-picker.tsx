@@ -66,9 +66,7 @@ export function AndroidDateTimeDialog({
   });
 
   useEffect(() => {
-    if (!isVisible) {
-      return undefined;
-    }
+    if (!isVisible) return;
     openDateDialog();
     return () => {
       DateTimePickerAndroid.dismiss('date');

@@ -38,10 +38,10 @@ function subscribeToAudioChanges(handler: (change: Partial<AudioControls>) => vo
 function subscribeToHangUps(handler: ActionHandler): () => void {
   let failedSessionId: string | undefined;
 
-  const reportedEnded = Calls.addReportedCallEndedListener(({ id, reason }) => {
+  const failureSubscription = Calls.addReportedCallEndedListener(({ id, reason }) => {
     if (reason === 'failed') failedSessionId = id;
   });
-  const ended = Calls.addCallEndedListener(async ({ session }) => {
+  const endSubscription = Calls.addCallEndedListener(async ({ session }) => {
     // A call that Telecom refuses emits this event too, and then `failed`. The native round trip
     // lets the second event arrive, so that the refusal does not decline the call on every phone.
     await Calls.getActiveCallSession();
@@ -49,8 +49,8 @@ function subscribeToHangUps(handler: ActionHandler): () => void {
     if (callId && session.id !== failedSessionId) handler({ type: 'hangUp', callId });
   });
   return () => {
-    reportedEnded.remove();
-    ended.remove();
+    failureSubscription.remove();
+    endSubscription.remove();
   };
 }
 
@@ -116,10 +116,12 @@ export function createNativeCallUi(): NativeCallUi {
 
     onAction(handler) {
       // The library queues an answer until its first listener, so none is added before `handler`.
-      const answered = Calls.addCallAnsweredListener((event) => void handleAnswer(event, handler));
+      const answerSubscription = Calls.addCallAnsweredListener(
+        (event) => void handleAnswer(event, handler),
+      );
       const unsubscribeFromHangUps = subscribeToHangUps(handler);
       return () => {
-        answered.remove();
+        answerSubscription.remove();
         unsubscribeFromHangUps();
       };
     },

@@ -17,8 +17,10 @@ function subscribeToCallPushes(handler: (push: CallPush) => void): () => void {
     if (callId) handler({ type: 'incoming_call', callId });
   }
 
-  const sessionAdded = Calls.addCallSessionAddedListener(({ session }) => reportSession(session));
-  const messageReceived = Notifications.addNotificationReceivedListener(({ request }) => {
+  const sessionSubscription = Calls.addCallSessionAddedListener(({ session }) =>
+    reportSession(session),
+  );
+  const messageSubscription = Notifications.addNotificationReceivedListener(({ request }) => {
     const push = callEndedPushSchema.safeParse(request.content.data);
     if (push.success) handler(push.data);
   });
@@ -26,8 +28,8 @@ function subscribeToCallPushes(handler: (push: CallPush) => void): () => void {
   void Calls.getActiveCallSession().then(reportSession);
 
   return () => {
-    sessionAdded.remove();
-    messageReceived.remove();
+    sessionSubscription.remove();
+    messageSubscription.remove();
   };
 }
 
@@ -99,16 +101,16 @@ export function createNativePushGateway(): PushGateway {
     dismissNotifications: Notifications.dismissAllNotificationsAsync,
 
     onTokenChange(handler) {
-      const callTokenUpdated = Calls.addVoIPPushTokenUpdatedListener(() => handler());
-      const pushTokenUpdated = Notifications.addPushTokenListener(({ data }) => {
+      const callTokenSubscription = Calls.addVoIPPushTokenUpdatedListener(() => handler());
+      const pushTokenSubscription = Notifications.addPushTokenListener(({ data }) => {
         // getDevicePushTokenAsync also fires this listener, so an unchanged token would loop.
         if (data === pushToken) return;
         pushToken = data;
         handler();
       });
       return () => {
-        callTokenUpdated.remove();
-        pushTokenUpdated.remove();
+        callTokenSubscription.remove();
+        pushTokenSubscription.remove();
       };
     },
 

@@ -3,13 +3,14 @@ import * as SecureStore from 'expo-secure-store';
 
 const TOKENS_KEY = 'tokens';
 // With the default accessibility, a locked iPhone cannot read the tokens to answer a call.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const nativeTokenStorage: TokenStorage = {
   async loadTokens() {
-    const json = await SecureStore.getItemAsync(TOKENS_KEY, OPTIONS);
+    const json = await SecureStore.getItemAsync(TOKENS_KEY, KEYCHAIN_OPTIONS);
     return json === null ? null : JSON.parse(json);
   },
-  saveTokens: (tokens) => SecureStore.setItemAsync(TOKENS_KEY, JSON.stringify(tokens), OPTIONS),
-  clearTokens: () => SecureStore.deleteItemAsync(TOKENS_KEY, OPTIONS),
+  saveTokens: (tokens) =>
+    SecureStore.setItemAsync(TOKENS_KEY, JSON.stringify(tokens), KEYCHAIN_OPTIONS),
+  clearTokens: () => SecureStore.deleteItemAsync(TOKENS_KEY, KEYCHAIN_OPTIONS),
 };

@@ -5,6 +5,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { formatUserName } from '@/features/auth/user-name';
 import { useDateFormat } from '@/i18n/use-date-format';
+import { getPlayerHref } from '@/navigation/hrefs';
 import { useCallAddressLine } from '../use-call-address-line';
 import { CallStatePill } from './call-state-pill';
 import { RecordSnapshot } from './record-snapshot';
@@ -31,12 +32,7 @@ export function CallRecord({ call }: { call: Call }) {
         <Button
           label={t('record.goToArchive')}
           icon="play-circle-outline"
-          onPress={() =>
-            router.push({
-              pathname: '/cameras/[id]',
-              params: { id: archiveCameraId, at: startedAt },
-            })
-          }
+          onPress={() => router.navigate(getPlayerHref(archiveCameraId, startedAt))}
         />
       )}
       <ListCard>

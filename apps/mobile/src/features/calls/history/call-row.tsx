@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatUserName } from '@/features/auth/user-name';
 import { useDateFormat } from '@/i18n/use-date-format';
+import { getCallRecordHref } from '@/navigation/hrefs';
 import { CallStatePill } from './call-state-pill';
 import { formatTalkDuration } from './talk-duration';
 
@@ -40,7 +41,7 @@ export function CallRow({ call }: { call: Call }) {
       }
       trailing={<CallStatePill state={call.state} />}
       aria-label={`${call.doorName}, ${t(`states.${call.state}`)}, ${subtitle}`}
-      onPress={() => router.push({ pathname: '/calls/[id]', params: { id: call.id } })}
+      onPress={() => router.navigate(getCallRecordHref(call.id))}
     />
   );
 }

@@ -7,8 +7,8 @@ import { useCallDimensions } from './use-call-dimensions';
 
 interface RingingControlsProps {
   isAccepting: boolean;
-  onAccept: () => void;
-  onDecline: () => void;
+  onAccept(): void;
+  onDecline(): void;
 }
 
 export function RingingControls({ isAccepting, onAccept, onDecline }: RingingControlsProps) {

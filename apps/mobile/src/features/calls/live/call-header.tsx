@@ -48,7 +48,7 @@ function useElapsedSeconds(startedAt: string | null): number {
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
 
   useEffect(() => {
-    if (!startedAt) return undefined;
+    if (!startedAt) return;
     const updateElapsed = () => setElapsedSeconds(Math.max(0, dayjs().diff(startedAt, 'second')));
     updateElapsed();
     const timer = setInterval(updateElapsed, 1000);

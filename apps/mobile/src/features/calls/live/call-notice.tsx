@@ -14,12 +14,8 @@ interface CallNoticeProps {
 export function CallNotice({ openError, hasAcceptFailed, audio }: CallNoticeProps) {
   const { t } = useTranslation(['calls', 'common']);
 
-  if (openError) {
-    return <Banner tone="danger" {...describeOpenError(openError)} />;
-  }
-  if (hasAcceptFailed) {
-    return <Banner tone="danger" title={t('live.acceptFailed')} />;
-  }
+  if (openError) return <Banner tone="danger" {...describeOpenError(openError)} />;
+  if (hasAcceptFailed) return <Banner tone="danger" title={t('live.acceptFailed')} />;
   if (audio?.status === 'failed') {
     return (
       <Banner

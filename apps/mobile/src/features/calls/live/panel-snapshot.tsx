@@ -3,18 +3,18 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ContentFit } from '@/platform/web-rtc';
 
-const REFRESH_INTERVAL_MS = 1000;
+const REFRESH_INTERVAL_MS = 1_000;
 
 /** The panel's current JPEG, refreshed each second: the fallback when video does not play. */
 export function PanelSnapshot({ url, contentFit }: { url: string; contentFit: ContentFit }) {
   const [frameIndex, setFrameIndex] = useState(0);
-  const isLoadingRef = useRef(true);
+  const isFrameLoading = useRef(true);
 
   useEffect(() => {
     const timer = setInterval(() => {
       // A new source cancels the pending request, so a slow link would never finish a frame.
-      if (isLoadingRef.current) return;
-      isLoadingRef.current = true;
+      if (isFrameLoading.current) return;
+      isFrameLoading.current = true;
       setFrameIndex((index) => index + 1);
     }, REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
@@ -28,7 +28,7 @@ export function PanelSnapshot({ url, contentFit }: { url: string; contentFit: Co
       contentFit={contentFit}
       transition={100}
       onLoadEnd={() => {
-        isLoadingRef.current = false;
+        isFrameLoading.current = false;
       }}
       style={StyleSheet.absoluteFill}
     />

@@ -9,11 +9,11 @@ import type { CallOutcome } from '../call-outcome';
 import { endedCallsDismissed } from '../live-calls-slice';
 
 /** How long the push has to start the system ringtone before the app starts it. */
-const PUSH_TIMEOUT_MS = 1500;
+const PUSH_TIMEOUT_MS = 1_500;
 /** Longer than the server's 60 s, so it applies only to a phone that has lost its connection. */
 const RING_TIMEOUT_MS = 65_000;
-const HEARTBEAT_INTERVAL_MS = 5000;
-const OUTCOME_DISPLAY_MS = 2000;
+const HEARTBEAT_INTERVAL_MS = 5_000;
+const OUTCOME_DISPLAY_MS = 2_000;
 
 export type CallPhase = 'ringing' | 'talking' | 'ended';
 
@@ -29,7 +29,7 @@ function getCallPhase(call: Call, outcome: CallOutcome | undefined): CallPhase {
 function runAfterDelay(callback: () => void, delayMs: number): (() => void) | undefined {
   if (delayMs === 0) {
     callback();
-    return undefined;
+    return;
   }
   const timer = setTimeout(callback, delayMs);
   return () => clearTimeout(timer);
@@ -52,18 +52,18 @@ export function useCallLifecycle(
   const nativeCall = useMemo(() => ({ callId, displayName }), [callId, displayName]);
 
   useEffect(() => {
-    if (phase !== 'ringing') return undefined;
+    if (phase !== 'ringing') return;
     const delayMs = isInBackground ? 0 : PUSH_TIMEOUT_MS;
     return runAfterDelay(() => nativeCallUi.reportRinging(nativeCall), delayMs);
   }, [phase, isInBackground, nativeCall, nativeCallUi]);
 
   useEffect(() => {
-    if (phase !== 'ringing') return undefined;
+    if (phase !== 'ringing') return;
     return runAfterDelay(() => coordinator.finishCall(callId, 'missed'), RING_TIMEOUT_MS);
   }, [phase, callId, coordinator]);
 
   useEffect(() => {
-    if (phase !== 'talking') return undefined;
+    if (phase !== 'talking') return;
     void nativeCallUi.reportAccepted(nativeCall);
 
     const sendHeartbeat = () => coordinator.sendHeartbeat(callId);
@@ -77,7 +77,7 @@ export function useCallLifecycle(
   }, [phase, callId, nativeCall, nativeCallUi, coordinator, socket]);
 
   useEffect(() => {
-    if (!outcome) return undefined;
+    if (!outcome) return;
     const delayMs = isInBackground || outcome === 'declined' ? 0 : OUTCOME_DISPLAY_MS;
     return runAfterDelay(() => dispatch(endedCallsDismissed()), delayMs);
   }, [outcome, isInBackground, dispatch]);

@@ -2,13 +2,16 @@ import { useEffect, useState } from 'react';
 import { useAdapters } from '@/platform/adapters';
 import type { AudioControls } from '@/platform/native-call-ui';
 
-/** Mute and speaker, kept in step with the same buttons of the system's call interface. */
+/** Mute and speaker, synchronised with the same buttons of the system's call interface. */
 export function useAudioControls(callId: string) {
   const { nativeCallUi } = useAdapters();
   const [controls, setControls] = useState<AudioControls>({ isMuted: false, isSpeakerOn: true });
 
   useEffect(
-    () => nativeCallUi.onAudioChange((change) => setControls((last) => ({ ...last, ...change }))),
+    () =>
+      nativeCallUi.onAudioChange((change) =>
+        setControls((previous) => ({ ...previous, ...change })),
+      ),
     [nativeCallUi],
   );
 

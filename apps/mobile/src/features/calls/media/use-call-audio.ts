@@ -47,7 +47,7 @@ export function useCallAudio(call: Call, isTalking: boolean) {
   });
 
   useEffect(() => {
-    if (!shouldConnect) return undefined;
+    if (!shouldConnect) return;
     const controller = new AbortController();
     connectAudio(controller.signal).catch(() => setConnectionStatus('failed'));
     return () => controller.abort();

@@ -4,7 +4,7 @@ import { useAdapters } from '@/platform/adapters';
 import type { RemoteStream } from '@/platform/web-rtc';
 import { connectPeer } from './connect-peer';
 
-const FIRST_FRAME_TIMEOUT_MS = 3000;
+const FIRST_FRAME_TIMEOUT_MS = 3_000;
 
 /** `unavailable` becomes `live` if the first frame arrives after the timeout. */
 type VideoStatus = 'connecting' | 'live' | 'unavailable';
@@ -29,10 +29,13 @@ export function useCallVideo(call: Call) {
     }),
   );
 
-  useEffect(() => connectVideo().close, []);
+  useEffect(() => {
+    const connection = connectVideo();
+    return () => connection.close();
+  }, []);
 
   useEffect(() => {
-    if (status !== 'connecting') return undefined;
+    if (status !== 'connecting') return;
     const timer = setTimeout(() => setStatus('unavailable'), FIRST_FRAME_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [status]);

@@ -1,5 +1,5 @@
-import { parseTime } from './archive';
 import { getTimeOnDay, listDayStarts } from './archive-days';
+import { parseTime } from './unix-time';
 
 const parseLocalTime = (dayAndTime: string) => parseTime(`2026-03-${dayAndTime}`);
 

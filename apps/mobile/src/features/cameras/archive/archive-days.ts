@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { clipRanges, type TimeRange, type UnixTime } from './archive';
+import { clipRanges, type TimeRange, type UnixTime } from './unix-time';
 
 /** Lists the local midnight of each day that `range` touches, newest first. */
 export function listDayStarts(range: TimeRange): UnixTime[] {

@@ -1,14 +1,5 @@
 import type { Recordings } from '@kalitka/api-client';
-import dayjs from 'dayjs';
-
-/** An instant in seconds since the Unix epoch. A plain number, so that worklets can use it. */
-export type UnixTime = number;
-
-/** A half-open interval: `start` is included and `end` is not. */
-export interface TimeRange {
-  start: UnixTime;
-  end: UnixTime;
-}
+import { parseTime, type TimeRange, type UnixTime } from './unix-time';
 
 /** The retention window, and the ascending, disjoint ranges recorded within it. */
 export interface Archive extends TimeRange {
@@ -24,20 +15,8 @@ export interface ArchivePosition {
 const CHUNK_SECONDS = 60;
 /** The newest range of a camera that is recording ends up to this long before the present. */
 const RECORDING_DELAY_SECONDS = 15;
-/** Range bounds are rounded to whole seconds, so a shorter gap is not worth a notice. */
+/** Range bounds are rounded to whole seconds, so a shorter gap shows no notice. */
 const MIN_GAP_SECONDS = 2;
-
-export function getCurrentTime(): UnixTime {
-  return Date.now() / 1000;
-}
-
-export function parseTime(instant: string | Date): UnixTime {
-  return dayjs(instant).valueOf() / 1000;
-}
-
-export function toDate(time: UnixTime): Date {
-  return new Date(time * 1000);
-}
 
 export function parseArchive({ availableFrom, availableTo, ranges }: Recordings): Archive {
   return {
@@ -93,13 +72,4 @@ export function isAfterGap(position: ArchivePosition, requestedTime: UnixTime): 
 
 export function getChunkUrl(archiveUrl: string, chunk: TimeRange): string {
   return `${archiveUrl}/${chunk.start}-${chunk.end}.mp4`;
-}
-
-export function clipRanges(ranges: TimeRange[], bounds: TimeRange): TimeRange[] {
-  return ranges
-    .map(({ start, end }) => ({
-      start: Math.max(start, bounds.start),
-      end: Math.min(end, bounds.end),
-    }))
-    .filter(({ start, end }) => start < end);
 }

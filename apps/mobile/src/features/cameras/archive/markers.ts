@@ -1,9 +1,9 @@
-import type { CameraEvent } from '@kalitka/api-client';
-import type { TimeRange, UnixTime } from './archive';
+import type { CameraEventType } from '@kalitka/api-client';
+import type { TimeRange, UnixTime } from './unix-time';
 
 export interface Marker {
   id: string;
-  type: CameraEvent['type'];
+  type: CameraEventType;
   time: UnixTime;
 }
 

@@ -1,9 +1,10 @@
 import type { CameraEvent } from '@kalitka/api-client';
 import { ImageTile, ListRow, StatusPill } from '@kalitka/ui';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDateFormat } from '@/i18n/use-date-format';
-import { openPlayer } from '../open-player';
+import { getPlayerHref } from '@/navigation/hrefs';
 import { EVENT_TONES } from './event-types';
 
 /** On a 320-point screen this moves every type's pill under the text, not only the long ones. */
@@ -23,7 +24,7 @@ export function EventRow({ event }: { event: CameraEvent }) {
         <ImageTile uri={event.thumbUrl} placeholderIcon="flash-outline" style={styles.thumbnail} />
       }
       trailing={<StatusPill label={typeLabel} tone={EVENT_TONES[event.type]} />}
-      onPress={() => openPlayer(event.cameraId, event.at)}
+      onPress={() => router.navigate(getPlayerHref(event.cameraId, event.at))}
     />
   );
 }

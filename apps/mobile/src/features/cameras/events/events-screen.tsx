@@ -9,7 +9,7 @@ import { PagedLogScreen } from '@/components/paged-log-screen';
 import { RequireAddress } from '@/features/addresses/require-address';
 import { useAddressLine } from '@/features/addresses/use-address-line';
 import { EventRow } from './event-row';
-import { EVENT_TYPES, type EventType } from './event-types';
+import { EVENT_TYPES } from './event-types';
 
 const FILTERS = ['all', ...EVENT_TYPES] as const;
 
@@ -25,7 +25,7 @@ export function EventsScreen() {
 function EventLog({ address }: { address: Address }) {
   const { t } = useTranslation('cameras');
   const { cameraId } = useLocalSearchParams<{ cameraId?: string }>();
-  const [filter, setFilter] = useState<EventType | 'all'>('all');
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const addressLine = useAddressLine(address);
   const { currentData: camera } = useGetCameraQuery(cameraId ? { cameraId } : skipToken);
   const query = useEventPagesInfiniteQuery({

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { QueryContent } from '@/components/query-content';
 import { useDateFormat } from '@/i18n/use-date-format';
-import { parseTime, type UnixTime } from '../archive/archive';
+import { parseTime, type UnixTime } from '../archive/unix-time';
 import { STRIP_TILE_SIZE, TileStrip, TileStripSkeleton } from '../tile-strip';
 
 const RECENT_EVENT_COUNT = 10;
@@ -19,7 +19,7 @@ export function RecentEvents({ cameraId, onSeek }: RecentEventsProps) {
   const { t } = useTranslation(['cameras', 'common']);
   const { formatTime, formatShortDay, formatRelativeDateTime } = useDateFormat();
   const query = useListCameraEventsQuery({ cameraId, limit: RECENT_EVENT_COUNT });
-  const openEvents = () => router.push({ pathname: '/events', params: { cameraId } });
+  const openEvents = () => router.navigate({ pathname: '/events', params: { cameraId } });
 
   function renderTile({ id, type, at, thumbUrl }: CameraEvent) {
     const typeLabel = t(`events.types.${type}`);

@@ -8,10 +8,10 @@ const CAMERA_GROUPS: Camera['group'][] = ['yard', 'floor', 'personal'];
 
 interface CameraGridProps {
   cameras: Camera[];
-  fetchedAt: number | undefined;
+  fetchedAtMs: number | undefined;
 }
 
-export function CameraGrid({ cameras, fetchedAt }: CameraGridProps) {
+export function CameraGrid({ cameras, fetchedAtMs }: CameraGridProps) {
   const { t } = useTranslation('cameras');
 
   return CAMERA_GROUPS.map((group) => {
@@ -29,7 +29,7 @@ export function CameraGrid({ cameras, fetchedAt }: CameraGridProps) {
             <CameraTile
               key={camera.id}
               camera={camera}
-              fetchedAt={fetchedAt}
+              fetchedAtMs={fetchedAtMs}
               radius={pairedCameras.includes(camera) ? radii.thumbnail : radii.card}
               style={pairedCameras.includes(camera) ? styles.halfTile : styles.wideTile}
             />

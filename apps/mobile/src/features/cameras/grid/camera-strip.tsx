@@ -16,7 +16,7 @@ export function CameraStrip({ addressId }: { addressId: string }) {
         <CameraTile
           key={camera.id}
           camera={camera}
-          fetchedAt={fulfilledTimeStamp}
+          fetchedAtMs={fulfilledTimeStamp}
           style={STRIP_TILE_SIZE}
         />
       ))}

@@ -1,9 +1,10 @@
 import type { Camera } from '@kalitka/api-client';
 import { ImageTile } from '@kalitka/ui';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useIsOnline } from '@/connectivity/use-is-online';
-import { openPlayer } from '../open-player';
+import { getPlayerHref } from '@/navigation/hrefs';
 
 interface CameraTileProps {
   camera: Camera;
@@ -11,17 +12,17 @@ interface CameraTileProps {
    * When the camera list was fetched. As a URL parameter it reloads the snapshot with each fetch,
    * and names the last cached image after an offline start.
    */
-  fetchedAt: number | undefined;
+  fetchedAtMs: number | undefined;
   radius?: number;
   style: StyleProp<ViewStyle>;
 }
 
-export function CameraTile({ camera, fetchedAt = 0, radius, style }: CameraTileProps) {
+export function CameraTile({ camera, fetchedAtMs = 0, radius, style }: CameraTileProps) {
   const { t } = useTranslation('cameras');
   const isOnline = useIsOnline();
   return (
     <ImageTile
-      uri={`${camera.snapshotUrl}?v=${fetchedAt}`}
+      uri={`${camera.snapshotUrl}?v=${fetchedAtMs}`}
       // A constant key keeps the previous snapshot on screen while the next one loads.
       imageProps={{ recyclingKey: camera.id }}
       caption={camera.name}
@@ -29,7 +30,7 @@ export function CameraTile({ camera, fetchedAt = 0, radius, style }: CameraTileP
       unavailableMessage={camera.online ? undefined : t('player.cameraOffline.title')}
       placeholderIcon="videocam-outline"
       isDimmed={!isOnline}
-      onPress={() => openPlayer(camera.id)}
+      onPress={() => router.navigate(getPlayerHref(camera.id))}
       radius={radius}
       style={style}
     />

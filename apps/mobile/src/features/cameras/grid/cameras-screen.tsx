@@ -28,7 +28,7 @@ function AddressCameras({ address }: { address: Address }) {
       icon="flash-outline"
       variant="secondary"
       size="compact"
-      onPress={() => router.push('/events')}
+      onPress={() => router.navigate('/events')}
     />
   );
 
@@ -44,7 +44,7 @@ function AddressCameras({ address }: { address: Address }) {
             />
           ) : (
             <>
-              <CameraGrid cameras={items} fetchedAt={query.fulfilledTimeStamp} />
+              <CameraGrid cameras={items} fetchedAtMs={query.fulfilledTimeStamp} />
               <ListCard>
                 <RecentExportsRow />
               </ListCard>

@@ -7,7 +7,7 @@ import { selectIsCallInProgress } from '@/features/calls/live-calls-slice';
 import { DownloadFragmentSheet } from '@/features/clips/download-fragment-sheet';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { useAppSelector } from '@/store/hooks';
-import { toDate, type UnixTime } from '../archive/archive';
+import { toDate, type UnixTime } from '../archive/unix-time';
 import { useTimelineViewport } from '../timeline/use-timeline-viewport';
 import { DarkScreen } from './dark-screen';
 import { GoLiveButton } from './go-live-button';

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PlayheadClock } from '../timeline/playhead-clock';
+import { RateControl } from '../timeline/rate-control';
 import { Timeline, type TimelineProps } from '../timeline/timeline';
-import { RateControl, TransportControls } from '../timeline/transport-controls';
+import { TransportControls } from '../timeline/transport-controls';
 import { GoLiveButton } from './go-live-button';
 
 interface FullScreenControlsProps extends TimelineProps {

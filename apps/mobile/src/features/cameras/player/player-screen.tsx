@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BackHeader } from '@/components/back-header';
 import { QueryContent } from '@/components/query-content';
-import { parseTime } from '../archive/archive';
+import { parseTime } from '../archive/unix-time';
 import { CameraPlayer } from './camera-player';
 import { DarkScreen } from './dark-screen';
 

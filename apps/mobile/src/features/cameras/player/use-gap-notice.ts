@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showInfoToast } from '@/components/toast';
 import { useDateFormat } from '@/i18n/use-date-format';
-import { toDate } from '../archive/archive';
+import { toDate } from '../archive/unix-time';
 import type { PlaybackSource } from './use-playback-source';
 
 /** Tells the viewer when playback has skipped an interval without a recording. */

@@ -5,12 +5,11 @@ import {
   type ArchivePosition,
   findPosition,
   findSeekPosition,
-  getCurrentTime,
   isAfterGap,
   isRecordingStopped,
   parseArchive,
-  type UnixTime,
 } from '../archive/archive';
+import { getCurrentTime, type UnixTime } from '../archive/unix-time';
 
 /** The loaded ranges do not reach `time`, so they are being fetched again. */
 type PendingSource = { kind: 'pending'; time: UnixTime; cause: 'seek' | 'chunkEnd' };

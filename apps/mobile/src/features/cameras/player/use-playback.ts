@@ -2,7 +2,8 @@ import type { Camera } from '@kalitka/api-client';
 import dayjs from 'dayjs';
 import { useCallback, useEffect, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { getCurrentTime, getRewindTime, type TimeRange, type UnixTime } from '../archive/archive';
+import { getRewindTime } from '../archive/archive';
+import { getCurrentTime, type TimeRange, type UnixTime } from '../archive/unix-time';
 import { usePlaybackSource } from './use-playback-source';
 
 export type Playback = ReturnType<typeof usePlayback>;

@@ -5,7 +5,7 @@ import type { Playback } from './use-playback';
 import type { PlaybackSource } from './use-playback-source';
 import type { StreamStatus } from './use-stream-player';
 
-export type VideoState =
+type VideoState =
   'loading' | 'ready' | 'suspended' | 'noInternet' | 'cameraOffline' | 'archiveUnavailable';
 
 /** Combines the network, the camera and the player into what the video area shows. */

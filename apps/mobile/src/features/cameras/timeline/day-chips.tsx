@@ -2,8 +2,8 @@ import { ChipGroup } from '@kalitka/ui';
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { useDateFormat } from '@/i18n/use-date-format';
-import { getCurrentTime, toDate } from '../archive/archive';
 import { getTimeOnDay, listDayStarts } from '../archive/archive-days';
+import { getCurrentTime, toDate } from '../archive/unix-time';
 import type { Playback } from '../player/use-playback';
 import { usePlayheadTime } from './use-playhead-time';
 

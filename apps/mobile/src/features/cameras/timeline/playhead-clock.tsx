@@ -2,7 +2,7 @@ import { createThemedStyles, typography } from '@kalitka/ui';
 import { memo } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import Animated, { type SharedValue, useAnimatedProps } from 'react-native-reanimated';
-import type { UnixTime } from '../archive/archive';
+import type { UnixTime } from '../archive/unix-time';
 
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 

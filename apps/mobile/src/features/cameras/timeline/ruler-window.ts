@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { TimeRange, UnixTime } from '../archive/archive';
+import type { TimeRange, UnixTime } from '../archive/unix-time';
 
 /** The part of the timeline that is mounted: a few screens around the playhead. */
 export interface RulerWindow extends TimeRange {
@@ -7,22 +7,22 @@ export interface RulerWindow extends TimeRange {
   tickSeconds: number;
 }
 
-export interface Tick {
+interface Tick {
   time: UnixTime;
   hasLabel: boolean;
 }
 
-const MINUTE = 60;
-const HOUR = 60 * MINUTE;
-const COARSEST_SCALE = { labelSeconds: 6 * HOUR, tickSeconds: HOUR };
+const MINUTE_SECONDS = 60;
+const HOUR_SECONDS = 60 * MINUTE_SECONDS;
+const COARSEST_SCALE = { labelSeconds: 6 * HOUR_SECONDS, tickSeconds: HOUR_SECONDS };
 const SCALES = [
-  { labelSeconds: MINUTE, tickSeconds: 10 },
-  { labelSeconds: 2 * MINUTE, tickSeconds: 30 },
-  { labelSeconds: 5 * MINUTE, tickSeconds: MINUTE },
-  { labelSeconds: 10 * MINUTE, tickSeconds: 2 * MINUTE },
-  { labelSeconds: 30 * MINUTE, tickSeconds: 5 * MINUTE },
-  { labelSeconds: HOUR, tickSeconds: 10 * MINUTE },
-  { labelSeconds: 3 * HOUR, tickSeconds: 30 * MINUTE },
+  { labelSeconds: MINUTE_SECONDS, tickSeconds: 10 },
+  { labelSeconds: 2 * MINUTE_SECONDS, tickSeconds: 30 },
+  { labelSeconds: 5 * MINUTE_SECONDS, tickSeconds: MINUTE_SECONDS },
+  { labelSeconds: 10 * MINUTE_SECONDS, tickSeconds: 2 * MINUTE_SECONDS },
+  { labelSeconds: 30 * MINUTE_SECONDS, tickSeconds: 5 * MINUTE_SECONDS },
+  { labelSeconds: HOUR_SECONDS, tickSeconds: 10 * MINUTE_SECONDS },
+  { labelSeconds: 3 * HOUR_SECONDS, tickSeconds: 30 * MINUTE_SECONDS },
   COARSEST_SCALE,
 ];
 const MIN_LABEL_SPACING_POINTS = 64;
@@ -48,7 +48,7 @@ export function getRulerWindow(playheadTime: UnixTime, secondsPerPoint: number):
 /** Lists ticks on round values of the local time, whose UTC offset may not be whole hours. */
 export function listTicks(
   { start, end, labelSeconds, tickSeconds }: RulerWindow,
-  utcOffsetSeconds = dayjs.unix((start + end) / 2).utcOffset() * MINUTE,
+  utcOffsetSeconds = dayjs.unix((start + end) / 2).utcOffset() * MINUTE_SECONDS,
 ): Tick[] {
   const firstLocalTime = Math.ceil((start + utcOffsetSeconds) / tickSeconds) * tickSeconds;
   const ticks: Tick[] = [];

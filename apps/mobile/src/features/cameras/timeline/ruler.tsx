@@ -4,8 +4,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useDateFormat } from '@/i18n/use-date-format';
-import { clipRanges, type TimeRange, type UnixTime } from '../archive/archive';
 import { type Marker, selectVisibleMarkers } from '../archive/markers';
+import { clipRanges, type TimeRange, type UnixTime } from '../archive/unix-time';
 import { EVENT_TONES } from '../events/event-types';
 import { listTicks, type RulerWindow } from './ruler-window';
 

@@ -3,8 +3,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { JumpToTimeButton } from './jump-to-time-button';
 import { PlayheadClock } from './playhead-clock';
+import { RateControl } from './rate-control';
 import { Timeline, type TimelineProps } from './timeline';
-import { RateControl, TransportControls } from './transport-controls';
+import { TransportControls } from './transport-controls';
 
 export function TimelineCard({ playback, viewport }: TimelineProps) {
   const { surface } = useTheme().colors;

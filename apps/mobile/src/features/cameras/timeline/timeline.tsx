@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDateFormat } from '@/i18n/use-date-format';
-import { toDate } from '../archive/archive';
+import { toDate } from '../archive/unix-time';
 import type { Playback } from '../player/use-playback';
 import { RULER_HEIGHT, Ruler, TRACK_HEIGHT, TRACK_TOP } from './ruler';
 import { usePlayheadTime } from './use-playhead-time';

@@ -55,16 +55,3 @@ export function TransportControls({ playback, markers }: TransportControlsProps)
     </>
   );
 }
-
-export function RateControl({ playback }: { playback: Playback }) {
-  const { t } = useTranslation('cameras');
-  const rate = playback.isLive ? 1 : playback.rate;
-  return (
-    <TextControl
-      label={t('controls.rate', { rate })}
-      aria-label={t('controls.rateLabel', { rate })}
-      isDisabled={playback.isLive}
-      onPress={playback.selectNextRate}
-    />
-  );
-}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { UnixTime } from '../archive/archive';
+import type { UnixTime } from '../archive/unix-time';
 import type { Playback } from '../player/use-playback';
 
 /** The playhead in whole seconds, as React state. It does not change during a drag. */

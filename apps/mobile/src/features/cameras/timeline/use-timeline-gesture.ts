@@ -9,10 +9,10 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { UnixTime } from '../archive/archive';
+import type { UnixTime } from '../archive/unix-time';
 import { MAX_SECONDS_PER_POINT, MIN_SECONDS_PER_POINT } from './ruler-window';
 
-export interface TimelineGestureOptions {
+interface TimelineGestureOptions {
   playhead: SharedValue<UnixTime>;
   secondsPerPoint: SharedValue<number>;
   minTime: UnixTime;

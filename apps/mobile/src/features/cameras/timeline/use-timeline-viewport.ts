@@ -2,7 +2,7 @@ import { useListEventMarkersQuery } from '@kalitka/api-client';
 import { useMemo, useState } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { parseTime, toDate } from '../archive/archive';
+import { parseTime, toDate } from '../archive/unix-time';
 import type { Playback } from '../player/use-playback';
 import { DEFAULT_SECONDS_PER_POINT, getRulerWindow } from './ruler-window';
 

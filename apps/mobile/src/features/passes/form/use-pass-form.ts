@@ -6,10 +6,11 @@ import {
   useCreatePassMutation,
 } from '@kalitka/api-client';
 import { triggerHaptic } from '@kalitka/ui';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { applyFieldErrors } from '@/components/apply-field-errors';
+import { getPassHref } from '@/navigation/hrefs';
 import { type ParsedPassValues, type PassFormValues, passSchema } from './pass-schema';
 import {
   createPresetWindow,
@@ -40,7 +41,6 @@ function buildDefaultValues(address: Address, template?: GuestPass): PassFormVal
 }
 
 export function usePassForm(address: Address, template?: GuestPass) {
-  const router = useRouter();
   const [createPass] = useCreatePassMutation();
   const [requestError, setRequestError] = useState<unknown>();
   const form = useForm<PassFormValues, unknown, ParsedPassValues>({
@@ -66,9 +66,9 @@ export function usePassForm(address: Address, template?: GuestPass) {
     });
     triggerHaptic(pass ? 'success' : 'error');
     if (pass) {
-      // Marks the input as saved, so that leaving the screen asks no question.
+      // Clears the dirty state, so that DiscardChangesGuard allows the navigation.
       form.reset(form.getValues());
-      router.replace({ pathname: '/passes/[id]', params: { id: pass.id } });
+      router.replace(getPassHref(pass.id));
     } else if (!applyFieldErrors(error, form)) {
       setRequestError(error);
     }

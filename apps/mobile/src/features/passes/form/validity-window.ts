@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 export const DURATION_PRESETS = ['twoHours', 'today', 'threeDays', 'sevenDays'] as const;
-export type DurationPreset = (typeof DURATION_PRESETS)[number];
+type DurationPreset = (typeof DURATION_PRESETS)[number];
 
 export interface ValidityWindow {
   validFrom: Date;

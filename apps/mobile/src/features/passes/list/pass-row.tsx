@@ -1,9 +1,11 @@
 import type { GuestPass } from '@kalitka/api-client';
 import { ListRow } from '@kalitka/ui';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useDateFormat } from '@/i18n/use-date-format';
-import { openPass } from '../open-pass';
-import { isAwaitingOperator, PassStatusPill, usePassStatus } from '../pass-status';
+import { getPassHref } from '@/navigation/hrefs';
+import { isAwaitingOperator, usePassStatus } from '../pass-status';
+import { PassStatusPill } from '../pass-status-pill';
 
 const MIN_TEXT_WIDTH = 128;
 
@@ -28,7 +30,7 @@ export function PassRow({ pass }: { pass: GuestPass }) {
       subtitle={`${t(`types.${pass.type}`)} · ${describeValidity()}`}
       minTextWidth={MIN_TEXT_WIDTH}
       trailing={hasPill && <PassStatusPill status={status} />}
-      onPress={() => openPass(pass.id)}
+      onPress={() => router.navigate(getPassHref(pass.id))}
     />
   );
 }
