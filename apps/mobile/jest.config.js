@@ -2,6 +2,15 @@ const expoPreset = require('jest-expo/jest-preset');
 
 const [untransformedPackages, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
 
+/** Returns the fixed-offset zone in which the current hour is 12. `Etc/GMT+3` is UTC−3. */
+function getNoonTimeZone() {
+  const hoursAfterNoon = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursAfterNoon < 0 ? '' : '+'}${hoursAfterNoon}`;
+}
+
+// Screen tests use the real clock. In this zone no run crosses midnight or a clock change.
+process.env.TZ = getNoonTimeZone();
+
 function defineProject(platform) {
   return {
     displayName: platform,
@@ -27,5 +36,5 @@ function defineProject(platform) {
 module.exports = {
   projects: [defineProject('ios'), defineProject('android')],
   // The first test of a file also transforms and loads the app's modules.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

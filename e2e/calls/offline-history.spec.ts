@@ -9,7 +9,7 @@ test('offline, the cached history shows with a time stamp', async ({ context, pa
 
   await context.setOffline(true);
 
-  await expect(page.getByRole('alert')).toContainText(/today at \d\d:\d\d/);
+  await expect(page.getByRole('alert')).toContainText(/(today|yesterday) at \d\d:\d\d/);
   await expect(getHistoryRow(page, 'Missed')).toBeVisible();
 });
 

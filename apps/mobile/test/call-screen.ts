@@ -2,6 +2,7 @@ import type { Call } from '@kalitka/api-client';
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { apiStub, buildCall } from './api-stub';
 import { renderApp } from './render-app';
+import { waitForRequests } from './requests';
 
 type RenderOptions = Parameters<typeof renderApp>[0];
 
@@ -43,8 +44,4 @@ export async function pressCallButton(name: string): Promise<void> {
 
 export function waitForCallScreenToClose(): Promise<void> {
   return waitFor(() => expect(screen.queryByTestId('call-screen')).not.toBeOnTheScreen());
-}
-
-export function waitForRequests(route: string, requestCount = 1): Promise<void> {
-  return waitFor(() => expect(apiStub.getRequests(route)).toHaveLength(requestCount));
 }

@@ -1,11 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { apiStub, PARKING_CAMERA_ID } from './api-stub';
-import { type FakeVideoPlayer, mountedVideoPlayers } from './expo-video-mock';
-import { fillField, pressButton } from './interactions';
+import { type FakeVideoPlayer, mountedVideoPlayers } from './mocks/expo-video';
 import { renderApp } from './render-app';
 
-export const LIVE_STREAM = 'index.m3u8';
+export const LIVE_PLAYLIST_NAME = 'index.m3u8';
 
 /** The local `clockTime` of yesterday, which is always inside the stub's retention window. */
 export function getYesterdayAt(clockTime: string) {
@@ -45,11 +44,4 @@ export async function loadVideo(uriSuffix: string): Promise<FakeVideoPlayer> {
   const player = await findVideoPlayer(uriSuffix);
   act(() => player.emitStatus('readyToPlay'));
   return player;
-}
-
-/** Opens the picker behind the button `name`, and confirms `date`. */
-export async function pickDateTime(name: string | RegExp, date: dayjs.Dayjs): Promise<void> {
-  await pressButton(name);
-  await fillField('Date and time', date.format('YYYY-MM-DDTHH:mm'));
-  await pressButton('Done');
 }

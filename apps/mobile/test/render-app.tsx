@@ -1,5 +1,5 @@
 import './network';
-import './router';
+import './unmock-reanimated';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { cleanupAsync, configure, screen } from '@testing-library/react-native';
@@ -14,7 +14,11 @@ import { sessionStarted } from '@/store/session-slice';
 import { createFakeAdapters, type FakeAdapters } from '../../../dev/fakes/adapters';
 import { apiStub } from './api-stub';
 
-export { apiStub, createFakeAdapters };
+export { createFakeAdapters };
+
+const WAIT_TIMEOUT_MS = 30_000;
+/** The first start in a test file also loads every route. */
+const START_TIMEOUT_MS = 90_000;
 
 type AppServices = ReturnType<typeof useAppServices>;
 
@@ -27,7 +31,7 @@ interface RenderAppOptions {
 
 let runningApp: (AppServices & { adapters: FakeAdapters }) | undefined;
 
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 
 beforeEach(async () => {
   // Responses and socket events arrive on their own schedule, so no act() scope can contain them.
@@ -57,7 +61,7 @@ interface AppGateProps extends PropsWithChildren {
   onServicesReady(services: AppServices): void;
 }
 
-/** Hands the rehydrated store to the test before the first screen mounts. */
+/** Passes the rehydrated store to the test before the first screen mounts. */
 function AppGate({ onServicesReady, children }: AppGateProps) {
   const services = useAppServices();
   const [isReady, setIsReady] = useState(false);
@@ -91,7 +95,7 @@ async function startApp(
   // renderRouter installs fake timers, which would expire requests that are still on the socket.
   jest.useRealTimers();
 
-  await screen.findByTestId('app-root', {}, { timeout: 50_000 });
+  await screen.findByTestId('app-root', {}, { timeout: START_TIMEOUT_MS });
   return getRunningApp();
 }
 

@@ -9,4 +9,4 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-video', () => require('./expo-video-mock'));
+jest.mock('expo-video', () => require('./mocks/expo-video'));

@@ -2,7 +2,6 @@ import assert from 'node:assert';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { setTimeout as delay } from 'node:timers/promises';
 import express, { type Request } from 'express';
 import { Server as SocketServer } from 'socket.io';
 import {
@@ -80,7 +79,7 @@ export class ApiStub {
   }
 
   reset() {
-    this.socketServer.disconnectSockets(true);
+    this.disconnectSockets();
     this.state = createInitialState();
     this.isReachable = true;
     this.requests = [];
@@ -88,7 +87,7 @@ export class ApiStub {
     this.responseHolds.clear();
   }
 
-  /** Replaces the responses of `route`. With only `delayMs`, the usual response arrives late. */
+  /** Replaces the responses of `route` until `clearResponse`. */
   setResponse(route: string, response: StubResponse) {
     this.responseOverrides.set(requireRoute(route), response);
   }
@@ -99,12 +98,12 @@ export class ApiStub {
 
   /** Keeps requests to `route` pending until the returned function is called. */
   holdResponses(route: string) {
-    let release = () => {};
+    let releaseResponses = () => {};
     const hold = new Promise<void>((resolve) => {
-      release = resolve;
+      releaseResponses = resolve;
     });
     this.responseHolds.set(requireRoute(route), hold);
-    return release;
+    return releaseResponses;
   }
 
   holdAllResponses() {
@@ -168,9 +167,7 @@ export class ApiStub {
     if (!isAuthorized && !(route in publicRoutes)) return buildError(401, 'unauthorized');
 
     await this.responseHolds.get(route);
-    const override = this.responseOverrides.get(route);
-    if (override?.delayMs) await delay(override.delayMs, undefined, { ref: false });
-    return override?.status || override?.body ? override : handler({ state, ...request });
+    return this.responseOverrides.get(route) ?? handler({ state, ...request });
   }
 }
 

@@ -1,6 +1,6 @@
 export { ApiStub } from './api-stub';
 export * from './ids';
-export { buildError, buildPage } from './route';
+export { buildError } from './route';
 export { buildAccount, STUB_CONTRACT_PASSWORD } from './routes/accounts';
 export { buildAddress, buildBarrier, buildDoor, buildParentsAddress } from './routes/addresses';
 export { buildSession, STUB_SMS_CODE } from './routes/auth';
@@ -18,5 +18,4 @@ export { buildExport, buildReadyExport } from './routes/exports';
 export { buildActiveFace, buildFace, buildFailedFace, buildPendingFace } from './routes/faces';
 export { buildFamilyMember } from './routes/family';
 export { buildPass, buildPassUse } from './routes/passes';
-export { buildUser } from './routes/profile';
 export { buildVehicle } from './routes/vehicles';

@@ -13,7 +13,6 @@ export interface StubResponse {
   /** Defaults to 200, or to 204 without a `body`. */
   status?: number;
   body?: unknown;
-  delayMs?: number;
 }
 
 export type StubHandler = (context: StubRequest & { state: StubState }) => StubResponse;
@@ -47,4 +46,14 @@ export function buildError(
   details?: Partial<ErrorResponse>,
 ): StubResponse {
   return { status, body: { code, message: `Stub error ${code}`, ...details } };
+}
+
+/** Responds with the item that has `itemId`, after applying `changes` to it, or with 404. */
+export function respondWithItem<Item extends { id: string }>(
+  items: Item[],
+  itemId: string | undefined,
+  changes?: Partial<NoInfer<Item>>,
+): StubResponse {
+  const item = items.find(({ id }) => id === itemId);
+  return item ? { body: Object.assign(item, changes) } : buildError(404, 'not_found');
 }

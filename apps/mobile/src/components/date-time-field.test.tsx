@@ -1,4 +1,5 @@
-import { apiStub, createFakeAdapters } from '@test/render-app';
+import { apiStub } from '@test/api-stub';
+import { createFakeAdapters } from '@test/render-app';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { AppProviders } from '@/app-providers';

@@ -1,4 +1,5 @@
 import {
+  apiStub,
   buildBarrierEvent,
   buildCamera,
   buildCameraEvent,
@@ -9,7 +10,7 @@ import {
   buildVehicle,
 } from '@test/api-stub';
 import { setNetworkConnected } from '@test/network';
-import { apiStub, renderApp, restartApp } from '@test/render-app';
+import { renderApp, restartApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
 const ITEM_NAME = 'Cached item';

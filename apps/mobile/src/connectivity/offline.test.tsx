@@ -1,7 +1,7 @@
-import { buildAddress } from '@test/api-stub';
+import { apiStub, buildAddress } from '@test/api-stub';
 import { setAppState } from '@test/app-state';
 import { setNetworkConnected } from '@test/network';
-import { apiStub, renderApp, restartApp } from '@test/render-app';
+import { renderApp, restartApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
 async function renderLoadedHome() {

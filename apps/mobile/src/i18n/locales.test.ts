@@ -1,3 +1,4 @@
+import { i18n } from './i18n';
 import * as en from './locales/en';
 import * as ru from './locales/ru';
 
@@ -27,4 +28,12 @@ it.each([
   const expectedKeys = pluralKeys.flatMap((key) => forms.map((form) => `${key}_${form}`));
 
   expect(expectedKeys.filter((key) => !keys.includes(key))).toEqual([]);
+});
+
+it.each([
+  { count: 21, expected: '21 адрес' },
+  { count: 3, expected: '3 адреса' },
+  { count: 11, expected: '11 адресов' },
+])('uses the Russian plural "$expected"', ({ count, expected }) => {
+  expect(i18n.t('settings:addressCount', { count, lng: 'ru' })).toBe(expected);
 });

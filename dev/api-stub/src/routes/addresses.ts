@@ -6,7 +6,7 @@ import {
   PARENTS_ACCOUNT_ID,
   PARENTS_ADDRESS_ID,
 } from '../ids';
-import { buildError, buildPage, type StubRoutes } from '../route';
+import { buildPage, respondWithItem, type StubRoutes } from '../route';
 
 export function buildDoor(overrides?: Partial<Door>): Door {
   return {
@@ -53,10 +53,8 @@ export function buildParentsAddress(overrides?: Partial<Address>): Address {
 
 export const addressRoutes: StubRoutes = {
   'GET /addresses': ({ state }) => ({ body: buildPage(state.addresses) }),
-  'PATCH /addresses/:id': ({ state, params, body }) => {
-    const address = state.addresses.find(({ id }) => id === params.id);
-    return address ? { body: Object.assign(address, body) } : buildError(404, 'not_found');
-  },
+  'PATCH /addresses/:id': ({ state, params, body }) =>
+    respondWithItem(state.addresses, params.id, body),
   'POST /doors/:id/open': () => ({
     body: { id: 'door-opening', at: new Date().toISOString(), result: 'opened' },
   }),

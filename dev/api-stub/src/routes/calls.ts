@@ -1,6 +1,12 @@
 import type { Call } from '@kalitka/api-client';
 import { ENTRANCE_DOOR_ID, HOME_ADDRESS_ID } from '../ids';
-import { buildError, buildPage, type StubHandler, type StubRoutes } from '../route';
+import {
+  buildPage,
+  filterByQuery,
+  respondWithItem,
+  type StubHandler,
+  type StubRoutes,
+} from '../route';
 import { buildUser } from './profile';
 
 const RING_TIMEOUT_MS = 60_000;
@@ -68,19 +74,13 @@ export function buildEndFields(endReason: Call['endReason']): Partial<Call> {
 
 /** Builds a handler that applies `getChanges` to the addressed call and returns the call. */
 function createCallHandler(getChanges?: () => Partial<Call>): StubHandler {
-  return ({ state, params }) => {
-    const call = state.calls.find(({ id }) => id === params.id);
-    return call ? { body: Object.assign(call, getChanges?.()) } : buildError(404, 'not_found');
-  };
+  return ({ state, params }) => respondWithItem(state.calls, params.id, getChanges?.());
 }
 
 export const callRoutes: StubRoutes = {
-  'GET /calls': ({ state, query }) => {
-    const calls = state.calls.filter(
-      (call) => call.addressId === query.addressId && (!query.state || call.state === query.state),
-    );
-    return { body: buildPage(calls, query) };
-  },
+  'GET /calls': ({ state, query }) => ({
+    body: buildPage(filterByQuery(state.calls, query, ['addressId', 'state']), query),
+  }),
   'GET /calls/active': ({ state }) => ({
     body: {
       items: state.calls.filter((call) => call.isRinging || (call.isAnsweredHere && !call.endedAt)),

@@ -1,6 +1,6 @@
 import type { Camera, CameraEvent, Recordings } from '@kalitka/api-client';
 import { HOME_ADDRESS_ID, PARKING_CAMERA_ID } from '../ids';
-import { buildError, buildPage, type StubRequest, type StubRoutes } from '../route';
+import { buildPage, respondWithItem, type StubRequest, type StubRoutes } from '../route';
 import type { StubState } from '../state';
 
 const RETENTION_DAYS = 7;
@@ -60,14 +60,9 @@ function listEvents(state: StubState, query: StubRequest['query']) {
 
 export const cameraRoutes: StubRoutes = {
   'GET /cameras': ({ state, query }) => ({ body: buildPage(listCameras(state, query.addressId)) }),
-  'GET /cameras/:id': ({ state, params }) => {
-    const camera = state.cameras.find(({ id }) => id === params.id);
-    return camera ? { body: camera } : buildError(404, 'not_found');
-  },
-  'PATCH /cameras/:id': ({ state, params, body }) => {
-    const camera = state.cameras.find(({ id }) => id === params.id);
-    return camera ? { body: Object.assign(camera, body) } : buildError(404, 'not_found');
-  },
+  'GET /cameras/:id': ({ state, params }) => respondWithItem(state.cameras, params.id),
+  'PATCH /cameras/:id': ({ state, params, body }) =>
+    respondWithItem(state.cameras, params.id, body),
   'GET /cameras/:id/recordings': ({ state }) => ({ body: state.recordings }),
   'GET /cameras/:id/events': ({ state, params, query }) => ({
     body: listEvents(state, { ...query, cameraId: params.id }),

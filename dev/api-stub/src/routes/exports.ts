@@ -1,6 +1,6 @@
 import type { ClipExport } from '@kalitka/api-client';
 import { PARKING_CAMERA_ID } from '../ids';
-import { buildError, buildPage, type StubRoutes } from '../route';
+import { buildPage, respondWithItem, type StubRoutes } from '../route';
 
 const MINUTE_MS = 60_000;
 
@@ -46,8 +46,5 @@ export const exportRoutes: StubRoutes = {
     return { status: 201, body: clipExport };
   },
   'GET /exports': ({ state, query }) => ({ body: buildPage(state.exports, query) }),
-  'GET /exports/:id': ({ state, params }) => {
-    const clipExport = state.exports.find(({ id }) => id === params.id);
-    return clipExport ? { body: clipExport } : buildError(404, 'not_found');
-  },
+  'GET /exports/:id': ({ state, params }) => respondWithItem(state.exports, params.id),
 };

@@ -1,6 +1,6 @@
 import type { FamilyMember } from '@kalitka/api-client';
 import { HOME_ACCOUNT_ID, PARKING_CAMERA_ID } from '../ids';
-import { buildError, buildPage, type StubRoutes } from '../route';
+import { buildPage, respondWithItem, type StubRoutes } from '../route';
 
 export function buildFamilyMember(overrides?: Partial<FamilyMember>): FamilyMember {
   const hasJoined = (overrides?.state ?? 'active') === 'active';
@@ -24,10 +24,8 @@ export const familyRoutes: StubRoutes = {
     state.familyMembers.push(member);
     return { status: 201, body: member };
   },
-  'PATCH /family/:id': ({ state, params, body }) => {
-    const member = state.familyMembers.find(({ id }) => id === params.id);
-    return member ? { body: Object.assign(member, body) } : buildError(404, 'not_found');
-  },
+  'PATCH /family/:id': ({ state, params, body }) =>
+    respondWithItem(state.familyMembers, params.id, body),
   'DELETE /family/:id': ({ state, params }) => {
     state.familyMembers = state.familyMembers.map((member) =>
       member.id === params.id

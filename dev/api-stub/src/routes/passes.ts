@@ -1,6 +1,6 @@
 import type { GuestPass, PassUse } from '@kalitka/api-client';
 import { HOME_ADDRESS_ID } from '../ids';
-import { buildError, buildPage, filterByQuery, type StubRoutes } from '../route';
+import { buildPage, filterByQuery, respondWithItem, type StubRoutes } from '../route';
 
 const MAX_ACTIVE_PASS_COUNT = 20;
 const HOUR_MS = 60 * 60 * 1000;
@@ -55,14 +55,11 @@ export const passRoutes: StubRoutes = {
     state.passes.unshift(pass);
     return { status: 201, body: pass };
   },
-  'GET /passes/:id': ({ state, params }) => {
-    const pass = state.passes.find(({ id }) => id === params.id);
-    return pass ? { body: pass } : buildError(404, 'not_found');
-  },
-  'DELETE /passes/:id': ({ state, params }) => {
-    const pass = state.passes.find(({ id }) => id === params.id);
-    if (!pass) return buildError(404, 'not_found');
-    return { body: Object.assign(pass, { state: 'revoked', revokedAt: new Date().toISOString() }) };
-  },
+  'GET /passes/:id': ({ state, params }) => respondWithItem(state.passes, params.id),
+  'DELETE /passes/:id': ({ state, params }) =>
+    respondWithItem(state.passes, params.id, {
+      state: 'revoked',
+      revokedAt: new Date().toISOString(),
+    }),
   'GET /passes/:id/uses': ({ state, query }) => ({ body: buildPage(state.passUses, query) }),
 };

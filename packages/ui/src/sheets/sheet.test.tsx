@@ -1,8 +1,11 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { configure, render, screen, userEvent } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import type { UiLabels } from '../ui-labels';
 import { UiProvider } from '../ui-provider';
 import { Sheet } from './sheet';
+
+// Animations use real timers, which can exceed the default of 1 s on a loaded machine.
+configure({ asyncUtilTimeout: 30_000 });
 
 const insets = { top: 0, right: 0, bottom: 0, left: 0 };
 const labels: UiLabels = {

@@ -1,4 +1,5 @@
 import {
+  apiStub,
   buildActiveFace,
   buildAddress,
   buildBarrier,
@@ -13,7 +14,7 @@ import {
 } from '@test/api-stub';
 import { pressButton, selectOption } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
-import { apiStub, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
 const doors = [buildDoor(), buildBarrier()];
@@ -92,7 +93,7 @@ describe('for a holder', () => {
   });
 
   it('loads the passes again on Retry', async () => {
-    apiStub.setResponse('GET /passes', buildError(500, 'internal_error'));
+    apiStub.setResponse('GET /passes', buildError(500, 'internal_server_error'));
     await renderAccess();
     await screen.findByText('Couldn’t load');
     apiStub.clearResponse('GET /passes');

@@ -1,6 +1,12 @@
-import { buildAccount, buildError, buildParentsAddress, PARENTS_ACCOUNT_ID } from '@test/api-stub';
+import {
+  apiStub,
+  buildAccount,
+  buildError,
+  buildParentsAddress,
+  PARENTS_ACCOUNT_ID,
+} from '@test/api-stub';
 import { fillField, pressButton, toggleSwitch } from '@test/interactions';
-import { apiStub, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
 const route = '/settings/accounts';

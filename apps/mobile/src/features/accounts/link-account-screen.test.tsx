@@ -1,6 +1,12 @@
-import { buildAddress, buildError, STUB_CONTRACT_PASSWORD, STUB_SMS_CODE } from '@test/api-stub';
+import {
+  apiStub,
+  buildAddress,
+  buildError,
+  STUB_CONTRACT_PASSWORD,
+  STUB_SMS_CODE,
+} from '@test/api-stub';
 import { fillField, pressButton, selectOption } from '@test/interactions';
-import { apiStub, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
 const LINK_ROUTE = 'POST /accounts/link';

@@ -1,5 +1,5 @@
-import { buildParentsAddress, PARENTS_ADDRESS_ID } from '@test/api-stub';
-import { apiStub, renderApp } from '@test/render-app';
+import { apiStub, buildParentsAddress, PARENTS_ADDRESS_ID } from '@test/api-stub';
+import { renderApp } from '@test/render-app';
 import { act, waitFor } from '@testing-library/react-native';
 import { activeAddressSelected } from '@/store/preferences-slice';
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { buildError } from '@test/api-stub';
+import { apiStub, buildError } from '@test/api-stub';
 import { setAppState } from '@test/app-state';
-import { apiStub, createFakeAdapters, renderApp, restartApp } from '@test/render-app';
+import { createFakeAdapters, renderApp, restartApp } from '@test/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
 function renderWithExpiredAccessToken() {

@@ -1,7 +1,7 @@
-import { buildError, STUB_SMS_CODE } from '@test/api-stub';
+import { apiStub, buildError, STUB_SMS_CODE } from '@test/api-stub';
 import { fillField, pressButton } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
-import { apiStub, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 import { screen, userEvent } from '@testing-library/react-native';
 
 async function requestCode(phone = '8 (912) 345-67-89') {

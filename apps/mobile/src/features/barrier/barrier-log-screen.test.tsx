@@ -1,7 +1,7 @@
 import type { BarrierEvent } from '@kalitka/api-client';
-import { buildBarrierEvent } from '@test/api-stub';
+import { apiStub, buildBarrierEvent } from '@test/api-stub';
 import { pressButton, selectOption } from '@test/interactions';
-import { apiStub, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
 const renderLog = () => renderApp({ route: '/barrier-log' });

@@ -1,7 +1,6 @@
-import { buildCall, buildMissedCall } from '@test/api-stub';
+import { apiStub, buildCall, buildMissedCall } from '@test/api-stub';
 import { setAppState } from '@test/app-state';
 import { renderIdleApp } from '@test/call-screen';
-import { apiStub } from '@test/render-app';
 import { act, screen } from '@testing-library/react-native';
 import { Socket } from 'socket.io-client';
 import { callUpdated } from './live-calls-slice';

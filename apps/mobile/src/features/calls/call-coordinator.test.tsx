@@ -1,4 +1,5 @@
 import {
+  apiStub,
   buildAnsweredCall,
   buildCall,
   buildCallAnsweredByMember,
@@ -12,9 +13,9 @@ import {
   renderIdleApp,
   renderRingingCall,
   storeCall,
-  waitForRequests,
 } from '@test/call-screen';
-import { apiStub, createFakeAdapters, renderApp } from '@test/render-app';
+import { createFakeAdapters, renderApp } from '@test/render-app';
+import { waitForRequests } from '@test/requests';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 

@@ -1,10 +1,9 @@
 import type { ClipExport } from '@kalitka/api-client';
-import { buildError, buildReadyExport, PARKING_CAMERA_ID } from '@test/api-stub';
-import { getYesterdayAt, pickDateTime, renderPlayer } from '@test/camera-player';
-import { pressButton } from '@test/interactions';
+import { apiStub, buildError, buildReadyExport, PARKING_CAMERA_ID } from '@test/api-stub';
+import { getYesterdayAt, renderPlayer } from '@test/camera-player';
+import { pickDateTime, pressButton, selectOption } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
-import { apiStub } from '@test/render-app';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 /** Opens the sheet with the playhead at 13:47:20 yesterday. */
 async function openSheet() {
@@ -29,7 +28,7 @@ async function completeExports(overrides?: Partial<ClipExport>) {
 it('requests the selected length from the playhead, to the second', async () => {
   await openSheet();
 
-  await userEvent.press(await screen.findByRole('radio', { name: '5 min' }));
+  await selectOption('5 min');
   await requestExport();
 
   expect(apiStub.getRequests('POST /exports')[0]?.body).toEqual({
@@ -53,7 +52,7 @@ it("refuses a start before the camera's retention without sending it", async () 
   await openSheet();
 
   await pickDateTime(/^Start/, getYesterdayAt('13:00').subtract(7, 'day'));
-  await userEvent.press(await screen.findByRole('radio', { name: '5 min' }));
+  await selectOption('5 min');
   await pressButton('Download');
 
   expect(await screen.findByText(/go back that far/)).toBeOnTheScreen();
@@ -62,7 +61,7 @@ it("refuses a start before the camera's retention without sending it", async () 
 
 it.each([
   [
-    buildError(422, 'validation_failed', { fields: { from: 'range_outside_retention' } }),
+    buildError(422, 'invalid_input', { fields: { from: 'range_outside_retention' } }),
     /doesn’t go back that far/,
   ],
   [buildError(409, 'export_limit_reached'), /already being prepared/],

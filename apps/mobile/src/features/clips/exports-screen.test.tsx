@@ -1,7 +1,7 @@
 import type { ClipExport } from '@kalitka/api-client';
-import { buildExport, buildReadyExport } from '@test/api-stub';
+import { apiStub, buildExport, buildReadyExport } from '@test/api-stub';
 import { pressButton } from '@test/interactions';
-import { apiStub, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 import type { FileSharing } from '@/platform/file-sharing';
 

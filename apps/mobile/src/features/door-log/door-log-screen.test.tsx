@@ -1,7 +1,7 @@
 import type { DoorOpening } from '@kalitka/api-client';
-import { buildAddress, buildDoorOpening, buildPass } from '@test/api-stub';
+import { apiStub, buildAddress, buildDoorOpening, buildPass } from '@test/api-stub';
 import { pressButton } from '@test/interactions';
-import { apiStub, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
 function renderLog(overrides?: Partial<DoorOpening>) {

@@ -1,6 +1,6 @@
-import { buildParentsAddress, ENTRANCE_DOOR_ID } from '@test/api-stub';
+import { apiStub, buildParentsAddress, ENTRANCE_DOOR_ID } from '@test/api-stub';
 import { pressButton, selectOption } from '@test/interactions';
-import { apiStub, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 const OPEN_ROUTE = 'POST /doors/:id/open';

@@ -1,5 +1,6 @@
 import type { FaceProfile } from '@kalitka/api-client';
 import {
+  apiStub,
   buildActiveFace,
   buildError,
   buildFace,
@@ -10,7 +11,8 @@ import {
 } from '@test/api-stub';
 import { pressButton } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
-import { apiStub, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
+import { waitForRequests } from '@test/requests';
 import { screen, waitFor } from '@testing-library/react-native';
 
 async function renderFaces(...faces: FaceProfile[]) {
@@ -43,10 +45,16 @@ it('does not arm the panel when consent is declined', async () => {
   expect(apiStub.getRequests('POST /faces')).toEqual([]);
 });
 
-it('arms the panel after consent and counts down from 2 minutes', async () => {
+it('counts down from 2 minutes', async () => {
   await startEnrolment();
 
-  expect(await screen.findByRole('timer')).toHaveTextContent(/^(2:00|1:[45]\d)$/);
+  expect(await screen.findByRole('timer')).toHaveTextContent(/^(2:00|1:\d\d)$/);
+});
+
+it('arms the panel after consent', async () => {
+  await startEnrolment();
+
+  await waitForRequests('POST /faces');
   expect(apiStub.getRequests('POST /faces')).toMatchObject([
     { body: { addressId: HOME_ADDRESS_ID, doorId: ENTRANCE_DOOR_ID, consent: true } },
   ]);

@@ -1,4 +1,5 @@
 import {
+  apiStub,
   buildAddress,
   buildCamera,
   buildError,
@@ -7,7 +8,7 @@ import {
   PARENTS_ADDRESS_ID,
 } from '@test/api-stub';
 import { fillField, pressButton, toggleCheckbox } from '@test/interactions';
-import { apiStub, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
 beforeEach(() => {

@@ -1,4 +1,5 @@
-import { apiStub, renderApp, restartApp } from '@test/render-app';
+import { apiStub } from '@test/api-stub';
+import { renderApp, restartApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
 it('draws the cached addresses before any request is answered', async () => {

@@ -1,7 +1,7 @@
-import { buildError, buildParentsAddress } from '@test/api-stub';
+import { apiStub, buildError, buildParentsAddress } from '@test/api-stub';
 import { pressButton, selectOption } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
-import { apiStub, renderApp, restartApp } from '@test/render-app';
+import { renderApp, restartApp } from '@test/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 

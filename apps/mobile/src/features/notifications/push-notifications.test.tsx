@@ -1,8 +1,8 @@
-import { buildParentsAddress, HOME_ADDRESS_ID, PARENTS_ADDRESS_ID } from '@test/api-stub';
+import { apiStub, buildParentsAddress, HOME_ADDRESS_ID, PARENTS_ADDRESS_ID } from '@test/api-stub';
 import { setAppState } from '@test/app-state';
-import { waitForRequests } from '@test/call-screen';
 import { setNetworkConnected } from '@test/network';
-import { apiStub, createFakeAdapters, renderApp, restartApp } from '@test/render-app';
+import { createFakeAdapters, renderApp, restartApp } from '@test/render-app';
+import { waitForRequests } from '@test/requests';
 import { act, userEvent, waitFor } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';

@@ -1,6 +1,6 @@
-import { buildAddress, buildError } from '@test/api-stub';
+import { apiStub, buildAddress, buildError } from '@test/api-stub';
 import { pressButton } from '@test/interactions';
-import { apiStub, createFakeAdapters, renderApp } from '@test/render-app';
+import { createFakeAdapters, renderApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
 const route = '/settings/call-check';

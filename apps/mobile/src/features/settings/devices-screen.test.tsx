@@ -1,6 +1,6 @@
-import { buildSession } from '@test/api-stub';
+import { apiStub, buildSession } from '@test/api-stub';
 import { pressButton } from '@test/interactions';
-import { apiStub, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
 const route = '/settings/devices';

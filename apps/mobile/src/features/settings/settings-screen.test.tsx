@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { buildError } from '@test/api-stub';
+import { apiStub, buildError } from '@test/api-stub';
 import { fillField, pressButton, selectOption, toggleSwitch } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
-import { apiStub, renderApp, restartApp } from '@test/render-app';
+import { renderApp, restartApp } from '@test/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
@@ -47,12 +47,19 @@ it('saves the name', async () => {
   expect(await screen.findByText('Anna Petrova')).toBeOnTheScreen();
 });
 
-it('applies the language at once and sends it to the server', async () => {
+it('applies the language at once', async () => {
   await renderApp({ route });
 
   await selectOption('Русский');
 
   expect(await screen.findByRole('heading', { name: 'Настройки' })).toBeOnTheScreen();
+});
+
+it('sends the language to the server', async () => {
+  await renderApp({ route });
+
+  await selectOption('Русский');
+
   await waitFor(() => expect(apiStub.state.profile.language).toBe('ru'));
 });
 
@@ -77,17 +84,31 @@ it('keeps the dark theme after a restart', async () => {
   });
 });
 
-it('removes the tokens, cached lists and images at sign-out', async () => {
-  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+it('deletes the tokens at sign-out', async () => {
   const { adapters } = await renderApp({ route });
+
+  await signOut();
+
+  await waitFor(() => expect(adapters.tokenStorage.tokens).toBeNull());
+});
+
+it('deletes the stored responses at sign-out', async () => {
+  await renderApp({ route });
 
   await signOut();
   await screen.findByLabelText('Phone number');
   await restartApp();
 
-  expect(adapters.tokenStorage.tokens).toBeNull();
   expect(await AsyncStorage.getItem('persist:root')).not.toMatch(/Anna|Lesnaya/);
-  expect(clearDiskCache).toHaveBeenCalled();
+});
+
+it('deletes the cached images at sign-out', async () => {
+  await renderApp({ route });
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockClear();
+
+  await signOut();
+
+  await waitFor(() => expect(clearDiskCache).toHaveBeenCalled());
 });
 
 it('stays signed in when the server cannot end the session', async () => {

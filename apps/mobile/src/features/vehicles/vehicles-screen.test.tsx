@@ -1,7 +1,7 @@
-import { buildError, buildVehicle, HOME_ADDRESS_ID } from '@test/api-stub';
+import { apiStub, buildError, buildVehicle, HOME_ADDRESS_ID } from '@test/api-stub';
 import { fillField, pressButton } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
-import { apiStub, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
 const renderVehicles = () => renderApp({ route: '/vehicles' });

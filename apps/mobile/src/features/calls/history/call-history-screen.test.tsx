@@ -1,4 +1,5 @@
 import {
+  apiStub,
   buildAnsweredCall,
   buildCall,
   buildCallAnsweredByMember,
@@ -8,9 +9,10 @@ import {
   PARENTS_ADDRESS_ID,
 } from '@test/api-stub';
 import { renderIdleApp } from '@test/call-screen';
+import { selectOption } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
-import { apiStub, renderApp } from '@test/render-app';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { renderApp } from '@test/render-app';
+import { act, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { activeAddressSelected } from '@/store/preferences-slice';
 
@@ -52,7 +54,7 @@ it('filters by state', async () => {
   await renderHistory();
   await findRow(/Answered/);
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Missed' }));
+  await selectOption('Missed');
 
   expect(await findRow(/Missed/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Answered/ })).not.toBeOnTheScreen();

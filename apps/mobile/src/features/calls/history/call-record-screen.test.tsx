@@ -1,6 +1,11 @@
 import type { Call } from '@kalitka/api-client';
-import { buildCallAnsweredByMember, buildMissedCall, PARKING_CAMERA_ID } from '@test/api-stub';
-import { apiStub, renderApp } from '@test/render-app';
+import {
+  apiStub,
+  buildCallAnsweredByMember,
+  buildMissedCall,
+  PARKING_CAMERA_ID,
+} from '@test/api-stub';
+import { renderApp } from '@test/render-app';
 import { userEvent } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 

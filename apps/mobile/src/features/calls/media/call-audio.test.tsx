@@ -1,13 +1,13 @@
-import { buildError } from '@test/api-stub';
+import { apiStub, buildError } from '@test/api-stub';
 import { setAppState } from '@test/app-state';
 import {
   pressCallButton,
   renderAcceptedCall,
   renderIdleApp,
   renderRingingCall,
-  waitForRequests,
 } from '@test/call-screen';
-import { apiStub, createFakeAdapters } from '@test/render-app';
+import { createFakeAdapters } from '@test/render-app';
+import { waitForRequests } from '@test/requests';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import type { PermissionStatus } from '@/platform/permission';

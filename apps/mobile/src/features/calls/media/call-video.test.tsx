@@ -1,6 +1,6 @@
-import { buildCall, buildError, buildMissedCall } from '@test/api-stub';
+import { apiStub, buildCall, buildError, buildMissedCall } from '@test/api-stub';
 import { pressCallButton, publishCall, renderIdleApp, renderRingingCall } from '@test/call-screen';
-import { apiStub, createFakeAdapters } from '@test/render-app';
+import { createFakeAdapters } from '@test/render-app';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const VIDEO_ROUTE = 'POST /calls/:id/video';

@@ -1,23 +1,27 @@
+import { apiStub } from '@test/api-stub';
 import { renderPlayer } from '@test/camera-player';
-import { apiStub } from '@test/render-app';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { toggleSwitch } from '@test/interactions';
+import { screen, waitFor } from '@testing-library/react-native';
 
-const getSwitch = () => screen.getByRole('switch', { name: /Event notifications/ });
+const SWITCH_NAME = /Event notifications/;
 
 it('saves the setting for the camera', async () => {
   await renderPlayer();
 
-  await userEvent.press(getSwitch());
+  await toggleSwitch(SWITCH_NAME);
 
   await waitFor(() => expect(apiStub.state.cameras[0]?.eventNotificationsEnabled).toBe(true));
+  expect(screen.getByRole('switch', { name: SWITCH_NAME })).toBeChecked();
 });
 
 it('restores the switch when saving fails', async () => {
   apiStub.setResponse('PATCH /cameras/:id', { status: 500 });
   await renderPlayer();
 
-  await userEvent.press(getSwitch());
+  await toggleSwitch(SWITCH_NAME);
 
   expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
-  expect(getSwitch()).not.toBeChecked();
+  expect(
+    await screen.findByRole('switch', { name: SWITCH_NAME, checked: false }),
+  ).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
-import { buildCamera, buildCameraEvent, PARKING_CAMERA_ID } from '@test/api-stub';
+import { apiStub, buildCamera, buildCameraEvent, PARKING_CAMERA_ID } from '@test/api-stub';
 import { findVideoPlayer, getChunkName, getYesterdayAt } from '@test/camera-player';
-import { pressButton } from '@test/interactions';
-import { apiStub, renderApp } from '@test/render-app';
-import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton, selectOption } from '@test/interactions';
+import { renderApp } from '@test/render-app';
+import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 const VEHICLE_ROW = { name: 'Vehicle, Parking, 13:47:20' };
@@ -43,7 +43,7 @@ it('shows the thumbnail of an event', async () => {
 it('filters events by type', async () => {
   await renderApp({ route: '/events' });
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'People' }));
+  await selectOption('People');
 
   expect(await screen.findByRole('button', PERSON_ROW)).toBeOnTheScreen();
   expect(screen.queryByRole('button', VEHICLE_ROW)).not.toBeOnTheScreen();
@@ -51,7 +51,7 @@ it('filters events by type', async () => {
 
 it('offers to clear a filter that matches nothing', async () => {
   await renderApp({ route: '/events' });
-  await userEvent.press(await screen.findByRole('radio', { name: 'Motion' }));
+  await selectOption('Motion');
 
   await pressButton('Show all events');
 

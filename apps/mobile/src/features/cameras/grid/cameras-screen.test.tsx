@@ -1,8 +1,8 @@
-import { buildCamera, buildParentsAddress, PARENTS_ADDRESS_ID } from '@test/api-stub';
-import { findVideoPlayer, LIVE_STREAM } from '@test/camera-player';
-import { mountedVideoPlayers } from '@test/expo-video-mock';
+import { apiStub, buildCamera, buildParentsAddress, PARENTS_ADDRESS_ID } from '@test/api-stub';
+import { findVideoPlayer, LIVE_PLAYLIST_NAME } from '@test/camera-player';
 import { pressButton } from '@test/interactions';
-import { apiStub, renderApp } from '@test/render-app';
+import { mountedVideoPlayers } from '@test/mocks/expo-video';
+import { renderApp } from '@test/render-app';
 import { act, screen } from '@testing-library/react-native';
 import { activeAddressSelected } from '@/store/preferences-slice';
 
@@ -27,7 +27,7 @@ it.each(['/cameras', '/'])('opens the live stream from a tile on %s', async (rou
 
   await pressButton('Parking camera');
 
-  expect((await findVideoPlayer(LIVE_STREAM)).playing).toBe(true);
+  expect((await findVideoPlayer(LIVE_PLAYLIST_NAME)).playing).toBe(true);
 });
 
 it('marks a camera that goes offline', async () => {
@@ -48,7 +48,7 @@ it("shows only the active address's cameras", async () => {
   const { store } = await renderApp({ route: '/cameras' });
   await screen.findByRole('button', { name: 'Parking camera' });
 
-  act(() => store.dispatch(activeAddressSelected(PARENTS_ADDRESS_ID)));
+  act(() => void store.dispatch(activeAddressSelected(PARENTS_ADDRESS_ID)));
 
   expect(await screen.findByRole('button', { name: 'Porch camera' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Parking camera' })).not.toBeOnTheScreen();

@@ -1,14 +1,13 @@
-import { buildError } from '@test/api-stub';
+import { apiStub, buildError } from '@test/api-stub';
 import {
   findVideoPlayer,
   getChunkName,
-  LIVE_STREAM,
+  LIVE_PLAYLIST_NAME,
   loadVideo,
   renderPlayer,
   setRecordedRanges,
 } from '@test/camera-player';
 import { pressButton } from '@test/interactions';
-import { apiStub } from '@test/render-app';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -117,6 +116,6 @@ describe('with a gap from 10:05:30 to 10:26:15', () => {
     await playChunkToEnd('10:59', '11:00');
 
     expect(await screen.findByText(/Nothing was recorded later/)).toBeOnTheScreen();
-    expect((await findVideoPlayer(LIVE_STREAM)).playing).toBe(true);
+    expect((await findVideoPlayer(LIVE_PLAYLIST_NAME)).playing).toBe(true);
   });
 });

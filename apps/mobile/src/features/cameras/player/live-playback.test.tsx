@@ -1,20 +1,19 @@
-import { buildCall, buildCamera } from '@test/api-stub';
+import { apiStub, buildCall, buildCamera } from '@test/api-stub';
 import { setAppState } from '@test/app-state';
-import { findVideoPlayer, LIVE_STREAM, loadVideo, renderPlayer } from '@test/camera-player';
-import { mountedVideoPlayers } from '@test/expo-video-mock';
-import { pressButton } from '@test/interactions';
+import { findVideoPlayer, LIVE_PLAYLIST_NAME, loadVideo, renderPlayer } from '@test/camera-player';
+import { pressButton, toggleSwitch } from '@test/interactions';
+import { mountedVideoPlayers } from '@test/mocks/expo-video';
 import { setNetworkConnected } from '@test/network';
-import { apiStub } from '@test/render-app';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 async function startLiveStream() {
   await renderPlayer();
-  return loadVideo(LIVE_STREAM);
+  return loadVideo(LIVE_PLAYLIST_NAME);
 }
 
 async function emitStreamError() {
-  const player = await findVideoPlayer(LIVE_STREAM);
+  const player = await findVideoPlayer(LIVE_PLAYLIST_NAME);
   act(() => player.emitStatus('error'));
 }
 
@@ -25,7 +24,7 @@ it('plays the live stream muted', async () => {
 it('turns the sound on', async () => {
   const player = await startLiveStream();
 
-  await userEvent.press(screen.getByRole('switch', { name: 'Sound' }));
+  await toggleSwitch('Sound');
 
   expect(player.muted).toBe(false);
 });
@@ -35,7 +34,10 @@ it('reconnects after one stream error', async () => {
 
   await emitStreamError();
 
-  expect(await findVideoPlayer(LIVE_STREAM)).toMatchObject({ status: 'loading', playing: true });
+  expect(await findVideoPlayer(LIVE_PLAYLIST_NAME)).toMatchObject({
+    status: 'loading',
+    playing: true,
+  });
 });
 
 it('shows "Camera offline" when the reconnect fails too', async () => {
@@ -98,7 +100,7 @@ it('resumes when the connection returns', async () => {
 
   setNetworkConnected(true);
 
-  expect((await findVideoPlayer(LIVE_STREAM)).playing).toBe(true);
+  expect((await findVideoPlayer(LIVE_PLAYLIST_NAME)).playing).toBe(true);
 });
 
 it('stops the stream when access is revoked', async () => {

@@ -1,4 +1,4 @@
-import { mountedVideoPlayers } from '@test/expo-video-mock';
+import { mountedVideoPlayers } from '@test/mocks/expo-video';
 import { act, renderHook } from '@testing-library/react-native';
 import { STALL_TIMEOUT_MS, useStreamPlayer } from './use-stream-player';
 

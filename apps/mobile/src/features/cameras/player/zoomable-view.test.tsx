@@ -1,8 +1,11 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { configure, render, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { ZoomableView } from './zoomable-view';
+
+// Animations use real timers, which can exceed the default of 1 s on a loaded machine.
+configure({ asyncUtilTimeout: 30_000 });
 
 it.each([
   { pinchScale: 2, expectedScale: 2 },

@@ -1,17 +1,15 @@
-import { buildCamera, buildCameraEvent } from '@test/api-stub';
+import { apiStub, buildCamera, buildCameraEvent } from '@test/api-stub';
 import {
   findVideoPlayer,
   getChunkName,
   getYesterdayAt,
-  LIVE_STREAM,
+  LIVE_PLAYLIST_NAME,
   loadVideo,
-  pickDateTime,
   renderPlayer,
   setRecordedRanges,
 } from '@test/camera-player';
-import { pressButton } from '@test/interactions';
-import { apiStub } from '@test/render-app';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { pickDateTime, pressButton, selectOption } from '@test/interactions';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -144,7 +142,7 @@ it('keeps the clock time when another day is selected', async () => {
   const earlierDay = getYesterdayAt('12:00').subtract(2, 'day');
   await startArchivePlayback();
 
-  await userEvent.press(screen.getByRole('radio', { name: earlierDay.format('ddd D') }));
+  await selectOption(earlierDay.format('ddd D'));
 
   await expectPlayheadAt(`${earlierDay.format('ddd D MMM')}, 13:47:20`);
 });
@@ -178,5 +176,5 @@ it('returns to the live stream on "Go live"', async () => {
 
   await pressButton('Go live');
 
-  expect((await findVideoPlayer(LIVE_STREAM)).playing).toBe(true);
+  expect((await findVideoPlayer(LIVE_PLAYLIST_NAME)).playing).toBe(true);
 });

@@ -1,5 +1,6 @@
 import type { GuestPass, PassUse } from '@kalitka/api-client';
 import {
+  apiStub,
   buildError,
   buildParentsAddress,
   buildPass,
@@ -8,7 +9,7 @@ import {
 } from '@test/api-stub';
 import { pressButton } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
-import { apiStub, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { setStringAsync } from 'expo-clipboard';

@@ -1,4 +1,5 @@
 import {
+  apiStub,
   buildAddress,
   buildBarrier,
   buildDoor,
@@ -6,8 +7,8 @@ import {
   buildPass,
   HOME_ADDRESS_ID,
 } from '@test/api-stub';
-import { fillField, pressButton, selectOption } from '@test/interactions';
-import { apiStub, renderApp } from '@test/render-app';
+import { fillField, pickDateTime, pressButton, selectOption } from '@test/interactions';
+import { renderApp } from '@test/render-app';
 import { screen, userEvent } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
@@ -47,9 +48,7 @@ it('accepts the 7-day preset', async () => {
 
 it('refuses a validity of 8 days and sends nothing', async () => {
   await renderFormWithName();
-  await pressButton(/^Until/);
-  await fillField('Date and time', dayjs().add(8, 'day').format('YYYY-MM-DDTHH:mm'));
-  await pressButton('Done');
+  await pickDateTime(/^Until/, dayjs().add(8, 'day'));
 
   await pressButton('Create pass');
 
@@ -67,13 +66,21 @@ it('requires a name and a plate for a barrier pass', async () => {
   expect(screen.getByText(/Enter the plate with its region/)).toBeOnTheScreen();
 });
 
-it('draws and sends a plate typed in Latin letters in its Cyrillic form', async () => {
+it('draws a plate typed in Latin letters in its Cyrillic form', async () => {
   await renderFormWithName();
   await selectOption('Both');
 
   await fillField('Plate', 'a123bc77');
 
   expect(await screen.findByRole('img', { name: 'А123ВС77' })).toBeOnTheScreen();
+});
+
+it('sends a plate typed in Latin letters in its Cyrillic form', async () => {
+  await renderFormWithName();
+  await selectOption('Both');
+
+  await fillField('Plate', 'a123bc77');
+
   expect(await createPass()).toMatchObject({ type: 'both', plate: 'А123ВС77' });
 });
 

@@ -1,6 +1,6 @@
-import { buildPass } from '@test/api-stub';
+import { apiStub, buildPass } from '@test/api-stub';
 import { selectOption } from '@test/interactions';
-import { apiStub, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
