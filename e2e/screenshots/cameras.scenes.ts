@@ -13,9 +13,12 @@ const EXPORT_STATES: Record<string, Partial<ClipExport>> = {
   expired: { state: 'expired' },
 };
 
+function buildArchivePath() {
+  return `/cameras/:id?at=${new Date(Date.now() - ARCHIVE_AGE_MS).toISOString()}`;
+}
+
 async function openPausedArchive(app: App, persona: PersonaName | SignedInUser) {
-  const at = new Date(Date.now() - ARCHIVE_AGE_MS).toISOString();
-  await app.openScreen(persona, `/cameras/:id?at=${at}`);
+  await app.openScreen(persona, buildArchivePath());
   await expectVideoToDecode(app.page.getByTestId('archive-video').locator('video'));
   await app.pressButton('cameras:controls.pause');
 }
@@ -46,6 +49,13 @@ test('player-archive', async ({ app }) => {
   await app.captureState('full-screen', { isLandscape: true });
   await app.captureState('end', { isScrolledToEnd: true });
   await app.captureState('content');
+});
+
+test('player-archive-error', async ({ app, network }) => {
+  await network.failRequests('GET /cameras/:id/recordings');
+  await app.openScreen('holder', buildArchivePath());
+  await app.waitForText('cameras:player.archiveUnavailable.title');
+  await app.captureState();
 });
 
 test('player-long-names', async ({ app }) => {

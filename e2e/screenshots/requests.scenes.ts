@@ -62,6 +62,19 @@ test('revoke-device', async ({ app, network }) => {
   await captureSubmission(app, network, 'settings:devices.revoke.confirm');
 });
 
+test('delete-member-face', async ({ app, network }) => {
+  await app.openScreen('long-names', '/faces');
+  await app.pressButton('faces:members.deleteAction');
+  await app.captureState('destructive');
+  await captureSubmission(app, network, 'faces:delete.confirm');
+});
+
+test('member-cameras', async ({ app, network }) => {
+  await app.openScreen('holder', '/family/:id', { state: 'active' });
+  await app.getText('family:cameras.clearAll').tap();
+  await captureSubmission(app, network, 'common:actions.save');
+});
+
 test('sign-in', async ({ app, network }) => {
   await app.openScreen(null, '/sign-in');
   await app.captureState('content');

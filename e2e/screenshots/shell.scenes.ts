@@ -1,6 +1,11 @@
 import { createResident, simulator } from '../support';
-import { test } from './support/fixtures';
+import { type App, test } from './support/fixtures';
 import { MUTATIONS } from './support/network';
+
+/** The app refetches its data and permissions when it returns to the foreground. */
+function returnToForeground({ page }: App) {
+  return page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
 
 test('not-found', async ({ app }) => {
   await app.openScreen('holder', '/no-such-screen');
@@ -25,6 +30,14 @@ test('offline-without-cache', async ({ app, network }) => {
   await network.goOffline();
   await app.getText('settings:devices.title').tap();
   await app.waitForText('common:offline.notCached');
+  await app.captureState();
+});
+
+test('refresh-failed', async ({ app, network }) => {
+  await app.openScreen('holder', '/calls');
+  await network.failRequests('GET /calls');
+  await returnToForeground(app);
+  await app.waitForText('common:refreshFailed');
   await app.captureState();
 });
 
@@ -65,11 +78,8 @@ test('call-check', async ({ app, network }) => {
 test('permissions-denied', async ({ app }) => {
   await app.page.context().clearPermissions();
   await app.openScreen('holder', '/settings/call-check');
-  // The app reads its permissions again when it returns to the foreground.
-  await app.page.evaluate(`
-    fakePushGateway.permission.status = 'denied';
-    document.dispatchEvent(new Event('visibilitychange'));
-  `);
+  await app.page.evaluate("fakePushGateway.permission.status = 'denied'");
+  await returnToForeground(app);
   await app.waitForText('settings:callCheck.notifications.failed');
   await app.captureState('call-check');
   await app.pressButton('common:actions.back');
