@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { TextInput } from 'react-native';
-import { type DateTimeInputProps, DateTimeSheet } from '@/components/date-time-sheet';
+import { type DateTimeInputProps, DateTimeSheet } from '@/components/date-time/date-time-sheet';
 import type { DateTimePicker } from '@/platform/date-time-picker';
 
 function TextDateTimeInput({ value, onChange }: DateTimeInputProps) {

@@ -16,7 +16,8 @@ import { apiStub } from './api-stub';
 
 export { createFakeAdapters };
 
-const WAIT_TIMEOUT_MS = 30_000;
+/** Below the cameras' polling interval, so that a poll cannot mask an ignored socket event. */
+const WAIT_TIMEOUT_MS = 18_000;
 /** The first start in a test file also loads every route. */
 const START_TIMEOUT_MS = 90_000;
 

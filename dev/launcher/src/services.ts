@@ -16,12 +16,13 @@ const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: '
 
 export function listServerServices(python: string, isReloadEnabled: boolean): Service[] {
   const buildModuleCommand = (moduleArguments: string) => `"${python}" -u -m ${moduleArguments}`;
-  const buildReloadingCommand = (moduleArguments: string) =>
-    isReloadEnabled
-      ? buildModuleCommand(
-          `watchfiles --filter python --verbosity warning '${buildModuleCommand(moduleArguments)}' src`,
-        )
-      : buildModuleCommand(moduleArguments);
+
+  function buildReloadingCommand(moduleArguments: string) {
+    const command = buildModuleCommand(moduleArguments);
+    if (!isReloadEnabled) return command;
+    return buildModuleCommand(`watchfiles --filter python --verbosity warning '${command}' src`);
+  }
+
   // Each queue has its own process, so a long export never delays a ring.
   const buildWorkerCommand = (queue: string) =>
     buildReloadingCommand(

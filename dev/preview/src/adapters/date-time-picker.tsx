@@ -1,6 +1,6 @@
 import { fontFamilies, radii, spacing, typography, useTheme } from '@kalitka/ui';
 import dayjs from 'dayjs';
-import { type DateTimeInputProps, DateTimeSheet } from '@/components/date-time-sheet';
+import { type DateTimeInputProps, DateTimeSheet } from '@/components/date-time/date-time-sheet';
 import type { DateTimePicker } from '@/platform/date-time-picker';
 
 function BrowserDateTimeInput({ value, onChange }: DateTimeInputProps) {

@@ -5,7 +5,7 @@ import { Text } from '../primitives/text';
 import { TONE_COLORS, type Tone } from '../theme/colors';
 import { useTheme } from '../theme/theme-provider';
 import { radii, spacing } from '../theme/tokens';
-import { toneIcons } from './tone-icons';
+import { TONE_ICONS } from './tone-icons';
 import { useAnnouncement } from './use-announcement';
 
 interface BannerProps {
@@ -21,7 +21,7 @@ export function Banner({
   title,
   message,
   tone = 'warning',
-  icon = toneIcons[tone],
+  icon = TONE_ICONS[tone],
   action,
   style,
 }: BannerProps) {

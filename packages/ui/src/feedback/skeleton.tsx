@@ -15,7 +15,7 @@ import Animated, {
 import { ListCard } from '../lists/list-card';
 import { RowContent } from '../lists/row-content';
 import { useTheme } from '../theme/theme-provider';
-import { radii, spacing } from '../theme/tokens';
+import { ROW_THUMBNAIL_SIZE, radii, spacing } from '../theme/tokens';
 import { useUiLabels } from '../ui-labels';
 
 const PULSE_DURATION_MS = 800;
@@ -73,7 +73,7 @@ interface SkeletonRowProps {
 
 export function SkeletonRow({ hasThumbnail = false, style }: SkeletonRowProps) {
   const leading = hasThumbnail ? (
-    <Skeleton width={64} height={64} radius={radii.thumbnail} />
+    <Skeleton width={ROW_THUMBNAIL_SIZE} height={ROW_THUMBNAIL_SIZE} radius={radii.thumbnail} />
   ) : (
     <Skeleton width={44} height={44} radius={radii.full} />
   );
@@ -89,16 +89,15 @@ export function SkeletonRow({ hasThumbnail = false, style }: SkeletonRowProps) {
 interface SkeletonListProps {
   rowCount?: number;
   hasThumbnails?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function SkeletonList({ rowCount = 4, hasThumbnails = false, style }: SkeletonListProps) {
-  const rowNumbers = Array.from({ length: rowCount }, (_, index) => index);
+export function SkeletonList({ rowCount = 4, hasThumbnails = false }: SkeletonListProps) {
+  const rowIndexes = Array.from({ length: rowCount }, (_, index) => index);
   return (
-    <SkeletonGroup style={style}>
+    <SkeletonGroup>
       <ListCard>
-        {rowNumbers.map((rowNumber) => (
-          <SkeletonRow key={rowNumber} hasThumbnail={hasThumbnails} />
+        {rowIndexes.map((rowIndex) => (
+          <SkeletonRow key={rowIndex} hasThumbnail={hasThumbnails} />
         ))}
       </ListCard>
     </SkeletonGroup>

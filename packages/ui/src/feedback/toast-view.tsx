@@ -4,7 +4,7 @@ import { Text } from '../primitives/text';
 import type { Tone } from '../theme/colors';
 import { createThemedStyles } from '../theme/theme-provider';
 import { radii, shadows, spacing } from '../theme/tokens';
-import { toneIcons } from './tone-icons';
+import { TONE_ICONS } from './tone-icons';
 import { useAnnouncement } from './use-announcement';
 
 interface ToastViewProps {
@@ -18,7 +18,7 @@ export function ToastView({ tone, title, message }: ToastViewProps) {
   useAnnouncement(title);
   return (
     <View accessible role="alert" style={styles.toast}>
-      <IconBadge icon={toneIcons[tone]} tone={tone} size={36} />
+      <IconBadge icon={TONE_ICONS[tone]} tone={tone} size={36} />
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         {message ? (

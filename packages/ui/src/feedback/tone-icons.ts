@@ -1,7 +1,7 @@
 import type { IconName } from '../primitives/icon';
 import type { Tone } from '../theme/colors';
 
-export const toneIcons: Record<Tone, IconName> = {
+export const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',
   accent: 'information-circle-outline',
   info: 'information-circle-outline',

@@ -1,22 +1,16 @@
-import { Children, Fragment, isValidElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Divider } from '../primitives/divider';
 import { createThemedStyles } from '../theme/theme-provider';
 import { radii, spacing } from '../theme/tokens';
 import { Card } from './card';
+import { DividedRows } from './divided-rows';
 
-/** A card of rows, with a divider between each two direct children. */
+/** A card whose direct children are rows. */
 export function ListCard({ children, style, ...viewProps }: ViewProps) {
   const styles = useStyles();
-  const rows = Children.toArray(children).filter(isValidElement);
   return (
     <Card {...viewProps} style={[styles.card, style]}>
-      {rows.map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
+      <DividedRows>{children}</DividedRows>
     </Card>
   );
 }

@@ -23,3 +23,4 @@ export const springs = {
 export const SCREEN_MARGIN = spacing.xl;
 export const MIN_TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 52;
+export const ROW_THUMBNAIL_SIZE = 64;

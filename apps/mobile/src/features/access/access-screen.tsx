@@ -1,7 +1,7 @@
 import { type Address, useListFacesQuery } from '@kalitka/api-client';
 import { Banner, ListCard } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
-import { QueryScreen } from '@/components/query-screen';
+import { QueryScreen } from '@/components/queries/query-screen';
 import { AddressHeader } from '@/features/addresses/address-header';
 import { RequireAddress } from '@/features/addresses/require-address';
 import { ActivePassesCard } from '@/features/passes/list/active-passes-card';

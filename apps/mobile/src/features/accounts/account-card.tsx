@@ -2,7 +2,7 @@ import { type OperatorAccount, useUnlinkAccountMutation } from '@kalitka/api-cli
 import { ListCard, ListRow, StatusPill } from '@kalitka/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmRequestSheet } from '@/components/confirm-request-sheet';
+import { ConfirmRequestSheet } from '@/components/mutations/confirm-request-sheet';
 import { AddressSettings } from '@/features/addresses/address-settings';
 import { useAddressesQuery } from '@/features/addresses/use-addresses-query';
 import { purgeCache } from '@/store/cache-actions';

@@ -3,8 +3,8 @@ import { IconButton, SkeletonList } from '@kalitka/ui';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/back-header';
-import { QueryContent } from '@/components/query-content';
-import { QueryScreen } from '@/components/query-screen';
+import { QueryContent } from '@/components/queries/query-content';
+import { QueryScreen } from '@/components/queries/query-screen';
 import { NoAddressesState } from '@/features/addresses/no-addresses-state';
 import { AccountCard } from './account-card';
 

@@ -5,9 +5,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { applyFieldErrors } from '@/components/apply-field-errors';
+import { applyFieldErrors } from '@/components/forms/apply-field-errors';
+import { useRefetchAll } from '@/components/queries/use-refetch-all';
 import { showSuccessToast } from '@/components/toast';
-import { useRefresh } from '@/components/use-refresh';
 import { useTimer } from '@/hooks/use-timer';
 import { useAppDispatch } from '@/store/hooks';
 import { activeAddressSelected } from '@/store/preferences-slice';
@@ -18,7 +18,7 @@ const RESEND_INTERVAL_SECONDS = 60;
 export function useLinkAccountForm() {
   const { t } = useTranslation('accounts');
   const dispatch = useAppDispatch();
-  const refresh = useRefresh();
+  const refetchAll = useRefetchAll();
   const [linkAccount] = useLinkAccountMutation();
   const [sendLinkCode, codeRequest] = useSendLinkCodeMutation();
   const [resendSeconds, startResendTimer] = useTimer();
@@ -57,7 +57,7 @@ export function useLinkAccountForm() {
     const [linkedAddress] = data.addresses;
     if (linkedAddress) dispatch(activeAddressSelected(linkedAddress.id));
     // Home must not open with the address list from before the link.
-    await refresh();
+    await refetchAll();
     showSuccessToast(t('link.success'));
     router.dismissTo('/');
   });

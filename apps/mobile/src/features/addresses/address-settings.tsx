@@ -6,8 +6,8 @@ import {
 import { Divider, Icon, ListRow } from '@kalitka/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RenameSheet } from '@/components/rename-sheet';
-import { ServerSwitchRow } from '@/components/server-switch-row';
+import { RenameSheet } from '@/components/forms/rename-sheet';
+import { ServerSwitchRow } from '@/components/mutations/server-switch-row';
 import { getAddressIcon } from './address-icon';
 import { useAddressLine } from './use-address-line';
 

@@ -3,7 +3,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ErrorBanner } from '@/components/error-banner';
+import { ErrorBanner } from '@/components/mutations/error-banner';
 import { OfflineBanner } from '@/components/offline-banner';
 import { useIsOnline } from '@/connectivity/use-is-online';
 import { useTimer } from '@/hooks/use-timer';

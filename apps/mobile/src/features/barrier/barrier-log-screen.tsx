@@ -2,7 +2,7 @@ import { type Address, useBarrierLogPagesInfiniteQuery } from '@kalitka/api-clie
 import { ChipGroup, EmptyState, SkeletonList } from '@kalitka/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedLogScreen } from '@/components/paged-log-screen';
+import { PagedLogScreen } from '@/components/paged-log/paged-log-screen';
 import { AddressBackHeader } from '@/features/addresses/address-back-header';
 import { RequireAddress } from '@/features/addresses/require-address';
 import { BarrierEventRow } from './barrier-event-row';

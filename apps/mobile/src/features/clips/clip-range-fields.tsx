@@ -2,7 +2,7 @@ import { SegmentedControl, spacing } from '@kalitka/ui';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DateTimeField } from '@/components/date-time-field';
+import { DateTimeField } from '@/components/date-time/date-time-field';
 import { getFieldErrorMessage } from '@/i18n/error-messages';
 import { useDateFormat } from '@/i18n/use-date-format';
 import {

@@ -1,7 +1,6 @@
 import type { ClipExport } from '@kalitka/api-client';
-import { ImageTile, ListRow, StatusPill, type Tone } from '@kalitka/ui';
+import { ListRow, RowThumbnail, StatusPill, type Tone } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 const MIN_TEXT_WIDTH = 128;
 
@@ -27,18 +26,13 @@ export function ExportRow({ clipExport, ...rowProps }: ExportRowProps) {
       {...rowProps}
       minTextWidth={MIN_TEXT_WIDTH}
       leading={
-        <ImageTile
+        <RowThumbnail
           uri={snapshotUrl}
           isDimmed={state === 'expired'}
           placeholderIcon="film-outline"
-          style={styles.thumbnail}
         />
       }
       trailing={<StatusPill label={t(`states.${state}`)} tone={STATE_TONES[state]} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { width: 64, height: 64 },
-});

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/back-header';
-import { PagedLogScreen } from '@/components/paged-log-screen';
+import { PagedLogScreen } from '@/components/paged-log/paged-log-screen';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { ExportPanel } from './export-panel';
 import { ExportRow } from './export-row';

@@ -2,7 +2,7 @@ import { type Address, useDoorLogPagesInfiniteQuery } from '@kalitka/api-client'
 import { Banner, EmptyState, SkeletonList, spacing } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { PagedLogScreen } from '@/components/paged-log-screen';
+import { PagedLogScreen } from '@/components/paged-log/paged-log-screen';
 import { AddressBackHeader } from '@/features/addresses/address-back-header';
 import { RequireAddress } from '@/features/addresses/require-address';
 import { DoorOpeningRow } from './door-opening-row';

@@ -1,6 +1,6 @@
 import { useDeleteFaceMutation } from '@kalitka/api-client';
 import { useTranslation } from 'react-i18next';
-import { OnlineButton } from '@/components/online-button';
+import { OnlineButton } from '@/components/mutations/online-button';
 import { showErrorToast } from '@/components/toast';
 
 export function CancelEnrolmentButton({ faceId }: { faceId: string }) {

@@ -1,8 +1,8 @@
 import { type FaceProfile, toApiError, useEnrolFaceMutation } from '@kalitka/api-client';
 import { Banner, type ButtonProps, triggerHaptic } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '@/components/error-banner';
-import { OnlineButton } from '@/components/online-button';
+import { ErrorBanner } from '@/components/mutations/error-banner';
+import { OnlineButton } from '@/components/mutations/online-button';
 import { useTimer } from '@/hooks/use-timer';
 import { formatDuration } from '@/i18n/format-duration';
 

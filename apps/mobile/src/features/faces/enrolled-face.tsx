@@ -2,7 +2,7 @@ import { type FaceProfile, useDeleteFaceMutation } from '@kalitka/api-client';
 import { spacing } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ConfirmRequestButton } from '@/components/confirm-request-button';
+import { ConfirmRequestButton } from '@/components/mutations/confirm-request-button';
 import { FaceIllustration } from './face-illustration';
 import { FaceMessage } from './face-message';
 

@@ -3,7 +3,7 @@ import { Card, spacing, Text } from '@kalitka/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { OnlineButton } from '@/components/online-button';
+import { OnlineButton } from '@/components/mutations/online-button';
 import { CancelEnrolmentButton } from './cancel-enrolment-button';
 import { ConsentSheet } from './consent-sheet';
 import { EnrolButton } from './enrol-button';

@@ -2,8 +2,8 @@ import { type Address, type FaceProfile, useListFacesQuery } from '@kalitka/api-
 import { Card, EmptyState, radii, Skeleton, SkeletonGroup, spacing } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { QueryContent } from '@/components/query-content';
-import { QueryScreen } from '@/components/query-screen';
+import { QueryContent } from '@/components/queries/query-content';
+import { QueryScreen } from '@/components/queries/query-screen';
 import { AddressBackHeader } from '@/features/addresses/address-back-header';
 import { RequireAddress } from '@/features/addresses/require-address';
 import { FaceCard } from './face-card';

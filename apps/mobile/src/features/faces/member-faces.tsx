@@ -2,9 +2,10 @@ import { type FaceProfile, useDeleteFaceMutation } from '@kalitka/api-client';
 import { ListCard, ListRow, SectionHeader } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ConfirmRequestButton } from '@/components/confirm-request-button';
+import { ConfirmRequestButton } from '@/components/mutations/confirm-request-button';
 import { formatUserName } from '@/features/auth/user-name';
 import { MemberAvatar } from '@/features/family/member-avatar';
+import { PHONE_TITLE_WIDTH } from '@/features/family/member-row';
 import { FaceStatusPill } from './face-status-pill';
 
 /** The server lists family members' faces only for the holder. */
@@ -36,6 +37,7 @@ function MemberFaceRow({ face }: { face: FaceProfile }) {
         leading={<MemberAvatar name={face.userName} />}
         title={name}
         subtitle={face.doorName}
+        minTextWidth={PHONE_TITLE_WIDTH}
         trailing={<FaceStatusPill face={face} />}
         style={styles.summary}
       />

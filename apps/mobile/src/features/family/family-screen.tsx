@@ -10,9 +10,9 @@ import {
 } from '@kalitka/ui';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { OnlineButton } from '@/components/online-button';
-import { QueryContent } from '@/components/query-content';
-import { QueryScreen } from '@/components/query-screen';
+import { OnlineButton } from '@/components/mutations/online-button';
+import { QueryContent } from '@/components/queries/query-content';
+import { QueryScreen } from '@/components/queries/query-screen';
 import { AddressBackHeader } from '@/features/addresses/address-back-header';
 import { RequireHolder } from '@/features/addresses/require-holder';
 import { formatPhone } from '@/features/auth/phone';

@@ -2,15 +2,15 @@ import type { Address, Camera } from '@kalitka/api-client';
 import { ConfirmationSheet, Screen } from '@kalitka/ui';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DiscardChangesGuard } from '@/components/discard-changes-guard';
-import { FormTextField } from '@/components/form-text-field';
-import { OnlineButton } from '@/components/online-button';
-import { RequireQueryData } from '@/components/require-query-data';
+import { DiscardChangesGuard } from '@/components/forms/discard-changes-guard';
+import { FormTextField } from '@/components/forms/form-text-field';
+import { OnlineButton } from '@/components/mutations/online-button';
+import { RequireQueryData } from '@/components/queries/require-query-data';
 import { AddressBackHeader } from '@/features/addresses/address-back-header';
 import { RequireHolder } from '@/features/addresses/require-holder';
 import { CameraPicker } from './camera-picker';
 import { useInviteForm } from './use-invite-form';
-import { useShareableCameras } from './use-shareable-cameras';
+import { useShareableCamerasQuery } from './use-shareable-cameras-query';
 
 export function InviteScreen() {
   const { t } = useTranslation('family');
@@ -23,7 +23,7 @@ export function InviteScreen() {
 
 function InviteFormLoader({ address }: { address: Address }) {
   const { t } = useTranslation('family');
-  const query = useShareableCameras(address.accountId);
+  const query = useShareableCamerasQuery(address.accountId);
   return (
     <RequireQueryData title={t('invite.title')} query={query}>
       {(cameras) => <InviteForm address={address} cameras={cameras} />}

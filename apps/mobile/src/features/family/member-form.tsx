@@ -8,19 +8,19 @@ import { Banner, ListCard, SkeletonList } from '@kalitka/ui';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmRequestButton } from '@/components/confirm-request-button';
-import { DiscardChangesGuard } from '@/components/discard-changes-guard';
-import { ErrorBanner } from '@/components/error-banner';
-import { OnlineButton } from '@/components/online-button';
-import { QueryContent } from '@/components/query-content';
-import { QueryScreen } from '@/components/query-screen';
+import { DiscardChangesGuard } from '@/components/forms/discard-changes-guard';
+import { ConfirmRequestButton } from '@/components/mutations/confirm-request-button';
+import { ErrorBanner } from '@/components/mutations/error-banner';
+import { OnlineButton } from '@/components/mutations/online-button';
+import { QueryContent } from '@/components/queries/query-content';
+import { QueryScreen } from '@/components/queries/query-screen';
 import { showSuccessToast } from '@/components/toast';
 import { AddressBackHeader } from '@/features/addresses/address-back-header';
 import { formatUserName } from '@/features/auth/user-name';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { CameraPicker } from './camera-picker';
 import { MemberRow } from './member-row';
-import { useShareableCameras } from './use-shareable-cameras';
+import { useShareableCamerasQuery } from './use-shareable-cameras-query';
 
 function hasSameIds(firstIds: string[], secondIds: string[]) {
   return firstIds.length === secondIds.length && firstIds.every((id) => secondIds.includes(id));
@@ -29,7 +29,7 @@ function hasSameIds(firstIds: string[], secondIds: string[]) {
 export function MemberForm({ address, member }: { address: Address; member: FamilyMember }) {
   const { t } = useTranslation(['family', 'common']);
   const { formatInlineDateTime } = useDateFormat();
-  const camerasQuery = useShareableCameras(member.accountId);
+  const camerasQuery = useShareableCamerasQuery(member.accountId);
   const [updateFamilyMember, updateRequest] = useUpdateFamilyMemberMutation();
   const [draftCameraIds, setDraftCameraIds] = useState<string[]>();
   const cameraIds = draftCameraIds ?? member.cameraIds;

@@ -2,7 +2,7 @@ import { type Address, type FamilyMember, useListFamilyMembersQuery } from '@kal
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequireQueryData } from '@/components/require-query-data';
+import { RequireQueryData } from '@/components/queries/require-query-data';
 import { RequireHolder } from '@/features/addresses/require-holder';
 import { MemberForm } from './member-form';
 

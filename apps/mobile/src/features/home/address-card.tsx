@@ -1,6 +1,13 @@
 import type { Address } from '@kalitka/api-client';
-import { Card, Divider, ScalePressable, StatusPill, spacing, Text, TitleBlock } from '@kalitka/ui';
-import { Fragment } from 'react';
+import {
+  Card,
+  DividedRows,
+  ScalePressable,
+  StatusPill,
+  spacing,
+  Text,
+  TitleBlock,
+} from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useAddressLine } from '@/features/addresses/use-address-line';
@@ -45,12 +52,11 @@ export function AddressCard({ address, isActive }: AddressCardProps) {
           </Text>
         ) : (
           <View style={styles.doors}>
-            {address.doors.map((door, index) => (
-              <Fragment key={door.id}>
-                {index > 0 && <Divider />}
-                <DoorRow door={door} />
-              </Fragment>
-            ))}
+            <DividedRows>
+              {address.doors.map((door) => (
+                <DoorRow key={door.id} door={door} />
+              ))}
+            </DividedRows>
           </View>
         )}
       </Card>

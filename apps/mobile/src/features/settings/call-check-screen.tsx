@@ -11,19 +11,19 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BackHeader } from '@/components/back-header';
-import { useRefresh } from '@/components/use-refresh';
+import { useRefetchAll } from '@/components/queries/use-refetch-all';
 import { type CallCheck, useCallChecks } from './use-call-checks';
 
 export function CallCheckScreen() {
   const { t } = useTranslation('settings');
-  const refresh = useRefresh();
+  const refetchAll = useRefetchAll();
   const checks = useCallChecks();
   const isChecking = checks.some(({ isPassed }) => isPassed === undefined);
   const failureCount = checks.filter(({ isPassed }) => !isPassed).length;
   const isReady = failureCount === 0;
 
   return (
-    <Screen header={<BackHeader title={t('callCheck.title')} />} onRefresh={refresh}>
+    <Screen header={<BackHeader title={t('callCheck.title')} />} onRefresh={refetchAll}>
       {isChecking ? (
         <SkeletonList rowCount={checks.length} />
       ) : (

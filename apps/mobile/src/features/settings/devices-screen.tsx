@@ -7,9 +7,9 @@ import { IconButton, ListCard, ListRow, SkeletonList, Text } from '@kalitka/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/back-header';
-import { ConfirmRequestSheet } from '@/components/confirm-request-sheet';
-import { QueryContent } from '@/components/query-content';
-import { QueryScreen } from '@/components/query-screen';
+import { ConfirmRequestSheet } from '@/components/mutations/confirm-request-sheet';
+import { QueryContent } from '@/components/queries/query-content';
+import { QueryScreen } from '@/components/queries/query-screen';
 import { useDateFormat } from '@/i18n/use-date-format';
 
 const PLATFORM_ICONS = { android: 'logo-android', ios: 'logo-apple' } as const;

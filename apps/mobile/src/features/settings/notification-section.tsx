@@ -2,7 +2,7 @@ import { type User, useUpdateProfileMutation } from '@kalitka/api-client';
 import { ListCard, ListRow, SectionHeader } from '@kalitka/ui';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ServerSwitchRow } from '@/components/server-switch-row';
+import { ServerSwitchRow } from '@/components/mutations/server-switch-row';
 import { NotificationsBanner } from '@/features/notifications/notifications-banner';
 
 const TOGGLES = [

@@ -3,7 +3,7 @@ import { Icon, ListCard, ListRow } from '@kalitka/ui';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RenameSheet } from '@/components/rename-sheet';
+import { RenameSheet } from '@/components/forms/rename-sheet';
 import { useAddressesQuery } from '@/features/addresses/use-addresses-query';
 import { formatPhone } from '@/features/auth/phone';
 

@@ -3,7 +3,7 @@ import { ListCard, ListRow, SectionHeader } from '@kalitka/ui';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmRequestSheet } from '@/components/confirm-request-sheet';
+import { ConfirmRequestSheet } from '@/components/mutations/confirm-request-sheet';
 import { useAppDispatch } from '@/store/hooks';
 import { endSession } from '@/store/session-actions';
 

@@ -5,11 +5,11 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { applyFieldErrors } from '@/components/apply-field-errors';
-import { ErrorBanner } from '@/components/error-banner';
-import { FormTextField } from '@/components/form-text-field';
-import { nameSchema } from '@/components/name-schema';
-import { OnlineButton } from '@/components/online-button';
+import { applyFieldErrors } from '@/components/forms/apply-field-errors';
+import { FormTextField } from '@/components/forms/form-text-field';
+import { nameSchema } from '@/components/forms/name-schema';
+import { ErrorBanner } from '@/components/mutations/error-banner';
+import { OnlineButton } from '@/components/mutations/online-button';
 import { plateSchema } from './plate';
 import { PlateField } from './plate-field';
 

@@ -2,7 +2,7 @@ import { type TextFieldProps, useIsNarrowLayout } from '@kalitka/ui';
 import { type Control, type FieldPath, type FieldValues, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FormTextField } from '@/components/form-text-field';
+import { FormTextField } from '@/components/forms/form-text-field';
 import { NumberPlate } from './number-plate';
 import { normalizePlate } from './plate';
 

@@ -2,7 +2,7 @@ import { useDeleteVehicleMutation, type Vehicle } from '@kalitka/api-client';
 import { Card, createThemedStyles, ListRow, radii, spacing } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ConfirmRequestButton } from '@/components/confirm-request-button';
+import { ConfirmRequestButton } from '@/components/mutations/confirm-request-button';
 import { SyncStatusPill } from '@/components/sync-status-pill';
 import { NumberPlate } from './number-plate';
 

@@ -3,9 +3,9 @@ import { Card, EmptyState, radii, Skeleton, SkeletonGroup, SkeletonRow } from '@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { OnlineButton } from '@/components/online-button';
-import { QueryContent } from '@/components/query-content';
-import { QueryScreen } from '@/components/query-screen';
+import { OnlineButton } from '@/components/mutations/online-button';
+import { QueryContent } from '@/components/queries/query-content';
+import { QueryScreen } from '@/components/queries/query-screen';
 import { AddressBackHeader } from '@/features/addresses/address-back-header';
 import { RequireHolder } from '@/features/addresses/require-holder';
 import { AddVehicleSheet } from './add-vehicle-sheet';

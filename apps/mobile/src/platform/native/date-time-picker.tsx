@@ -5,7 +5,7 @@ import SystemDateTimePicker, {
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { type DateTimeInputProps, DateTimeSheet } from '@/components/date-time-sheet';
+import { type DateTimeInputProps, DateTimeSheet } from '@/components/date-time/date-time-sheet';
 import type { DateTimeDialogProps, DateTimePicker } from '../date-time-picker';
 
 function IosDateTimeInput({ onChange, ...pickerProps }: DateTimeInputProps) {

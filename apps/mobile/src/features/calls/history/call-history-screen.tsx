@@ -3,7 +3,7 @@ import { ChipGroup, EmptyState, spacing } from '@kalitka/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { PagedLogScreen } from '@/components/paged-log-screen';
+import { PagedLogScreen } from '@/components/paged-log/paged-log-screen';
 import { AddressHeader } from '@/features/addresses/address-header';
 import { RequireAddress } from '@/features/addresses/require-address';
 import { NotificationsBanner } from '@/features/notifications/notifications-banner';

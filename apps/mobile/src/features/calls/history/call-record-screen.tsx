@@ -4,8 +4,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BackHeader } from '@/components/back-header';
-import { QueryContent } from '@/components/query-content';
-import { QueryScreen } from '@/components/query-screen';
+import { QueryContent } from '@/components/queries/query-content';
+import { QueryScreen } from '@/components/queries/query-screen';
 import { CallRecord } from './call-record';
 
 export function CallRecordScreen() {

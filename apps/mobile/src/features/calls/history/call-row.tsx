@@ -1,9 +1,8 @@
 import type { Call } from '@kalitka/api-client';
-import { ImageTile, ListRow } from '@kalitka/ui';
+import { ListRow, RowThumbnail } from '@kalitka/ui';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { formatUserName } from '@/features/auth/user-name';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { getCallRecordHref } from '@/navigation/hrefs';
@@ -32,20 +31,10 @@ export function CallRow({ call }: { call: Call }) {
       title={call.doorName}
       subtitle={subtitle}
       minTextWidth={MIN_TEXT_WIDTH}
-      leading={
-        <ImageTile
-          uri={call.snapshotUrl}
-          placeholderIcon="person-outline"
-          style={styles.snapshot}
-        />
-      }
+      leading={<RowThumbnail uri={call.snapshotUrl} placeholderIcon="person-outline" />}
       trailing={<CallStatePill state={call.state} />}
       aria-label={`${call.doorName}, ${t(`states.${call.state}`)}, ${subtitle}`}
       onPress={() => router.navigate(getCallRecordHref(call.id))}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  snapshot: { width: 64, height: 64 },
-});

@@ -28,7 +28,7 @@ export function RingingControls({ isAccepting, onAccept, onDecline }: RingingCon
   );
 }
 
-export function TalkingControls({ audio, onEnd }: { audio: CallAudio; onEnd: () => void }) {
+export function TalkingControls({ audio, onEnd }: { audio: CallAudio; onEnd(): void }) {
   const { t } = useTranslation('calls');
   const isVideoOnly = audio.status === 'noMicrophone';
 

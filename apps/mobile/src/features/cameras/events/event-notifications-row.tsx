@@ -1,6 +1,6 @@
 import { type Camera, useUpdateCameraMutation } from '@kalitka/api-client';
 import { useTranslation } from 'react-i18next';
-import { ServerSwitchRow } from '@/components/server-switch-row';
+import { ServerSwitchRow } from '@/components/mutations/server-switch-row';
 import { useIsOnline } from '@/connectivity/use-is-online';
 
 export function EventNotificationsRow({ camera }: { camera: Camera }) {

@@ -1,8 +1,7 @@
 import type { CameraEvent } from '@kalitka/api-client';
-import { ImageTile, ListRow, StatusPill } from '@kalitka/ui';
+import { ListRow, RowThumbnail, StatusPill } from '@kalitka/ui';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { getPlayerHref } from '@/navigation/hrefs';
 import { EVENT_TONES } from './event-types';
@@ -20,15 +19,9 @@ export function EventRow({ event }: { event: CameraEvent }) {
       subtitle={time}
       minTextWidth={MIN_TEXT_WIDTH}
       aria-label={`${typeLabel}, ${event.cameraName}, ${time}`}
-      leading={
-        <ImageTile uri={event.thumbUrl} placeholderIcon="flash-outline" style={styles.thumbnail} />
-      }
+      leading={<RowThumbnail uri={event.thumbUrl} placeholderIcon="flash-outline" />}
       trailing={<StatusPill label={typeLabel} tone={EVENT_TONES[event.type]} />}
       onPress={() => router.navigate(getPlayerHref(event.cameraId, event.at))}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { width: 64, height: 64 },
-});

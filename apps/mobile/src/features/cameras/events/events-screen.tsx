@@ -5,7 +5,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/back-header';
-import { PagedLogScreen } from '@/components/paged-log-screen';
+import { PagedLogScreen } from '@/components/paged-log/paged-log-screen';
 import { RequireAddress } from '@/features/addresses/require-address';
 import { useAddressLine } from '@/features/addresses/use-address-line';
 import { EventRow } from './event-row';

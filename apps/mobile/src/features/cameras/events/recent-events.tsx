@@ -3,7 +3,7 @@ import { ImageTile, SCREEN_MARGIN, SectionHeader, Text } from '@kalitka/ui';
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { QueryContent } from '@/components/query-content';
+import { QueryContent } from '@/components/queries/query-content';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { parseTime, type UnixTime } from '../archive/unix-time';
 import { STRIP_TILE_SIZE, TileStrip, TileStripSkeleton } from '../tile-strip';

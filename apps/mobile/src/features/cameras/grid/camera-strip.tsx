@@ -1,11 +1,11 @@
 import { spacing } from '@kalitka/ui';
 import { STRIP_TILE_SIZE, TileStrip, TileStripSkeleton } from '../tile-strip';
 import { CameraTile } from './camera-tile';
-import { useCameras } from './use-cameras';
+import { useCamerasQuery } from './use-cameras-query';
 
 /** An address's camera snapshots, for use inside a `Card`. */
 export function CameraStrip({ addressId }: { addressId: string }) {
-  const { currentData, fulfilledTimeStamp, isLoading } = useCameras(addressId);
+  const { currentData, fulfilledTimeStamp, isLoading } = useCamerasQuery(addressId);
 
   if (isLoading) return <TileStripSkeleton />;
   if (!currentData?.items.length) return null;

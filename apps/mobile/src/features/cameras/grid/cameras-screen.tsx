@@ -2,13 +2,13 @@ import type { Address } from '@kalitka/api-client';
 import { Button, EmptyState, ListCard } from '@kalitka/ui';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { QueryContent } from '@/components/query-content';
-import { QueryScreen } from '@/components/query-screen';
+import { QueryContent } from '@/components/queries/query-content';
+import { QueryScreen } from '@/components/queries/query-screen';
 import { AddressHeader } from '@/features/addresses/address-header';
 import { RequireAddress } from '@/features/addresses/require-address';
 import { RecentExportsRow } from '@/features/clips/recent-exports-row';
 import { CameraGrid, CameraGridSkeleton } from './camera-grid';
-import { useCameras } from './use-cameras';
+import { useCamerasQuery } from './use-cameras-query';
 
 export function CamerasScreen() {
   const { t } = useTranslation('cameras');
@@ -21,7 +21,7 @@ export function CamerasScreen() {
 
 function AddressCameras({ address }: { address: Address }) {
   const { t } = useTranslation('cameras');
-  const query = useCameras(address.id);
+  const query = useCamerasQuery(address.id);
   const eventsButton = (
     <Button
       label={t('events.title')}

@@ -2,7 +2,7 @@ import type { Camera } from '@kalitka/api-client';
 import { ListCard, spacing, useListContentStyle } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { OnlineButton } from '@/components/online-button';
+import { OnlineButton } from '@/components/mutations/online-button';
 import { RecentExportsRow } from '@/features/clips/recent-exports-row';
 import { EventNotificationsRow } from '../events/event-notifications-row';
 import { RecentEvents } from '../events/recent-events';

@@ -5,7 +5,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BackHeader } from '@/components/back-header';
-import { QueryContent } from '@/components/query-content';
+import { QueryContent } from '@/components/queries/query-content';
 import { parseTime } from '../archive/unix-time';
 import { CameraPlayer } from './camera-player';
 import { DarkScreen } from './dark-screen';

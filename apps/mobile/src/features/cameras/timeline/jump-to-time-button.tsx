@@ -1,7 +1,7 @@
 import { IconButton } from '@kalitka/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateTimeDialog } from '@/components/date-time-dialog';
+import { DateTimeDialog } from '@/components/date-time/date-time-dialog';
 import { parseTime, toDate } from '../archive/unix-time';
 import type { Playback } from '../player/use-playback';
 

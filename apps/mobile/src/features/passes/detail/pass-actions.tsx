@@ -2,12 +2,12 @@ import { type GuestPass, useRevokePassMutation } from '@kalitka/api-client';
 import { Button } from '@kalitka/ui';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ConfirmRequestButton } from '@/components/confirm-request-button';
-import { OnlineButton } from '@/components/online-button';
+import { ConfirmRequestButton } from '@/components/mutations/confirm-request-button';
+import { OnlineButton } from '@/components/mutations/online-button';
 import { showErrorToast } from '@/components/toast';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { useAdapters } from '@/platform/adapters';
-import type { PassWithAddress } from '../use-pass-with-address';
+import type { PassWithAddress } from '../use-pass-with-address-query';
 import { formatPassLocation } from './pass-location';
 
 export function PassActions({ pass, address }: PassWithAddress) {

@@ -5,7 +5,7 @@ import { NumberPlate } from '@/features/vehicles/number-plate';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { isAwaitingOperator, usePassStatus } from '../pass-status';
 import { PassStatusPill } from '../pass-status-pill';
-import type { PassWithAddress } from '../use-pass-with-address';
+import type { PassWithAddress } from '../use-pass-with-address-query';
 import { DoorCode } from './door-code';
 import { formatPassLocation } from './pass-location';
 

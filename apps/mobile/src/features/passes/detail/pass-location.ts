@@ -1,4 +1,4 @@
-import type { PassWithAddress } from '../use-pass-with-address';
+import type { PassWithAddress } from '../use-pass-with-address-query';
 
 /** Returns `Lesnaya 12 · Entrance 2`. It omits the flat, because a guest can forward a pass. */
 export function formatPassLocation({ pass, address }: PassWithAddress) {

@@ -12,9 +12,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BackHeader } from '@/components/back-header';
-import { getVisibleData, QueryContent } from '@/components/query-content';
-import { QueryScreen } from '@/components/query-screen';
-import { usePassWithAddress } from '../use-pass-with-address';
+import { QueryContent } from '@/components/queries/query-content';
+import { getVisibleData } from '@/components/queries/query-result';
+import { QueryScreen } from '@/components/queries/query-screen';
+import { usePassWithAddressQuery } from '../use-pass-with-address-query';
 import { copyText } from './copy-text';
 import { PassActions } from './pass-actions';
 import { PassCard } from './pass-card';
@@ -23,7 +24,7 @@ import { PassUses } from './pass-uses';
 export function PassScreen() {
   const { t } = useTranslation('passes');
   const { id: passId } = useLocalSearchParams<{ id: string }>();
-  const query = usePassWithAddress(passId);
+  const query = usePassWithAddressQuery(passId);
   const data = getVisibleData(query);
   const copyLinkButton = data?.pass.state === 'active' && (
     <IconButton

@@ -6,8 +6,8 @@ import {
 } from '@kalitka/api-client';
 import { type IconName, ListCard, ListRow, SkeletonList } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
-import { LogFooter } from '@/components/paged-log-screen';
-import { QueryContent } from '@/components/query-content';
+import { ShowEarlierButton } from '@/components/paged-log/show-earlier-button';
+import { QueryContent } from '@/components/queries/query-content';
 import { useDateFormat } from '@/i18n/use-date-format';
 
 const USE_ICONS: Record<PassUseKind, IconName> = {
@@ -47,7 +47,7 @@ function PassUseList({ passId }: { passId: string }) {
                 <PassUseRow key={passUse.id} passUse={passUse} />
               ))}
           </ListCard>
-          <LogFooter query={query} />
+          <ShowEarlierButton query={query} />
         </>
       )}
     </QueryContent>

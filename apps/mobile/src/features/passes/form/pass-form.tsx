@@ -2,14 +2,14 @@ import type { Address, GuestPass } from '@kalitka/api-client';
 import { Banner, Screen, SegmentedControl } from '@kalitka/ui';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DiscardChangesGuard } from '@/components/discard-changes-guard';
-import { ErrorBanner } from '@/components/error-banner';
-import { FormTextField } from '@/components/form-text-field';
-import { OnlineButton } from '@/components/online-button';
+import { DiscardChangesGuard } from '@/components/forms/discard-changes-guard';
+import { FormTextField } from '@/components/forms/form-text-field';
+import { ErrorBanner } from '@/components/mutations/error-banner';
+import { OnlineButton } from '@/components/mutations/online-button';
 import { AddressBackHeader } from '@/features/addresses/address-back-header';
 import { PlateField } from '@/features/vehicles/plate-field';
 import { getFieldErrorMessage } from '@/i18n/error-messages';
-import { useActivePasses } from '../use-active-passes';
+import { useActivePassesQuery } from '../use-active-passes-query';
 import { listPassTypes, usePassForm } from './use-pass-form';
 import { ValidityFields } from './validity-fields';
 
@@ -28,7 +28,7 @@ export function PassForm({ address, template }: PassFormProps) {
   const { control } = form;
   const { dirtyFields, errors, isSubmitting } = form.formState;
   const { field: type } = useController({ control, name: 'type' });
-  const usage = useActivePasses(address.id).currentData;
+  const usage = useActivePassesQuery(address.id).currentData;
   const isLimitReached = usage !== undefined && usage.activeCount >= usage.maxActiveCount;
   const types = listPassTypes(address);
   const hasPlate = type.value !== 'door';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { nameSchema } from '@/components/name-schema';
+import { nameSchema } from '@/components/forms/name-schema';
 import { plateSchema } from '@/features/vehicles/plate';
 import { findWindowViolation } from './validity-window';
 

@@ -9,7 +9,7 @@ import { triggerHaptic } from '@kalitka/ui';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { applyFieldErrors } from '@/components/apply-field-errors';
+import { applyFieldErrors } from '@/components/forms/apply-field-errors';
 import { getPassHref } from '@/navigation/hrefs';
 import { type ParsedPassValues, type PassFormValues, passSchema } from './pass-schema';
 import {

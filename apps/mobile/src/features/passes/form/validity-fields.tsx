@@ -1,7 +1,7 @@
 import { ChipGroup, Field } from '@kalitka/ui';
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
-import { DateTimeField } from '@/components/date-time-field';
+import { DateTimeField } from '@/components/date-time/date-time-field';
 import {
   applyPreset,
   changeWindowStart,

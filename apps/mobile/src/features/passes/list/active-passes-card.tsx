@@ -1,7 +1,7 @@
 import type { GuestPass } from '@kalitka/api-client';
 import {
   Card,
-  Divider,
+  DividedRows,
   ListRow,
   SkeletonGroup,
   SkeletonRow,
@@ -10,11 +10,10 @@ import {
   TitleBlock,
 } from '@kalitka/ui';
 import { router } from 'expo-router';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { QueryContent } from '@/components/query-content';
-import { useActivePasses } from '../use-active-passes';
+import { QueryContent } from '@/components/queries/query-content';
+import { useActivePassesQuery } from '../use-active-passes-query';
 import { NewPassButton } from './new-pass-button';
 import { PassRow } from './pass-row';
 
@@ -22,7 +21,7 @@ const MAX_ROW_COUNT = 3;
 
 export function ActivePassesCard({ addressId }: { addressId: string }) {
   const { t } = useTranslation(['passes', 'common']);
-  const query = useActivePasses(addressId);
+  const query = useActivePassesQuery(addressId);
   const page = query.currentData;
 
   return (
@@ -67,12 +66,11 @@ function PassRows({ passes }: { passes: GuestPass[] }) {
           subtitle={t('empty.active.message')}
         />
       )}
-      {passes.map((pass, index) => (
-        <Fragment key={pass.id}>
-          {index > 0 && <Divider />}
-          <PassRow pass={pass} />
-        </Fragment>
-      ))}
+      <DividedRows>
+        {passes.map((pass) => (
+          <PassRow key={pass.id} pass={pass} />
+        ))}
+      </DividedRows>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { OnlineButton } from '@/components/online-button';
+import { OnlineButton } from '@/components/mutations/online-button';
 
 export function NewPassButton() {
   const { t } = useTranslation('passes');

@@ -2,7 +2,7 @@ import { type Address, type PassState, usePassPagesInfiniteQuery } from '@kalitk
 import { ChipGroup, EmptyState, SkeletonList } from '@kalitka/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedLogScreen } from '@/components/paged-log-screen';
+import { PagedLogScreen } from '@/components/paged-log/paged-log-screen';
 import { AddressBackHeader } from '@/features/addresses/address-back-header';
 import { RequireHolder } from '@/features/addresses/require-holder';
 import { useDateFormat } from '@/i18n/use-date-format';

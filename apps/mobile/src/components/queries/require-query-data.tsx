@@ -1,7 +1,8 @@
 import { SkeletonList } from '@kalitka/ui';
 import type { ReactNode } from 'react';
-import { BackHeader } from './back-header';
-import { getVisibleData, QueryContent, type QueryResult } from './query-content';
+import { BackHeader } from '../back-header';
+import { QueryContent } from './query-content';
+import { getVisibleData, type QueryResult } from './query-result';
 import { QueryScreen } from './query-screen';
 
 interface RequireQueryDataProps<Data> {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useIsOnline } from '@/connectivity/use-is-online';
 import { useDateFormat } from '@/i18n/use-date-format';
-import { OfflineBanner } from './offline-banner';
-import { getVisibleData, type QueryResult } from './query-content';
+import { OfflineBanner } from '../offline-banner';
+import { getVisibleData, type QueryResult } from './query-result';
 
 interface StaleDataBannerProps {
   query: QueryResult;

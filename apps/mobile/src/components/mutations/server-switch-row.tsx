@@ -1,7 +1,7 @@
 import { SwitchRow } from '@kalitka/ui';
 import { type ComponentProps, startTransition, useOptimistic } from 'react';
 import { useIsOnline } from '@/connectivity/use-is-online';
-import { showErrorToast } from './toast';
+import { showErrorToast } from '../toast';
 
 interface ServerSwitchRowProps
   extends Pick<ComponentProps<typeof SwitchRow>, 'icon' | 'subtitle' | 'title' | 'value'> {

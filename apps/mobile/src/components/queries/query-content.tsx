@@ -1,30 +1,13 @@
-import { toApiError } from '@kalitka/api-client';
 import { EmptyState } from '@kalitka/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/connectivity/use-is-online';
 import { getErrorMessage } from '@/i18n/error-messages';
 
-/** The part of an RTK Query hook's result that the shared components read. */
-export interface QueryResult<Data = unknown> {
-  currentData?: Data;
-  error?: unknown;
-  fulfilledTimeStamp?: number;
-  isError: boolean;
-  isUninitialized: boolean;
-  refetch(): unknown;
-}
-
 interface QueryContentProps<Data> {
   query: QueryResult<Data>;
   skeleton: ReactNode;
   children(data: Data): ReactNode;
-}
-
-/** Returns the cached data, unless the server has since said that the user cannot see it. */
-export function getVisibleData<Data>({ currentData, error }: QueryResult<Data>) {
-  const { status } = toApiError(error);
-  return status === 403 || status === 404 ? undefined : currentData;
 }
 
 /** Renders the query's data, or its loading, offline or error state when there is none. */

@@ -5,7 +5,7 @@ import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 const SNAPSHOT_REFRESH_INTERVAL_MS = 20_000;
 
 /** Lists an address's cameras. Each poll also refreshes their tiles: see `CameraTile`. */
-export function useCameras(addressId: string) {
+export function useCamerasQuery(addressId: string) {
   const isOnline = useIsOnline();
   const isScreenVisible = useIsScreenVisible();
   return useListCamerasQuery(

@@ -1,8 +1,8 @@
 import { Screen } from '@kalitka/ui';
 import type { ReactNode } from 'react';
-import type { QueryResult } from './query-content';
+import type { QueryResult } from './query-result';
 import { StaleDataBanner } from './stale-data-banner';
-import { useRefresh } from './use-refresh';
+import { useRefetchAll } from './use-refetch-all';
 
 interface QueryScreenProps {
   header: ReactNode;
@@ -14,9 +14,9 @@ interface QueryScreenProps {
 
 /** A scrolling screen of server data, with pull to refresh and the offline banner. */
 export function QueryScreen({ header, query, footer, children }: QueryScreenProps) {
-  const refresh = useRefresh();
+  const refetchAll = useRefetchAll();
   return (
-    <Screen header={header} footer={footer} onRefresh={refresh}>
+    <Screen header={header} footer={footer} onRefresh={refetchAll}>
       <StaleDataBanner query={query} />
       {children}
     </Screen>

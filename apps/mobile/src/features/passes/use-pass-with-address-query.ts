@@ -1,5 +1,5 @@
 import { type Address, type GuestPass, useGetPassQuery } from '@kalitka/api-client';
-import type { QueryResult } from '@/components/query-content';
+import type { QueryResult } from '@/components/queries/query-result';
 import { useAddressesQuery } from '@/features/addresses/use-addresses-query';
 
 export interface PassWithAddress {
@@ -8,7 +8,7 @@ export interface PassWithAddress {
 }
 
 /** Loads a pass with its own address, which need not be the active one. */
-export function usePassWithAddress(passId: string): QueryResult<PassWithAddress> {
+export function usePassWithAddressQuery(passId: string): QueryResult<PassWithAddress> {
   const passQuery = useGetPassQuery({ passId });
   const addressesQuery = useAddressesQuery();
   if (!addressesQuery.currentData) return { ...addressesQuery, currentData: undefined };

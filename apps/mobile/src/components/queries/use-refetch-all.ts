@@ -3,7 +3,7 @@ import { refetchAllQueries } from '@/store/cache-actions';
 import { useAppDispatch } from '@/store/hooks';
 
 /** Returns a function that refetches every mounted query and resolves when all have settled. */
-export function useRefresh() {
+export function useRefetchAll() {
   const dispatch = useAppDispatch();
   return () => {
     dispatch(refetchAllQueries());

@@ -5,10 +5,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useIsOnline } from '@/connectivity/use-is-online';
-import { ErrorBanner } from './error-banner';
+import { ErrorBanner } from '../mutations/error-banner';
+import { OnlineButton } from '../mutations/online-button';
 import { FormTextField } from './form-text-field';
 import { nameSchema } from './name-schema';
-import { OnlineButton } from './online-button';
 
 const renameSchema = z.object({ name: nameSchema });
 
