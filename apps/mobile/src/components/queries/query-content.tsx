@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/connectivity/use-is-online';
 import { getErrorMessage } from '@/i18n/error-messages';
+import { getVisibleData, type QueryResult } from './query-result';
 
 interface QueryContentProps<Data> {
   query: QueryResult<Data>;
