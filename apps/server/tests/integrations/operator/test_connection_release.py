@@ -8,6 +8,7 @@ import pytest
 from kalitka.core.database import db
 from tests.support.access import post_face, post_pass
 from tests.support.devices import build_link_body
+from tests.support.doors import open_door
 from tests.support.sdp import VIDEO_OFFER
 
 
@@ -16,10 +17,10 @@ def operator_requests(holder_client, contract, address, door, call, personal_cam
     """Each kind of request that waits for the operator, in an order that keeps each valid."""
     get, post = holder_client.get, holder_client.post
     return {
-        "open": partial(post, f"/doors/{door['id']}/open"),
         "call_video": partial(post, f"{call.url}/video", json=VIDEO_OFFER),
         "call_snapshot": lambda: get(get(call.url).json["liveSnapshotUrl"]),
         "call_open_and_hang_up": partial(post, f"{call.url}/open"),
+        "open": partial(open_door, holder_client, door),
         "camera_snapshot": partial(get, personal_camera["snapshotUrl"]),
         "credential": partial(post_pass, holder_client, address),
         "face": partial(post_face, holder_client, door),
