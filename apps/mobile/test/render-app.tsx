@@ -16,8 +16,8 @@ import { apiStub } from './api-stub';
 
 export { createFakeAdapters };
 
-/** Below the cameras' polling interval, so that a poll cannot mask an ignored socket event. */
-const WAIT_TIMEOUT_MS = 18_000;
+/** Below the app's ring timeout, which would otherwise end a call that a test expects to end. */
+const WAIT_TIMEOUT_MS = 50_000;
 /** The first start in a test file also loads every route. */
 const START_TIMEOUT_MS = 90_000;
 

@@ -37,7 +37,8 @@ it('marks a camera that goes offline', async () => {
   apiStub.state.cameras = [buildCamera({ online: false })];
   await apiStub.emit('resource.changed', { resource: 'cameras' });
 
-  expect(await screen.findByText('Camera offline')).toBeOnTheScreen();
+  // The timeout is below the polling interval, so only the socket event can update the tile.
+  expect(await screen.findByText('Camera offline', {}, { timeout: 15_000 })).toBeOnTheScreen();
 });
 
 it("shows only the active address's cameras", async () => {
