@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
   },
   edgeFade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   transportRow: { marginTop: spacing.sm },
