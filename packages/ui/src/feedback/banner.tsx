@@ -58,5 +58,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   content: { flex: 1 },
-  action: { alignSelf: 'flex-start', marginTop: -spacing.xs, marginBottom: -spacing.md },
+  action: {
+    alignSelf: 'flex-start',
+    alignItems: 'flex-start',
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
 });
