@@ -60,6 +60,8 @@ services:
 
   media:
     <<: *web
+    # The default is 1024, so on a saturated host rings and doors run before video.
+    cpu_shares: 128
     environment: { <<: *server-environment, WEB_CONCURRENCY: "${MEDIA_PROCESS_COUNT:-2}" }
     volumes: ["chunk-cache:/var/cache/kalitka"]
 
@@ -78,6 +80,7 @@ services:
   # Only the prefork pool enforces an export's time limit.
   exports-worker:
     <<: *server
+    cpu_shares: 128
     command: >-
       celery --app kalitka.worker:celery --quiet worker --queues exports
       --pool prefork --concurrency 2 --without-gossip --without-mingle --without-heartbeat

@@ -9,9 +9,9 @@ from kalitka.auth.models import DeviceSession
 from kalitka.authorization.recipients import select_resident_ids
 from kalitka.calls.models import CallRecord
 from kalitka.calls.panel_commands import close_session_media
-from kalitka.calls.pushes import push_call_ended
+from kalitka.calls.pushes import push_call_ended, push_incoming_call
 from kalitka.calls.serializers import serialize_calls
-from kalitka.calls.session_calls import fetch_session_calls, select_session_calls
+from kalitka.calls.session_calls import SessionCall, fetch_session_calls, select_session_calls
 from kalitka.core.database import db, run_after_commit
 from kalitka.core.task_queue import enqueue_task
 from kalitka.realtime.events import Resource, SocketEvent, emit_to_sessions
@@ -22,11 +22,27 @@ SELECT_RESIDENT_SESSIONS = select_session_calls().where(
 )
 
 
+def start_ringing(call: CallRecord) -> None:
+    session_calls = _fetch_resident_sessions(call)
+    _emit_call_updates(session_calls)
+    # Each phone has its own task, so that a slow or retried push delays no other.
+    for session_call in session_calls:
+        if session_call.session.user_id in call.ringing_user_ids:
+            enqueue_task(push_incoming_call, call.id, session_call.session.id)
+
+
 def announce_call(call: CallRecord) -> None:
     """Emit the call's current state to every phone of its address."""
-    session_calls = fetch_session_calls(
+    _emit_call_updates(_fetch_resident_sessions(call))
+
+
+def _fetch_resident_sessions(call: CallRecord) -> list[SessionCall]:
+    return fetch_session_calls(
         SELECT_RESIDENT_SESSIONS, call_id=call.id, address_id=call.address_id
     )
+
+
+def _emit_call_updates(session_calls: Sequence[SessionCall]) -> None:
     session_ids = [session_call.session.id for session_call in session_calls]
     payloads = [payload.model_dump(mode="json") for payload in serialize_calls(session_calls)]
 

@@ -12,7 +12,7 @@ from kalitka.calls.session_calls import (
     select_session_calls,
 )
 from kalitka.core.clock import get_current_time
-from kalitka.core.task_queue import TaskQueue, celery, publish_task, route_to_queue
+from kalitka.core.task_queue import TaskQueue, celery, route_to_queue
 from kalitka.integrations.push.sender import CallMessage, SilentMessage
 from kalitka.notifications.delivery import deliver_push
 
@@ -22,20 +22,12 @@ MAX_RING_RETRY_COUNT = 60
 MAX_CALL_ENDED_RETRY_COUNT = 5
 
 
-SELECT_RINGING_SESSIONS = select_session_calls().where(
-    CallRecord.id == bindparam("call_id"), IS_SESSION_RINGING
+SELECT_SESSION_IF_RINGING = select_session_calls().where(
+    CallRecord.id == bindparam("call_id"),
+    CallRecord.expires_at > bindparam("now"),
+    DeviceSession.id == bindparam("session_id"),
+    IS_SESSION_RINGING,
 )
-SELECT_SESSION_IF_RINGING = SELECT_RINGING_SESSIONS.where(
-    DeviceSession.id == bindparam("session_id"), CallRecord.expires_at > bindparam("now")
-)
-
-
-@route_to_queue(TaskQueue.CALLS)
-@celery.task
-def dispatch_call_pushes(call_id: UUID) -> None:
-    """Start one task for each phone, so that a slow or retried push delays no other."""
-    for session_call in fetch_session_calls(SELECT_RINGING_SESSIONS, call_id=call_id):
-        publish_task(push_incoming_call, call_id, session_call.session.id)
 
 
 @route_to_queue(TaskQueue.CALLS)

@@ -5,16 +5,14 @@ from sqlalchemy import ColumnElement, and_, bindparam
 from sqlalchemy.dialects.postgresql import insert
 
 from kalitka.calls import transitions
-from kalitka.calls.announcements import announce_call
+from kalitka.calls.announcements import start_ringing
 from kalitka.calls.creation import insert_call
 from kalitka.calls.models import CallEndReason, CallRecord, CallWebhookState
-from kalitka.calls.pushes import dispatch_call_pushes
 from kalitka.calls.snapshots import add_snapshot
 from kalitka.core.clock import get_current_time
 from kalitka.core.database import db, run_after_commit
 from kalitka.core.request_logging import get_request_time
 from kalitka.core.settings import OperatorId
-from kalitka.core.task_queue import enqueue_task
 from kalitka.integrations.operator import events
 
 END_REASONS = {
@@ -51,9 +49,8 @@ def handle_call_started(operator: OperatorId, event: events.CallStarted) -> None
     elif call.expires_at <= get_current_time():
         transitions.end_expired_calls(CallRecord.id == call.id)
     else:
-        announce_call(call)
+        start_ringing(call)
         run_after_commit(lambda: _record_ring_latency(operator))
-        enqueue_task(dispatch_call_pushes, call.id)
 
 
 def handle_call_ended(operator: OperatorId, event: events.CallEnded) -> None:

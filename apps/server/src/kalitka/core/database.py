@@ -73,6 +73,8 @@ def configure_database(app: Flask, settings: Settings) -> None:
         "max_overflow": 0,
         "pool_timeout": POOL_TIMEOUT_SECONDS,
         "pool_pre_ping": True,
+        # The most recently used connection has warm caches and prepared statements.
+        "pool_use_lifo": True,
         # Statement parameters include codes and tokens, and exceptions are logged.
         "hide_parameters": True,
         "connect_args": CONNECTION_PARAMETERS,
