@@ -481,6 +481,9 @@ const injectedRtkApi = api
           url: `/passes`,
           method: "POST",
           body: queryArg.createPassRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
         }),
         invalidatesTags: ["passes"],
       }),
@@ -755,6 +758,8 @@ export type ListPassesApiArg = {
 };
 export type CreatePassApiResponse = /** status 201 Created */ GuestPass;
 export type CreatePassApiArg = {
+  /** Random for each tap. A request that repeats it gets the first result. */
+  "Idempotency-Key"?: string | null;
   createPassRequest: CreatePassRequest;
 };
 export type GetPassApiResponse = /** status 200 OK */ GuestPass;

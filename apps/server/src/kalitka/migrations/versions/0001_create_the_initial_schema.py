@@ -678,6 +678,7 @@ def upgrade() -> None:
         "guest_passes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("address_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column(
             "type",
             sa.Enum("door", "barrier", "both", name="passtype", native_enum=False, length=32),
@@ -718,6 +719,9 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_guest_passes")),
+        sa.UniqueConstraint(
+            "address_id", "idempotency_key", name=op.f("uq_guest_passes_address_id_idempotency_key")
+        ),
         sa.UniqueConstraint("code_credential_id", name=op.f("uq_guest_passes_code_credential_id")),
         sa.UniqueConstraint("link_token", name=op.f("uq_guest_passes_link_token")),
         sa.UniqueConstraint(
