@@ -25,6 +25,14 @@ def test_new_pass_is_active_and_confirmed(guest_pass):
     assert (guest_pass["state"], guest_pass["syncStatus"]) == ("active", "synced")
 
 
+def test_resent_request_returns_the_first_pass(holder_client, address):
+    headers = {"Idempotency-Key": "one-tap"}
+
+    passes = run_in_parallel([partial(create_pass, holder_client, address, headers=headers)] * 3)
+
+    assert len({guest_pass["id"] for guest_pass in passes}) == 1
+
+
 def test_code_has_six_digits(guest_pass):
     assert re.fullmatch(r"[0-9]{6}", guest_pass["code"])
 

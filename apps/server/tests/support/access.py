@@ -11,7 +11,15 @@ RESIDENT_PLATE = "К456ЕН799"
 INVITED_PHONE = "+79120000010"
 
 
-def post_pass(client, address, *, starts_in=timedelta(), duration=timedelta(hours=2), **overrides):
+def post_pass(
+    client,
+    address,
+    *,
+    starts_in=timedelta(),
+    duration=timedelta(hours=2),
+    headers=None,
+    **overrides,
+):
     valid_from = get_current_time() + starts_in
     body = {
         "addressId": address["id"],
@@ -21,7 +29,7 @@ def post_pass(client, address, *, starts_in=timedelta(), duration=timedelta(hour
         "validFrom": valid_from.isoformat(),
         "validTo": (valid_from + duration).isoformat(),
     }
-    return client.post("/passes", json=body | overrides)
+    return client.post("/passes", json=body | overrides, headers=headers)
 
 
 def create_pass(client, address, **options):

@@ -6,8 +6,8 @@ from kalitka.authorization.caller import get_caller, get_user_rate_limit_key
 from kalitka.calls import media, media_routes, queries, schemas, service
 from kalitka.core.openapi import define_operation
 from kalitka.core.rate_limits import limiter
+from kalitka.core.schemas import IdempotencyHeaders
 from kalitka.doors.commands import OPEN_LIMIT_PER_USER
-from kalitka.doors.schemas import IdempotencyHeaders
 
 NEGOTIATION_LIMIT_PER_USER = "60/minute"
 

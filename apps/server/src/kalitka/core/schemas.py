@@ -11,6 +11,7 @@ from pydantic import (
     BaseModel,
     BeforeValidator,
     ConfigDict,
+    Field,
     StringConstraints,
     field_validator,
 )
@@ -18,6 +19,7 @@ from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
 
 MAX_NAME_LENGTH = 60
+MAX_IDEMPOTENCY_KEY_LENGTH = 64
 SUPPORTED_YEARS = range(2000, 2200)
 # Includes the bidirectional controls, which would reorder the text around a name.
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x01-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]")
@@ -78,6 +80,7 @@ Name = Annotated[
     AfterValidator(_normalize_name),
 ]
 OptionalName = Annotated[Name | None, BLANK_AS_NONE]
+IdempotencyKey = Annotated[str, Field(min_length=1, max_length=MAX_IDEMPOTENCY_KEY_LENGTH)]
 Instant = Annotated[AwareDatetime, AfterValidator(_normalize_instant)]
 
 
@@ -85,3 +88,11 @@ class AddressQuery(RequestSchema):
     """Limits a list to one address. Without `addressId` it covers all of the caller's."""
 
     address_id: Annotated[UUID | None, BLANK_AS_NONE] = None
+
+
+class IdempotencyHeaders(RequestSchema):
+    idempotency_key: IdempotencyKey | None = Field(
+        default=None,
+        alias="Idempotency-Key",
+        description="Random for each tap. A request that repeats it gets the first result.",
+    )

@@ -3,7 +3,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kalitka.core.clock import get_current_time
@@ -44,6 +44,7 @@ class GuestPass(Model):
 
     __tablename__ = "guest_passes"
     __table_args__ = (
+        UniqueConstraint("address_id", "idempotency_key"),
         Index(None, "address_id", "created_at", "id"),
         Index(None, "address_id", "state", "created_at", "id"),
         Index(None, "state", "valid_to"),
@@ -51,6 +52,7 @@ class GuestPass(Model):
 
     id: Mapped[PrimaryKey]
     address_id: Mapped[UUID] = mapped_column(ForeignKey("addresses.id", ondelete="CASCADE"))
+    idempotency_key: Mapped[str | None]
     type: Mapped[PassType]
     guest_name: Mapped[str]
     code: Mapped[str | None]

@@ -7,6 +7,7 @@ from kalitka.authorization.caller import get_caller, get_user_rate_limit_key
 from kalitka.core.openapi import define_operation
 from kalitka.core.pagination import PageQuery
 from kalitka.core.rate_limits import limiter
+from kalitka.core.schemas import IdempotencyHeaders
 from kalitka.passes import queries, schemas, service, uses
 
 # A revoked code stays reserved until it expires, and neighbours share one million codes.
@@ -27,9 +28,9 @@ def list_passes(query: schemas.PassQuery) -> schemas.GuestPassPage:
     tag="passes", response=schemas.GuestPass, status=HTTPStatus.CREATED, errors=[403, 409]
 )
 @limiter.limit(CREATE_LIMIT_PER_USER, key_func=get_user_rate_limit_key)
-def create_pass(json: schemas.CreatePassRequest) -> schemas.GuestPass:
+def create_pass(json: schemas.CreatePassRequest, headers: IdempotencyHeaders) -> schemas.GuestPass:
     """Create a guest pass with its door code and link."""
-    return service.create_pass(get_caller().user_id, json)
+    return service.create_pass(get_caller().user_id, json, headers.idempotency_key)
 
 
 @blueprint.get("/passes/<uuid:pass_id>")

@@ -22,17 +22,28 @@ from kalitka.realtime.events import Resource, announce_change
 EXPIRY_BATCH_SIZE = 5000
 
 
-def create_pass(user_id: UUID, request: schemas.CreatePassRequest) -> schemas.GuestPass:
+def create_pass(
+    user_id: UUID, request: schemas.CreatePassRequest, idempotency_key: str | None = None
+) -> schemas.GuestPass:
     access = lock_held_address(user_id, request.address_id)
+    if idempotency_key and (pass_id := _find_pass_id(request.address_id, idempotency_key)):
+        return get_pass(user_id, pass_id)
     _validate_request(request)
     if count_active_passes([request.address_id]) >= MAX_ACTIVE_PASS_COUNT:
         raise PassLimitError(
             f"address_id={request.address_id} has {MAX_ACTIVE_PASS_COUNT} active passes"
         )
     guest_pass = _add_pass(access, request)
+    guest_pass.idempotency_key = idempotency_key
     announce_change(Resource.PASSES, [user_id])
     commit_transaction()
     return get_pass(user_id, guest_pass.id)
+
+
+def _find_pass_id(address_id: UUID, idempotency_key: str) -> UUID | None:
+    return db.session.scalar(
+        select(GuestPass.id).filter_by(address_id=address_id, idempotency_key=idempotency_key)
+    )
 
 
 def _add_pass(access: AddressAccess, request: schemas.CreatePassRequest) -> GuestPass:

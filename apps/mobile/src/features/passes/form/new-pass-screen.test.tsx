@@ -37,6 +37,14 @@ it('creates a two-hour door pass from a name alone', async () => {
   expect(dayjs(body.validTo).diff(body.validFrom, 'hour', true)).toBe(2);
 });
 
+it('sends an idempotency key', async () => {
+  await renderFormWithName();
+
+  await createPass();
+
+  expect(apiStub.getRequests('POST /passes')[0]?.headers).toHaveProperty('idempotency-key');
+});
+
 it('accepts the 7-day preset', async () => {
   await renderFormWithName();
   await selectOption('7 days');

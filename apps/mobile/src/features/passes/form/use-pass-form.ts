@@ -6,6 +6,7 @@ import {
   useCreatePassMutation,
 } from '@kalitka/api-client';
 import { triggerHaptic } from '@kalitka/ui';
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -57,6 +58,7 @@ export function usePassForm(address: Address, template?: GuestPass) {
   const submitForm = form.handleSubmit(async (values) => {
     setRequestError(undefined);
     const { data: pass, error } = await createPass({
+      'Idempotency-Key': randomUUID(),
       createPassRequest: {
         ...values,
         addressId: address.id,
