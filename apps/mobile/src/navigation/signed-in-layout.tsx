@@ -1,6 +1,7 @@
+import { useListCamerasQuery } from '@kalitka/api-client';
 import { Stack } from 'expo-router';
 import { useLinkAccountRedirect } from '@/features/accounts/use-link-account-redirect';
-import { usePurgeOnLostAddress } from '@/features/addresses/use-purge-on-lost-address';
+import { useAddressesQuery } from '@/features/addresses/use-addresses-query';
 import { CallHistoryPrefetch } from '@/features/calls/history/call-history-prefetch';
 import { CallOverlay } from '@/features/calls/live/call-overlay';
 import { useEarlyMicrophonePrompt } from '@/features/calls/use-early-microphone-prompt';
@@ -9,6 +10,7 @@ import { usePushNotifications } from '@/features/notifications/use-push-notifica
 import { useLanguageSync } from '@/features/settings/use-language-sync';
 import { SocketProvider } from '@/realtime/socket-provider';
 import { useLiveUpdates } from '@/realtime/use-live-updates';
+import { usePurgeOnLostAccess } from '@/store/use-purge-on-lost-access';
 import { STACK_OPTIONS } from './stack-options';
 
 export function SignedInLayout() {
@@ -24,7 +26,8 @@ export function SignedInLayout() {
 
 function SignedInStack() {
   useLiveUpdates();
-  usePurgeOnLostAddress();
+  usePurgeOnLostAccess(useAddressesQuery().currentData?.items);
+  usePurgeOnLostAccess(useListCamerasQuery({}).currentData?.items);
   useLanguageSync();
   usePushNotifications();
   useEarlyMicrophonePrompt();

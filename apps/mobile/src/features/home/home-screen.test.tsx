@@ -31,6 +31,21 @@ it('loads the addresses on Retry after a failure', async () => {
   expect(await screen.findByText('Entrance 2')).toBeOnTheScreen();
 });
 
+it('labels the active address when there are several', async () => {
+  await renderApp();
+
+  expect(await screen.findByText('Active')).toBeOnTheScreen();
+});
+
+it('does not label the only address as active', async () => {
+  apiStub.state.addresses.pop();
+
+  await renderApp();
+  await screen.findByText('Entrance 2');
+
+  expect(screen.queryByText('Active')).not.toBeOnTheScreen();
+});
+
 it('keeps the tapped address active after a restart', async () => {
   await renderApp();
   await selectOption(/^Parents/);
@@ -57,6 +72,19 @@ it('deletes cached images when an address was lost while the app was closed', as
   await screen.findByText('Parents');
   setNetworkConnected(false);
   apiStub.state.addresses.pop();
+
+  await restartApp();
+  setNetworkConnected(true);
+
+  await waitFor(() => expect(clearDiskCache).toHaveBeenCalledTimes(1));
+});
+
+it('deletes cached images when a camera was unshared while the app was closed', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockClear();
+  await renderApp();
+  await screen.findByText('Parking');
+  setNetworkConnected(false);
+  apiStub.state.cameras.pop();
 
   await restartApp();
   setNetworkConnected(true);
