@@ -23,7 +23,7 @@ test('an added vehicle opens the barrier', async ({ page, resident }) => {
 
   await page.getByRole('button', { name: 'Add', exact: true }).click();
 
-  await expect(page.getByText('The barrier opens by itself')).toBeVisible();
+  await expect(page.getByText('Opens the barrier automatically')).toBeVisible();
   const { opened } = await simulator.sendBarrierEvent(resident.contract, { plate: CYRILLIC_PLATE });
   expect(opened).toBe(true);
 });

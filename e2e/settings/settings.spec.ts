@@ -64,7 +64,7 @@ test('deleting the account returns to sign-in', async ({ page, resident }) => {
   await page.goto('/settings');
 
   await page.getByRole('button', { name: 'Delete my account' }).click();
-  await page.getByRole('button', { name: 'Delete for good' }).click();
+  await page.getByRole('button', { name: 'Delete permanently' }).click();
 
   await expect(page.getByRole('textbox', { name: 'Phone number' })).toBeVisible();
   expect((await signInUser(resident.phone)).id).not.toBe(resident.id);

@@ -47,7 +47,7 @@ it('asks before discarding a changed selection', async () => {
 it('names what the member loses before revoking', async () => {
   await pressButton('Revoke access');
 
-  expect(await screen.findByText(/Boris will lose your doors, calls/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Boris will lose access to your doors, calls/)).toBeOnTheScreen();
   expect(apiStub.getRequests('DELETE /family/:id')).toEqual([]);
 });
 

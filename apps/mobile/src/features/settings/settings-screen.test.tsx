@@ -125,7 +125,7 @@ it('deletes the account after a confirmation', async () => {
   await renderApp({ route });
 
   await pressButton('Delete my account');
-  await pressButton('Delete for good');
+  await pressButton('Delete permanently');
 
   expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
   expect(apiStub.getRequests('DELETE /me')).toHaveLength(1);

@@ -73,7 +73,7 @@ it('shows "Activating…" until the operator confirms the plate', async () => {
   vehicle.syncStatus = 'synced';
   await apiStub.emit('resource.changed', { resource: 'vehicles' });
 
-  await screen.findByText('The barrier opens by itself');
+  await screen.findByText('Opens the barrier automatically');
   expect(screen.queryByText('Activating…')).not.toBeOnTheScreen();
 });
 
