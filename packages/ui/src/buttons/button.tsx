@@ -19,7 +19,7 @@ interface ButtonColors {
 
 const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
   primary: { foreground: 'onAccent', background: 'accent' },
-  secondary: { foreground: 'textPrimary', background: 'surface', border: 'border' },
+  secondary: { foreground: 'textPrimary', background: 'surface', border: 'controlBorder' },
   ghost: { foreground: 'accent' },
   danger: { foreground: 'onAccent', background: 'danger' },
   dangerGhost: { foreground: 'danger' },
@@ -59,9 +59,10 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const isNarrowLayout = useIsNarrowLayout();
-  // A narrow layout has room for either the label or the spinner, and none for the icon.
-  const isIconVisible = !isLoading && !isNarrowLayout;
-  const isLabelHidden = isLoading && isNarrowLayout;
+  // Without room for an icon, the spinner replaces the label.
+  const hasRoomForIcon = !isNarrowLayout || size === 'large';
+  const isIconVisible = !isLoading && hasRoomForIcon;
+  const isLabelHidden = isLoading && !hasRoomForIcon;
   const { foreground, background, border } = getButtonColors(variant, isDisabled);
   return (
     <ScalePressable

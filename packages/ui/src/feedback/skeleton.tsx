@@ -88,13 +88,15 @@ export function SkeletonRow({ hasThumbnail = false, style }: SkeletonRowProps) {
 
 interface SkeletonListProps {
   rowCount?: number;
+  hasTitle?: boolean;
   hasThumbnails?: boolean;
 }
 
-export function SkeletonList({ rowCount = 4, hasThumbnails = false }: SkeletonListProps) {
+export function SkeletonList({ rowCount = 4, hasTitle, hasThumbnails }: SkeletonListProps) {
   const rowIndexes = Array.from({ length: rowCount }, (_, index) => index);
   return (
-    <SkeletonGroup>
+    <SkeletonGroup style={styles.list}>
+      {hasTitle && <Skeleton width={72} height={22} />}
       <ListCard>
         {rowIndexes.map((rowIndex) => (
           <SkeletonRow key={rowIndex} hasThumbnail={hasThumbnails} />
@@ -106,5 +108,6 @@ export function SkeletonList({ rowCount = 4, hasThumbnails = false }: SkeletonLi
 
 const styles = StyleSheet.create({
   group: { gap: spacing.lg },
+  list: { gap: spacing.md },
   lines: { gap: spacing.sm },
 });

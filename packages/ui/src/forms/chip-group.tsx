@@ -11,7 +11,7 @@ import { CHIP_TOUCH_PADDING, Chip } from './chip';
 import type { OptionGroupProps, OptionValue } from './option-group';
 
 interface ChipGroupProps<Value extends OptionValue> extends OptionGroupProps<Value> {
-  /** Wraps the chips onto further lines. By default they scroll across the screen margins. */
+  /** Stretches and wraps the chips. By default they scroll across the screen margins. */
   isWrapping?: boolean;
 }
 
@@ -37,10 +37,12 @@ export function ChipGroup<Value extends OptionValue>({
     <View
       key={option.value}
       onLayout={({ nativeEvent }) => chipLayouts.current.set(option.value, nativeEvent.layout)}
+      style={isWrapping && styles.stretchedItem}
     >
       <Chip
         label={option.label}
         isSelected={option.value === value}
+        isStretched={isWrapping}
         onPress={() => onChange(option.value)}
       />
     </View>
@@ -71,6 +73,7 @@ export function ChipGroup<Value extends OptionValue>({
 const styles = StyleSheet.create({
   group: { marginVertical: -CHIP_TOUCH_PADDING },
   wrappingGroup: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  stretchedItem: { flexGrow: 1 },
   scrollingGroup: { marginHorizontal: -SCREEN_MARGIN },
   scrollContent: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN },
 });

@@ -3,6 +3,7 @@ import { ScalePressable } from '../buttons/scale-pressable';
 import { Text } from '../primitives/text';
 import { createThemedStyles } from '../theme/theme-provider';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../theme/tokens';
+import { useIsNarrowLayout } from '../theme/use-is-narrow-layout';
 
 /** Transparent padding that extends the 36-point chip to the minimum touch target. */
 export const CHIP_TOUCH_PADDING = spacing.xs;
@@ -11,10 +12,13 @@ interface ChipProps {
   label: string;
   onPress(): void;
   isSelected: boolean;
+  /** The parent sets the width, so the chip needs only minimal padding. */
+  isStretched: boolean;
 }
 
-export function Chip({ label, onPress, isSelected }: ChipProps) {
+export function Chip({ label, onPress, isSelected, isStretched }: ChipProps) {
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
   const color = isSelected ? 'background' : 'textPrimary';
   return (
     <ScalePressable
@@ -24,7 +28,14 @@ export function Chip({ label, onPress, isSelected }: ChipProps) {
       onPress={onPress}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+      <View
+        style={[
+          styles.chip,
+          isNarrowLayout && styles.narrowChip,
+          isStretched && styles.stretchedChip,
+          isSelected && styles.selectedChip,
+        ]}
+      >
         <Text variant="label" color={color} numberOfLines={1}>
           {label}
         </Text>
@@ -48,5 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.surface,
   },
+  narrowChip: { paddingHorizontal: 10 },
+  stretchedChip: { paddingHorizontal: 6 },
   selectedChip: { borderColor: colors.textPrimary, backgroundColor: colors.textPrimary },
 }));

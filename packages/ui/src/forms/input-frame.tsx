@@ -38,7 +38,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: spacing.lg,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },

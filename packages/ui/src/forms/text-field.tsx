@@ -50,7 +50,7 @@ export function TextField({
           autoCorrect={false}
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={getMaxFontScale('input')}
-          placeholderTextColor={colors.textSecondary}
+          placeholderTextColor={colors.textPlaceholder}
           cursorColor={colors.accent}
           {...inputProps}
           onFocus={(event) => {

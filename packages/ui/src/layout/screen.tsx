@@ -1,10 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, useTheme } from '../theme/theme-provider';
+import { createThemedStyles } from '../theme/theme-provider';
 import { SCREEN_MARGIN, spacing } from '../theme/tokens';
+import { FooterFade } from './footer-fade';
+import { HeaderDivider, useScrollState } from './header-divider';
 import { PullToRefresh } from './pull-to-refresh';
 import { useListContentStyle } from './use-list-content-style';
 
@@ -31,9 +32,9 @@ export function Screen({
   children,
 }: ScreenProps) {
   const styles = useStyles();
-  const { background } = useTheme().colors;
   const insets = useSafeAreaInsets();
   const contentPadding = useListContentStyle();
+  const { isScrolled, onScroll } = useScrollState();
   const [footerHeight, setFooterHeight] = useState(0);
   const safeAreaPadding = {
     paddingTop: insets.top,
@@ -44,10 +45,12 @@ export function Screen({
   return (
     <View style={[styles.screen, safeAreaPadding, style]}>
       {header}
+      {isScrollable && isScrolled && <HeaderDivider />}
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE}
           keyboardShouldPersistTaps="handled"
+          onScroll={onScroll}
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
           style={styles.body}
           contentContainerStyle={[styles.scrollContent, contentPadding]}
@@ -63,7 +66,7 @@ export function Screen({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { marginBottom: insets.bottom }]}
           >
-            <LinearGradient colors={[`${background}00`, background]} style={styles.footerFade} />
+            <FooterFade color="background" />
             {footer}
           </View>
         </KeyboardStickyView>
@@ -81,13 +84,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: spacing.md,
     backgroundColor: colors.background,
-  },
-  footerFade: {
-    position: 'absolute',
-    top: -spacing.lg,
-    right: 0,
-    left: 0,
-    height: spacing.lg,
-    pointerEvents: 'none',
   },
 }));

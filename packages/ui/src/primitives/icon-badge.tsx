@@ -8,16 +8,17 @@ interface IconBadgeProps {
   icon: IconName;
   tone?: Tone;
   size?: number;
+  /** Fills the circle with the tone's foreground colour, to stand out over an image. */
+  isSolid?: boolean;
 }
 
-export function IconBadge({ icon, tone = 'accent', size = 44 }: IconBadgeProps) {
+export function IconBadge({ icon, tone = 'accent', size = 44, isSolid = false }: IconBadgeProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  const backgroundColor = colors[isSolid ? foreground : background];
   return (
-    <View
-      style={[styles.badge, { width: size, height: size, backgroundColor: colors[background] }]}
-    >
-      <Icon name={icon} size={size / 2} color={foreground} />
+    <View style={[styles.badge, { width: size, height: size, backgroundColor }]}>
+      <Icon name={icon} size={size / 2} color={isSolid ? background : foreground} />
     </View>
   );
 }

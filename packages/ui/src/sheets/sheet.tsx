@@ -4,6 +4,8 @@ import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-ha
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FooterFade } from '../layout/footer-fade';
+import { HeaderDivider, useScrollState } from '../layout/header-divider';
 import { TitleBlock } from '../layout/title-block';
 import { createThemedStyles } from '../theme/theme-provider';
 import { radii, SCREEN_MARGIN, spacing } from '../theme/tokens';
@@ -52,6 +54,7 @@ function SheetContent({ isVisible, onClose, title, subtitle, footer, children }:
   const labels = useUiLabels();
   const insets = useSafeAreaInsets();
   const { dragGesture, backdropStyle, panelStyle } = useSheetMotion(isVisible, onClose);
+  const { isScrolled, onScroll } = useScrollState();
   const panelInsets = {
     marginTop: insets.top + spacing.xxl,
     paddingBottom: insets.bottom + spacing.xs,
@@ -79,14 +82,21 @@ function SheetContent({ isVisible, onClose, title, subtitle, footer, children }:
               <TitleBlock title={title} subtitle={subtitle} />
             </View>
           </GestureDetector>
+          {isScrolled && <HeaderDivider />}
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
+            onScroll={onScroll}
             contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.footer}>
+              <FooterFade color="surface" />
+              {footer}
+            </View>
+          ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>

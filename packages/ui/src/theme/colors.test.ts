@@ -23,6 +23,7 @@ const colorPairs: { foreground: ColorName; background: ColorName }[] = [
   { foreground: 'textSecondary', background: 'background' },
   { foreground: 'textSecondary', background: 'surface' },
   { foreground: 'textSecondary', background: 'accentSurface' },
+  { foreground: 'textPlaceholder', background: 'surface' },
   { foreground: 'accent', background: 'background' },
   { foreground: 'accent', background: 'surface' },
   { foreground: 'danger', background: 'background' },

@@ -12,7 +12,8 @@ interface PagedLogScreenProps<Item> extends PagedLogProps<Item> {
   filters?: ReactNode;
   footer?: ReactNode;
   emptyState: ReactNode;
-  skeleton?: ReactNode;
+  /** Sets the shape of the skeleton's rows. */
+  hasThumbnails?: boolean;
 }
 
 /** A newest-first log, grouped by day, that loads older pages as the user scrolls. */
@@ -21,7 +22,7 @@ export function PagedLogScreen<Item extends { id: string }>({
   filters,
   footer,
   emptyState,
-  skeleton = <SkeletonList rowCount={5} hasThumbnails />,
+  hasThumbnails,
   ...logProps
 }: PagedLogScreenProps<Item>) {
   const { query, banner } = logProps;
@@ -48,7 +49,10 @@ export function PagedLogScreen<Item extends { id: string }>({
         <>
           <StaleDataBanner query={query} />
           {banner}
-          <QueryContent query={query} skeleton={skeleton}>
+          <QueryContent
+            query={query}
+            skeleton={<SkeletonList rowCount={5} hasTitle hasThumbnails={hasThumbnails} />}
+          >
             {() => emptyState}
           </QueryContent>
         </>

@@ -1,9 +1,11 @@
 import {
+  HeaderDivider,
   ListCardItem,
   PullToRefresh,
   SectionHeader,
   spacing,
   useListContentStyle,
+  useScrollState,
 } from '@kalitka/ui';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
@@ -34,6 +36,7 @@ export function PagedLog<Item extends { id: string }>({
 }: PagedLogProps<Item>) {
   const { formatDay } = useDateFormat();
   const contentStyle = useListContentStyle();
+  const { isScrolled, onScroll } = useScrollState();
   const isOnline = useIsOnline();
   const pages = query.currentData?.pages;
   const rows = useMemo(
@@ -62,25 +65,29 @@ export function PagedLog<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
-      renderItem={renderRow}
-      // By default FlashList keeps the visible rows in place, which hides a new day above them.
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xxxl }}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-      contentContainerStyle={contentStyle}
-      refreshControl={<PullToRefresh onRefresh={() => query.refetch()} />}
-      ListHeaderComponent={
-        <>
-          <StaleDataBanner query={query} style={styles.banner} />
-          {banner}
-        </>
-      }
-      ListFooterComponent={<ShowEarlierButton query={query} />}
-    />
+    <>
+      {isScrolled && <HeaderDivider />}
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={renderRow}
+        // By default FlashList keeps the visible rows in place, which hides a new day above them.
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xxxl }}
+        onScroll={onScroll}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        contentContainerStyle={contentStyle}
+        refreshControl={<PullToRefresh onRefresh={() => query.refetch()} />}
+        ListHeaderComponent={
+          <>
+            <StaleDataBanner query={query} style={styles.banner} />
+            {banner}
+          </>
+        }
+        ListFooterComponent={<ShowEarlierButton query={query} />}
+      />
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import { EmptyState } from '@kalitka/ui';
+import { Banner, EmptyState } from '@kalitka/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/connectivity/use-is-online';
@@ -8,19 +8,27 @@ import { getVisibleData, type QueryResult } from './query-result';
 interface QueryContentProps<Data> {
   query: QueryResult<Data>;
   skeleton: ReactNode;
+  /** Reports a failure in a banner, for content that is only one part of its screen. */
+  isInline?: boolean;
   children(data: Data): ReactNode;
 }
 
 /** Renders the query's data, or its loading, offline or error state when there is none. */
-export function QueryContent<Data>({ query, skeleton, children }: QueryContentProps<Data>) {
+export function QueryContent<Data>({
+  query,
+  skeleton,
+  isInline = false,
+  children,
+}: QueryContentProps<Data>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const data = getVisibleData(query);
+  const FailureMessage = isInline ? Banner : EmptyState;
 
   if (data !== undefined) return children(data);
   if (!isOnline) {
     return (
-      <EmptyState
+      <FailureMessage
         icon="cloud-offline-outline"
         tone="warning"
         title={t('offline.title')}
@@ -29,18 +37,14 @@ export function QueryContent<Data>({ query, skeleton, children }: QueryContentPr
     );
   }
   if (!query.isError) return skeleton;
+  const retryAction = { label: t('actions.retry'), onPress: () => query.refetch() };
   return (
-    <EmptyState
+    <FailureMessage
       icon="alert-circle-outline"
       tone="danger"
       title={t('loadFailed')}
       message={getErrorMessage(query.error)}
-      action={{
-        label: t('actions.retry'),
-        icon: 'refresh',
-        variant: 'secondary',
-        onPress: () => query.refetch(),
-      }}
+      action={isInline ? retryAction : { ...retryAction, icon: 'refresh', variant: 'secondary' }}
     />
   );
 }

@@ -63,11 +63,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     minHeight: 58,
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     borderRadius: radii.small,
     backgroundColor: colors.surface,
   },
-  currentCell: { borderColor: colors.brand },
+  currentCell: { borderColor: colors.textPrimary },
   invalidCell: { borderColor: colors.danger },
   disabledCell: { borderColor: colors.border, backgroundColor: colors.surfaceMuted },
   // iOS sends no touches to a view whose opacity is 0.01 or less.

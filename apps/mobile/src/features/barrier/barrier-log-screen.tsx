@@ -1,5 +1,5 @@
 import { type Address, useBarrierLogPagesInfiniteQuery } from '@kalitka/api-client';
-import { ChipGroup, EmptyState, SkeletonList } from '@kalitka/ui';
+import { ChipGroup, EmptyState } from '@kalitka/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedLogScreen } from '@/components/paged-log/paged-log-screen';
@@ -38,7 +38,6 @@ function BarrierLog({ address }: { address: Address }) {
       query={query}
       getTimestamp={(event) => event.at}
       renderItem={(event) => <BarrierEventRow event={event} />}
-      skeleton={<SkeletonList rowCount={6} />}
       emptyState={
         <EmptyState
           icon="swap-vertical-outline"

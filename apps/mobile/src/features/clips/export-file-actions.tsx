@@ -68,5 +68,5 @@ export function ExportFileActions({ clipExport, shouldShareWhenReady }: ExportFi
 const styles = StyleSheet.create({
   progress: { gap: spacing.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1, flexBasis: 150 },
+  button: { flexGrow: 1, minWidth: '47%' },
 });

@@ -1,5 +1,5 @@
 import { type ClipExport, useExportPagesInfiniteQuery } from '@kalitka/api-client';
-import { EmptyState, Sheet, SkeletonList } from '@kalitka/ui';
+import { EmptyState, Sheet } from '@kalitka/ui';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +37,7 @@ export function ExportsScreen() {
             onPress={() => openExport(clipExport)}
           />
         )}
-        skeleton={<SkeletonList hasThumbnails />}
+        hasThumbnails
         emptyState={
           <EmptyState
             icon="film-outline"

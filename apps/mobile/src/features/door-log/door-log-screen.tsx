@@ -1,5 +1,5 @@
 import { type Address, useDoorLogPagesInfiniteQuery } from '@kalitka/api-client';
-import { Banner, EmptyState, SkeletonList, spacing } from '@kalitka/ui';
+import { Banner, EmptyState, spacing } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PagedLogScreen } from '@/components/paged-log/paged-log-screen';
@@ -29,7 +29,6 @@ function DoorLog({ address }: { address: Address }) {
       query={query}
       getTimestamp={(opening) => opening.at}
       renderItem={(opening) => <DoorOpeningRow opening={opening} />}
-      skeleton={<SkeletonList rowCount={6} />}
       emptyState={
         <EmptyState icon="time-outline" title={t('empty.title')} message={t('empty.message')} />
       }

@@ -3,6 +3,7 @@ import { type IconName, ListRow, StatusPill, type Tone } from '@kalitka/ui';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { useDetailSeparator } from '@/components/use-detail-separator';
 import { formatUserName } from '@/features/auth/user-name';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { getPassHref } from '@/navigation/hrefs';
@@ -24,13 +25,14 @@ function getOpenerName(opening: DoorOpening, t: TFunction<'doorLog'>) {
 export function DoorOpeningRow({ opening }: { opening: DoorOpening }) {
   const { t } = useTranslation('doorLog');
   const { formatTime } = useDateFormat();
+  const separator = useDetailSeparator();
   const { method, result, passId } = opening;
 
   return (
     <ListRow
       {...METHOD_BADGES[method]}
       title={getOpenerName(opening, t)}
-      subtitle={`${formatTime(opening.at)} · ${opening.doorName} · ${t(`methods.${method}`)}`}
+      subtitle={[formatTime(opening.at), opening.doorName, t(`methods.${method}`)].join(separator)}
       trailing={
         result !== 'opened' && (
           <StatusPill

@@ -1,10 +1,9 @@
 import { type FaceProfile, useDeleteFaceMutation } from '@kalitka/api-client';
-import { ListCard, ListRow, SectionHeader } from '@kalitka/ui';
+import { Avatar, ListCard, ListRow, Section } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmRequestButton } from '@/components/mutations/confirm-request-button';
 import { formatUserName } from '@/features/auth/user-name';
-import { MemberAvatar } from '@/features/family/member-avatar';
 import { PHONE_TITLE_WIDTH } from '@/features/family/member-row';
 import { FaceStatusPill } from './face-status-pill';
 
@@ -14,14 +13,13 @@ export function MemberFaces({ faces }: { faces: FaceProfile[] }) {
   if (faces.length === 0) return null;
 
   return (
-    <>
-      <SectionHeader title={t('members.title')} />
+    <Section title={t('members.title')}>
       <ListCard>
         {faces.map((face) => (
           <MemberFaceRow key={face.id} face={face} />
         ))}
       </ListCard>
-    </>
+    </Section>
   );
 }
 
@@ -34,7 +32,7 @@ function MemberFaceRow({ face }: { face: FaceProfile }) {
   return (
     <View style={styles.row}>
       <ListRow
-        leading={<MemberAvatar name={face.userName} />}
+        leading={<Avatar name={face.userName} />}
         title={name}
         subtitle={face.doorName}
         minTextWidth={PHONE_TITLE_WIDTH}

@@ -1,7 +1,7 @@
 import type { Camera, CameraGroup } from '@kalitka/api-client';
-import { ChoiceRow, ImageTile, ListCard, radii, SectionHeader, spacing, Text } from '@kalitka/ui';
+import { ChoiceRow, ImageTile, ListCard, radii, Section, spacing, Text } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 interface CameraPickerProps {
   cameras: Camera[];
@@ -47,8 +47,7 @@ function CameraGroupPicker({ group, cameras, selectedIds, onSelect }: CameraGrou
   };
 
   return (
-    <View style={styles.group}>
-      <SectionHeader title={title} action={cameras.length > 1 ? toggleAction : undefined} />
+    <Section title={title} action={cameras.length > 1 ? toggleAction : undefined}>
       <ListCard>
         {cameras.map((camera) => (
           <ChoiceRow
@@ -74,12 +73,11 @@ function CameraGroupPicker({ group, cameras, selectedIds, onSelect }: CameraGrou
           {t('cameras.personalHint')}
         </Text>
       )}
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.sm },
   row: { paddingVertical: spacing.sm },
   snapshot: { width: 64, height: 44 },
 });

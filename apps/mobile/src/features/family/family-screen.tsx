@@ -1,9 +1,10 @@
 import { type Address, type FamilyMember, useListFamilyMembersQuery } from '@kalitka/api-client';
 import {
+  Avatar,
   EmptyState,
   ListCard,
   ListRow,
-  SectionHeader,
+  Section,
   SkeletonList,
   Text,
   TextLink,
@@ -16,7 +17,6 @@ import { QueryScreen } from '@/components/queries/query-screen';
 import { AddressBackHeader } from '@/features/addresses/address-back-header';
 import { RequireHolder } from '@/features/addresses/require-holder';
 import { formatPhone } from '@/features/auth/phone';
-import { MemberAvatar } from './member-avatar';
 import { MemberRow, PHONE_TITLE_WIDTH } from './member-row';
 
 export function FamilyScreen() {
@@ -83,13 +83,12 @@ function RevokedMembers({ members }: { members: FamilyMember[] }) {
   if (members.length === 0) return null;
 
   return (
-    <>
-      <SectionHeader title={t('revoked.title')} />
+    <Section title={t('revoked.title')}>
       <ListCard>
         {members.map(({ id, phone }) => (
           <ListRow
             key={id}
-            leading={<MemberAvatar name={null} />}
+            leading={<Avatar name={null} />}
             title={formatPhone(phone)}
             isDisabled
             minTextWidth={PHONE_TITLE_WIDTH}
@@ -103,6 +102,6 @@ function RevokedMembers({ members }: { members: FamilyMember[] }) {
           />
         ))}
       </ListCard>
-    </>
+    </Section>
   );
 }

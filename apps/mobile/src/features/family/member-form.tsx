@@ -50,17 +50,16 @@ export function MemberForm({ address, member }: { address: Address; member: Fami
       query={camerasQuery}
       header={<AddressBackHeader title={t('member.title')} address={address} />}
       footer={
-        <>
-          <ErrorBanner error={updateRequest.error} />
-          {hasUnsavedChanges && (
+        hasUnsavedChanges && (
+          <>
+            <ErrorBanner error={updateRequest.error} />
             <OnlineButton
               label={t('common:actions.save')}
               isLoading={updateRequest.isLoading}
               onPress={saveCameras}
             />
-          )}
-          <RevokeMemberButton member={member} />
-        </>
+          </>
+        )
       }
     >
       <ListCard>
@@ -79,6 +78,7 @@ export function MemberForm({ address, member }: { address: Address; member: Fami
           <CameraPicker cameras={cameras} selectedIds={cameraIds} onChange={setDraftCameraIds} />
         )}
       </QueryContent>
+      <RevokeMemberButton member={member} />
       <DiscardChangesGuard hasUnsavedChanges={hasUnsavedChanges && !updateRequest.isLoading} />
     </QueryScreen>
   );

@@ -19,18 +19,20 @@ import { activeAddressSelected } from '@/store/preferences-slice';
 interface AddressCardProps {
   address: Address;
   isActive: boolean;
+  isOnlyAddress: boolean;
 }
 
-export function AddressCard({ address, isActive }: AddressCardProps) {
+export function AddressCard({ address, isActive, isOnlyAddress }: AddressCardProps) {
   const { t } = useTranslation('addresses');
   const dispatch = useAppDispatch();
   const addressLine = useAddressLine(address);
+  const isHighlighted = isActive && !isOnlyAddress;
   const selectAddress = () => dispatch(activeAddressSelected(address.id));
 
   return (
     // The whole card takes a tap. Screen readers get its header instead, so the buttons stay reachable.
     <Pressable accessible={false} tabIndex={-1} onPress={selectAddress}>
-      <Card isHighlighted={isActive}>
+      <Card isHighlighted={isHighlighted}>
         <ScalePressable
           role="radio"
           aria-checked={isActive}
@@ -41,7 +43,7 @@ export function AddressCard({ address, isActive }: AddressCardProps) {
         >
           <TitleBlock title={address.label} subtitle={addressLine} style={styles.title} />
           <View style={styles.pills}>
-            {isActive && <StatusPill tone="accent" label={t('active')} />}
+            {isHighlighted && <StatusPill tone="accent" label={t('active')} />}
             {address.role === 'family' && <StatusPill tone="info" label={t('family')} />}
           </View>
         </ScalePressable>

@@ -39,6 +39,7 @@ export function HomeScreen() {
                 key={address.id}
                 address={address}
                 isActive={address.id === activeAddress?.id}
+                isOnlyAddress={addresses.length === 1}
               />
             ))
           )

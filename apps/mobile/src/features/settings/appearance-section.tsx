@@ -1,4 +1,4 @@
-import { Card, Field, SectionHeader, SegmentedControl } from '@kalitka/ui';
+import { Card, Field, Section, SegmentedControl } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/language';
 import { useLanguage } from '@/i18n/use-language';
@@ -19,8 +19,7 @@ export function AppearanceSection() {
   const theme = useAppSelector(selectThemePreference);
 
   return (
-    <>
-      <SectionHeader title={t('appearance.title')} />
+    <Section title={t('appearance.title')}>
       <Card>
         <Field label={t('appearance.language')}>
           <SegmentedControl
@@ -39,6 +38,6 @@ export function AppearanceSection() {
           />
         </Field>
       </Card>
-    </>
+    </Section>
   );
 }

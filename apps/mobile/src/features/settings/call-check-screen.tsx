@@ -25,7 +25,15 @@ export function CallCheckScreen() {
   return (
     <Screen header={<BackHeader title={t('callCheck.title')} />} onRefresh={refetchAll}>
       {isChecking ? (
-        <SkeletonList rowCount={checks.length} />
+        <>
+          <EmptyState
+            icon="pulse-outline"
+            tone="neutral"
+            title={t('callCheck.checking')}
+            style={styles.summary}
+          />
+          <SkeletonList rowCount={checks.length} />
+        </>
       ) : (
         <>
           <EmptyState

@@ -31,7 +31,7 @@ export function DevicesScreen() {
                 <DeviceRow key={session.id} session={session} />
               ))}
             </ListCard>
-            <Text variant="detail" color="textSecondary" align="center">
+            <Text variant="detail" color="textSecondary">
               {t(sessions.length > 1 ? 'devices.advice' : 'devices.onlyThisPhone')}
             </Text>
           </>

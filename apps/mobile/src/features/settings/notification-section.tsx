@@ -1,5 +1,5 @@
 import { type User, useUpdateProfileMutation } from '@kalitka/api-client';
-import { ListCard, ListRow, SectionHeader } from '@kalitka/ui';
+import { ListCard, ListRow, Section } from '@kalitka/ui';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ServerSwitchRow } from '@/components/mutations/server-switch-row';
@@ -16,8 +16,7 @@ export function NotificationSection({ user }: { user: User }) {
   const [updateProfile] = useUpdateProfileMutation();
 
   return (
-    <>
-      <SectionHeader title={t('notifications.title')} />
+    <Section title={t('notifications.title')}>
       <NotificationsBanner />
       <ListCard>
         {TOGGLES.map(({ field, icon }) => (
@@ -39,6 +38,6 @@ export function NotificationSection({ user }: { user: User }) {
           onPress={() => router.navigate('/settings/call-check')}
         />
       </ListCard>
-    </>
+    </Section>
   );
 }

@@ -1,5 +1,5 @@
 import { type User, useUpdateProfileMutation } from '@kalitka/api-client';
-import { Icon, ListCard, ListRow } from '@kalitka/ui';
+import { Avatar, Icon, ListCard, ListRow } from '@kalitka/ui';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,12 +17,14 @@ export function ProfileSection({ user }: { user: User }) {
     <>
       <ListCard>
         <ListRow
-          icon="person-outline"
+          leading={<Avatar name={user.name} size="large" />}
           title={user.name ?? t('name.add')}
           subtitle={formatPhone(user.phone)}
           trailing={<Icon name="create-outline" color="textSecondary" />}
           onPress={() => setIsRenameVisible(true)}
         />
+      </ListCard>
+      <ListCard>
         <ListRow
           icon="home-outline"
           title={t('accounts:title')}

@@ -1,5 +1,5 @@
 import { useDeleteProfileMutation, useSignOutMutation } from '@kalitka/api-client';
-import { ListCard, ListRow, SectionHeader } from '@kalitka/ui';
+import { ListCard, ListRow, Section } from '@kalitka/ui';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +13,7 @@ export function SecuritySection() {
   const [deleteProfile] = useDeleteProfileMutation();
 
   return (
-    <>
-      <SectionHeader title={t('security')} />
+    <Section title={t('security')}>
       <ListCard>
         <ListRow
           icon="phone-portrait-outline"
@@ -25,7 +24,7 @@ export function SecuritySection() {
         <EndSessionRow action="signOut" sendRequest={() => signOut().unwrap()} />
         <EndSessionRow action="deleteProfile" sendRequest={() => deleteProfile().unwrap()} />
       </ListCard>
-    </>
+    </Section>
   );
 }
 

@@ -18,7 +18,7 @@ export function SettingsScreen() {
       query={query}
       header={<LargeHeader overline={t('common:appName')} title={t('common:tabs.settings')} />}
     >
-      <QueryContent query={query} skeleton={<SkeletonList rowCount={5} />}>
+      <QueryContent query={query} isInline skeleton={<SkeletonList rowCount={5} />}>
         {(user) => (
           <>
             <ProfileSection user={user} />

@@ -1,4 +1,4 @@
-import { type TextFieldProps, useIsNarrowLayout } from '@kalitka/ui';
+import { spacing, type TextFieldProps, useIsNarrowLayout } from '@kalitka/ui';
 import { type Control, type FieldPath, type FieldValues, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,22 +25,23 @@ export function PlateField<Values extends FieldValues, Output>(
   const preview = plate && <NumberPlate plate={plate} />;
 
   return (
-    <>
+    <View style={styles.field}>
       <FormTextField
         {...props}
         label={t('plate.label')}
         hint={plate ? undefined : t('plate.hint')}
-        placeholder="А123ВС77"
+        placeholder="А000АА00"
         autoCapitalize="characters"
         autoComplete="off"
         spellCheck={false}
         trailing={!isNarrowLayout && preview}
       />
       {isNarrowLayout && preview && <View style={styles.previewRow}>{preview}</View>}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
   previewRow: { flexDirection: 'row' },
 });

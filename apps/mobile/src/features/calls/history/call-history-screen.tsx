@@ -42,6 +42,7 @@ function CallHistory({ addressId }: { addressId: string }) {
       query={query}
       getTimestamp={(call) => call.startedAt}
       renderItem={(call) => <CallRow call={call} />}
+      hasThumbnails
       emptyState={
         <EmptyState
           icon="call-outline"

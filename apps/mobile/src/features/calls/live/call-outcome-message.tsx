@@ -25,7 +25,7 @@ export function CallOutcomeMessage({ outcome }: { outcome: CallOutcome }) {
 
   return (
     <View role="alert" style={styles.message}>
-      <IconBadge {...OUTCOME_BADGES[outcome]} size={buttonSize} />
+      <IconBadge {...OUTCOME_BADGES[outcome]} size={buttonSize} isSolid />
       <Text variant="heading" align="center">
         {message}
       </Text>

@@ -1,5 +1,5 @@
 import { type Address, useEventPagesInfiniteQuery, useGetCameraQuery } from '@kalitka/api-client';
-import { ChipGroup, EmptyState, SkeletonList } from '@kalitka/ui';
+import { ChipGroup, EmptyState } from '@kalitka/ui';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -50,7 +50,7 @@ function EventLog({ address }: { address: Address }) {
       query={query}
       getTimestamp={(event) => event.at}
       renderItem={(event) => <EventRow event={event} />}
-      skeleton={<SkeletonList hasThumbnails />}
+      hasThumbnails
       emptyState={
         filter === 'all' ? (
           <EmptyState

@@ -47,6 +47,7 @@ export function VideoMessage({ problem, isRetrying, onRetry }: VideoMessageProps
           size="compact"
           isLoading={isRetrying}
           onPress={onRetry}
+          style={styles.retryButton}
         />
       )}
     </View>
@@ -62,4 +63,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     backgroundColor: mediaColors.scrim,
   },
+  retryButton: { marginTop: spacing.xs },
 });

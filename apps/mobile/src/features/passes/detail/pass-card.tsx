@@ -1,4 +1,4 @@
-import { Banner, Card, createThemedStyles, Divider, spacing, Text } from '@kalitka/ui';
+import { Banner, Card, createThemedStyles, Divider, radii, spacing, Text } from '@kalitka/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NumberPlate } from '@/features/vehicles/number-plate';
@@ -29,15 +29,15 @@ export function PassCard({ pass, address }: PassWithAddress) {
           {formatPassLocation({ pass, address })}
         </Text>
       </View>
-      {isAwaitingOperator(status) && (
-        <Banner icon="sync-outline" title={t('sync.title')} message={t(`sync.${status}`)} />
-      )}
       {pass.code && <DoorCode code={pass.code} isActive={isActive} />}
       {pass.plate && (
-        <View style={styles.row}>
+        <View style={pass.code ? styles.row : styles.platePanel}>
           <Text color="textSecondary">{t('types.barrier')}</Text>
           <NumberPlate plate={pass.plate} size={pass.code ? 'regular' : 'large'} />
         </View>
+      )}
+      {isAwaitingOperator(status) && (
+        <Banner icon="sync-outline" title={t('sync.title')} message={t(`sync.${status}`)} />
       )}
       <Divider isDashed />
       <View style={styles.row}>
@@ -59,6 +59,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   activeCard: { borderTopColor: colors.brand },
   header: { alignItems: 'center' },
   guestName: { alignSelf: 'stretch', marginTop: spacing.sm },
+  platePanel: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xl,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceMuted,
+  },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -41,6 +41,7 @@ export function ActivePassesCard({ addressId }: { addressId: string }) {
       </View>
       <QueryContent
         query={query}
+        isInline
         skeleton={
           <SkeletonGroup>
             <SkeletonRow style={styles.rows} />

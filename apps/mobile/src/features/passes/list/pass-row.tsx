@@ -2,6 +2,7 @@ import type { GuestPass } from '@kalitka/api-client';
 import { ListRow } from '@kalitka/ui';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useDetailSeparator } from '@/components/use-detail-separator';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { getPassHref } from '@/navigation/hrefs';
 import { isAwaitingOperator, usePassStatus } from '../pass-status';
@@ -12,6 +13,7 @@ const MIN_TEXT_WIDTH = 128;
 export function PassRow({ pass }: { pass: GuestPass }) {
   const { t } = useTranslation('passes');
   const { formatInlineDateTime, formatTimeOrDate } = useDateFormat();
+  const separator = useDetailSeparator();
   const status = usePassStatus(pass);
   const hasPill = status === 'scheduled' || isAwaitingOperator(status);
 
@@ -27,7 +29,7 @@ export function PassRow({ pass }: { pass: GuestPass }) {
       icon={pass.type === 'door' ? 'keypad-outline' : 'car-outline'}
       iconTone={pass.state === 'active' ? 'accent' : 'neutral'}
       title={pass.guestName}
-      subtitle={`${t(`types.${pass.type}`)} · ${describeValidity()}`}
+      subtitle={[t(`types.${pass.type}`), describeValidity()].join(separator)}
       minTextWidth={MIN_TEXT_WIDTH}
       trailing={hasPill && <PassStatusPill status={status} />}
       onPress={() => router.navigate(getPassHref(pass.id))}

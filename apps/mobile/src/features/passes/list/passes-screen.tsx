@@ -1,5 +1,5 @@
 import { type Address, type PassState, usePassPagesInfiniteQuery } from '@kalitka/api-client';
-import { ChipGroup, EmptyState, SkeletonList } from '@kalitka/ui';
+import { ChipGroup, EmptyState } from '@kalitka/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedLogScreen } from '@/components/paged-log/paged-log-screen';
@@ -40,7 +40,6 @@ function PassList({ address }: { address: Address }) {
       getTimestamp={(pass) => pass.createdAt}
       formatDayTitle={(createdAt) => t('createdOn', { day: formatInlineDay(createdAt) })}
       renderItem={(pass) => <PassRow pass={pass} />}
-      skeleton={<SkeletonList />}
       emptyState={
         <EmptyState
           icon="ticket-outline"
