@@ -130,7 +130,8 @@ footer,
   padding: 0 8px;
 }
 
-.door .button:disabled {
+.door .button:disabled,
+.offline .door button.button {
   background: var(--surface-muted);
   color: var(--text-secondary);
   cursor: default;

@@ -1,8 +1,9 @@
 // The forms also work without this script. It adds the spinner and the offline state.
 const offlineBanner = document.getElementById('offline-banner');
 
-function updateOfflineBanner() {
+function updateOfflineState() {
   offlineBanner.hidden = navigator.onLine;
+  document.body.classList.toggle('offline', !navigator.onLine);
 }
 
 function handleSubmit(event) {
@@ -19,7 +20,7 @@ function reloadRestoredPage(event) {
   if (event.persisted) location.reload();
 }
 
-addEventListener('online', updateOfflineBanner);
-addEventListener('offline', updateOfflineBanner);
+addEventListener('online', updateOfflineState);
+addEventListener('offline', updateOfflineState);
 addEventListener('submit', handleSubmit);
 addEventListener('pageshow', reloadRestoredPage);
