@@ -10,12 +10,12 @@ import {
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsOnline } from '@/connectivity/use-is-online';
 import { useDateFormat } from '@/i18n/use-date-format';
 import type { PagedQueryResult } from '../queries/query-result';
 import { StaleDataBanner } from '../queries/stale-data-banner';
 import { buildLogRows, type LogRow } from './log-rows';
 import { ShowEarlierButton } from './show-earlier-button';
+import { useNextPageRequest } from './use-next-page-request';
 
 export interface PagedLogProps<Item> {
   query: PagedQueryResult<Item>;
@@ -37,7 +37,7 @@ export function PagedLog<Item extends { id: string }>({
   const { formatDay } = useDateFormat();
   const contentStyle = useListContentStyle();
   const { isScrolled, onScroll } = useScrollState();
-  const isOnline = useIsOnline();
+  const requestNextPage = useNextPageRequest(query);
   const pages = query.currentData?.pages;
   const rows = useMemo(
     () => buildLogRows(pages?.flatMap((page) => page.items) ?? [], getTimestamp),
@@ -60,10 +60,6 @@ export function PagedLog<Item extends { id: string }>({
     );
   }
 
-  function loadNextPage() {
-    if (isOnline && query.hasNextPage && !query.isFetching) query.fetchNextPage();
-  }
-
   return (
     <>
       {isScrolled && <HeaderDivider />}
@@ -75,7 +71,7 @@ export function PagedLog<Item extends { id: string }>({
         // By default FlashList keeps the visible rows in place, which hides a new day above them.
         maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xxxl }}
         onScroll={onScroll}
-        onEndReached={loadNextPage}
+        onEndReached={requestNextPage}
         onEndReachedThreshold={1}
         contentContainerStyle={contentStyle}
         refreshControl={<PullToRefresh onRefresh={() => query.refetch()} />}

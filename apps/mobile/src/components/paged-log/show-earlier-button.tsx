@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useIsOnline } from '@/connectivity/use-is-online';
 import type { PagedQueryResult } from '../queries/query-result';
 
-/** Loads the next page. Scrolling to the end does not do so during a refetch or while offline. */
+/** Loads the next page on a press, which also retries a page that failed to load. */
 export function ShowEarlierButton({ query }: { query: PagedQueryResult<unknown> }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

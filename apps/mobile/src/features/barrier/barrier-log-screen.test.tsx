@@ -100,10 +100,8 @@ it('shows a new passage without a refresh', async () => {
 
 it('requests the next page with the cursor of the last one', async () => {
   await renderLog();
-  await publishEvents(Array.from({ length: 31 }, () => buildBarrierEvent()));
-  await screen.findByRole('button', { name: 'Show earlier', busy: false });
 
-  await pressButton('Show earlier');
+  await publishEvents(Array.from({ length: 31 }, () => buildBarrierEvent()));
 
   await waitFor(() =>
     expect(apiStub.getRequests('GET /barrier-log').at(-1)?.query.cursor).toBe('30'),
