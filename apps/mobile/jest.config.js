@@ -37,4 +37,6 @@ module.exports = {
   projects: [defineProject('ios'), defineProject('android')],
   // The first test of a file also transforms and loads the app's modules.
   testTimeout: 120_000,
+  // Each file loads the whole app, so workers are recycled, even when there is only one.
+  workerIdleMemoryLimit: '1.5GB',
 };
