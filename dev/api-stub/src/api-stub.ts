@@ -50,12 +50,14 @@ export class ApiStub {
   state = createInitialState();
   /** While `false`, connections are dropped without a response. */
   private isReachable = true;
+  private areSocketsHeld = false;
   private requests: (StubRequest & { route: string })[] = [];
   private readonly responseOverrides = new Map<string, StubResponse>();
   private readonly responseHolds = new Map<string, Promise<void>>();
   private readonly httpServer = createServer(this.createRequestHandler());
   private readonly socketServer = new SocketServer(this.httpServer, { serveClient: false }).use(
     (socket, next) => {
+      if (this.areSocketsHeld) return;
       const isAccepted =
         this.isReachable && socket.handshake.auth.token === this.state.tokens.accessToken;
       next(isAccepted ? undefined : new Error('unauthorized'));
@@ -82,6 +84,7 @@ export class ApiStub {
     this.disconnectSockets();
     this.state = createInitialState();
     this.isReachable = true;
+    this.areSocketsHeld = false;
     this.requests = [];
     this.responseOverrides.clear();
     this.responseHolds.clear();
@@ -108,6 +111,11 @@ export class ApiStub {
 
   holdAllResponses() {
     for (const route of Object.keys(routes)) this.holdResponses(route);
+  }
+
+  /** Leaves socket handshakes unanswered, so the app does not refetch its queries on connect. */
+  holdSockets() {
+    this.areSocketsHeld = true;
   }
 
   setReachable(isReachable: boolean) {

@@ -93,6 +93,7 @@ describe('for a holder', () => {
   });
 
   it('loads the passes again on Retry', async () => {
+    apiStub.holdSockets();
     apiStub.setResponse('GET /passes', buildError(500, 'internal_server_error'));
     await renderAccess();
     await screen.findByText('Couldn’t load');

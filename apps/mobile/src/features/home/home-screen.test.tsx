@@ -18,9 +18,9 @@ it('shows a skeleton while the addresses load', async () => {
 });
 
 it('loads the addresses on Retry after a failure', async () => {
+  apiStub.holdSockets();
   apiStub.setResponse('GET /addresses', buildError(500, 'internal_server_error'));
   await renderApp();
-  await apiStub.waitForSocket();
   await screen.findByText('Something went wrong. Try again.');
   const releaseResponses = apiStub.holdResponses('GET /addresses');
 

@@ -35,6 +35,7 @@ it('opens the system settings for a permission that is denied for good', async (
 });
 
 it('registers a missing call token', async () => {
+  apiStub.holdSockets();
   apiStub.setResponse('PUT /device-token', buildError(503, 'service_unavailable'));
   await renderApp({ route });
   await screen.findByText('This phone isn’t registered for calls.');

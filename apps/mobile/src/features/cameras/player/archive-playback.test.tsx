@@ -66,6 +66,7 @@ it('resumes at the playhead after another screen has covered the player', async 
 });
 
 it('plays the requested time after retrying an unavailable archive', async () => {
+  apiStub.holdSockets();
   apiStub.setResponse('GET /cameras/:id/recordings', buildError(502, 'archive_unavailable'));
   await renderPlayer('13:47:20');
   await screen.findByText('Recording unavailable');
