@@ -3,9 +3,8 @@ import { waitFor } from '@testing-library/react-native';
 
 export * from '@kalitka/api-stub';
 
-/** Runs for the test file that imports it, and starts each test from the initial state. */
+/** Starts for each test of the file that imports it, with the initial state and on a new port. */
 export const apiStub = new ApiStub(waitFor);
 
-beforeAll(() => apiStub.start());
-beforeEach(() => apiStub.reset());
-afterAll(() => apiStub.stop());
+beforeEach(() => apiStub.start());
+afterEach(() => apiStub.stop());

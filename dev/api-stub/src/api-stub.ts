@@ -71,7 +71,9 @@ export class ApiStub {
     return `http://127.0.0.1:${(this.httpServer.address() as AddressInfo).port}`;
   }
 
+  /** Each start takes a new port, so a late request of a previous client cannot change `state`. */
   async start() {
+    this.reset();
     await once(this.httpServer.listen(0, '127.0.0.1'), 'listening');
   }
 
@@ -80,8 +82,7 @@ export class ApiStub {
     await this.socketServer.close();
   }
 
-  reset() {
-    this.disconnectSockets();
+  private reset() {
     this.state = createInitialState();
     this.isReachable = true;
     this.areSocketsHeld = false;
