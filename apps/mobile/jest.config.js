@@ -8,7 +8,7 @@ function getNoonTimeZone() {
   return `Etc/GMT${hoursAfterNoon < 0 ? '' : '+'}${hoursAfterNoon}`;
 }
 
-// Screen tests use the real clock. In this zone no run crosses midnight or a clock change.
+// The clock of a screen test starts at the real time. In this zone no run crosses midnight.
 process.env.TZ = getNoonTimeZone();
 
 function defineProject(platform) {

@@ -1,15 +1,14 @@
 import type { Call } from '@kalitka/api-client';
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { apiStub, buildCall } from './api-stub';
-import { renderApp } from './render-app';
-import { waitForRequests } from './requests';
+import { renderApp, waitForInitialSync } from './render-app';
 
 type RenderOptions = Parameters<typeof renderApp>[0];
 
 /** Starts the app and waits for its first synchronisation, which would pick up a later call. */
 export async function renderIdleApp(options?: RenderOptions) {
   const app = await renderApp({ route: '/calls', ...options });
-  await waitForRequests('GET /calls/active');
+  await waitForInitialSync();
   return app;
 }
 

@@ -1,8 +1,9 @@
 import './network';
 import './unmock-reanimated';
+import { createFakeAdapters, type FakeAdapters } from '@kalitka/fakes';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { cleanupAsync, configure, screen } from '@testing-library/react-native';
+import { cleanupAsync, configure, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -11,8 +12,9 @@ import { useAppServices } from '@/app-services';
 import type { Language } from '@/i18n/language';
 import { languageSelected } from '@/store/preferences-slice';
 import { sessionStarted } from '@/store/session-slice';
-import { createFakeAdapters, type FakeAdapters } from '../../../dev/fakes/adapters';
 import { apiStub } from './api-stub';
+import { startClock } from './clock';
+import { waitForRequests } from './requests';
 
 export { createFakeAdapters };
 
@@ -37,13 +39,11 @@ configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 beforeEach(async () => {
   // Responses and socket events arrive on their own schedule, so no act() scope can contain them.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  startClock();
   await AsyncStorage.clear();
 });
 
-afterEach(async () => {
-  jest.useRealTimers();
-  await stopApp();
-});
+afterEach(stopApp);
 
 async function stopApp() {
   await cleanupAsync();
@@ -93,8 +93,8 @@ async function startApp(
       </AppProviders>
     ),
   });
-  // renderRouter installs fake timers, which would expire requests that are still on the socket.
-  jest.useRealTimers();
+  // renderRouter installs a fake clock that never ticks.
+  startClock();
 
   await screen.findByTestId('app-root', {}, { timeout: START_TIMEOUT_MS });
   return getRunningApp();
@@ -114,6 +114,20 @@ export function renderApp({
     ...(isSignedIn ? [sessionStarted(apiStub.state.profile.id)] : []),
     ...(language ? [languageSelected(language)] : []),
   ]);
+}
+
+/**
+ * Waits until the socket has connected and the refetch that this starts has finished. A change of
+ * `apiStub.state` before then can reach the app without the event or action under test.
+ */
+export async function waitForInitialSync(): Promise<void> {
+  const { store } = getRunningApp();
+  // The app requests this route when its socket connects.
+  await waitForRequests('GET /calls/active');
+  await waitFor(() => {
+    const queries = Object.values(store.getState().api.queries);
+    expect(queries).not.toContainEqual(expect.objectContaining({ status: 'pending' }));
+  });
 }
 
 /** A cold start: only AsyncStorage and the keychain survive. */

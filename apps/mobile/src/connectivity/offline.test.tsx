@@ -1,13 +1,20 @@
 import { apiStub, buildAddress } from '@test/api-stub';
 import { setAppState } from '@test/app-state';
+import { advanceClock } from '@test/clock';
 import { setNetworkConnected } from '@test/network';
-import { renderApp, restartApp } from '@test/render-app';
+import { renderApp, restartApp, waitForInitialSync } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
 async function renderLoadedHome() {
   await renderApp();
   await screen.findByText('Entrance 2');
-  await apiStub.waitForSocket();
+  await waitForInitialSync();
+}
+
+function setServerReachable(isReachable: boolean) {
+  apiStub.setReachable(isReachable);
+  // The app notices the server's return at its next health check.
+  if (isReachable) advanceClock(3_000);
 }
 
 it('disables Open and says why in airplane mode', async () => {
@@ -47,7 +54,7 @@ it('treats an unreachable server like no network', async () => {
 
 it.each([
   { cause: 'network', setAvailable: setNetworkConnected },
-  { cause: 'server', setAvailable: (isAvailable: boolean) => apiStub.setReachable(isAvailable) },
+  { cause: 'server', setAvailable: setServerReachable },
 ])('refreshes without a tap when the $cause is back', async ({ setAvailable }) => {
   await renderLoadedHome();
   setAvailable(false);

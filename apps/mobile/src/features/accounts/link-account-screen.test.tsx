@@ -6,7 +6,7 @@ import {
   STUB_SMS_CODE,
 } from '@test/api-stub';
 import { fillField, pressButton, selectOption } from '@test/interactions';
-import { renderApp } from '@test/render-app';
+import { renderApp, waitForInitialSync } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
 const LINK_ROUTE = 'POST /accounts/link';
@@ -94,6 +94,7 @@ it('closes when a family invitation brings the first address', async () => {
   apiStub.state.addresses = [];
   await renderApp();
   await screen.findByLabelText('Contract number');
+  await waitForInitialSync();
 
   apiStub.state.addresses = [buildAddress({ role: 'family' })];
   await apiStub.emit('resource.changed', { resource: 'addresses' });

@@ -1,4 +1,5 @@
 import { apiStub, buildError, STUB_SMS_CODE } from '@test/api-stub';
+import { advanceClock } from '@test/clock';
 import { fillField, pressButton } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
 import { renderApp } from '@test/render-app';
@@ -78,6 +79,8 @@ it.each([
   await requestCode();
 
   await fillField('SMS code', '000000');
+  await screen.findByText(/^Try again in/);
+  advanceClock(1_000);
 
   expect(await screen.findByText(/^Try again in 9:\d\d$/)).toBeOnTheScreen();
   expect(screen.getByLabelText('SMS code')).toBeDisabled();
@@ -94,6 +97,7 @@ it('resends the code after the countdown', async () => {
   await requestCode();
   await screen.findByLabelText('SMS code');
   apiStub.clearResponse('POST /auth/code');
+  advanceClock(1_000);
 
   await pressButton('Send a new code');
 

@@ -1,7 +1,7 @@
 import type { BarrierEvent } from '@kalitka/api-client';
 import { apiStub, buildBarrierEvent } from '@test/api-stub';
 import { pressButton, selectOption } from '@test/interactions';
-import { renderApp } from '@test/render-app';
+import { renderApp, waitForInitialSync } from '@test/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
 const renderLog = () => renderApp({ route: '/barrier-log' });
@@ -9,6 +9,7 @@ const renderLog = () => renderApp({ route: '/barrier-log' });
 /** Adds `events` to the empty log on screen, as the server does after a webhook. */
 async function publishEvents(events: BarrierEvent[]) {
   await screen.findByText('No entries or exits yet');
+  await waitForInitialSync();
   apiStub.state.barrierEvents = events;
   await apiStub.emit('resource.changed', { resource: 'barrier-log' });
 }

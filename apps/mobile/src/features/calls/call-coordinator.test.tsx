@@ -14,6 +14,7 @@ import {
   renderRingingCall,
   storeCall,
 } from '@test/call-screen';
+import { advanceClock } from '@test/clock';
 import { createFakeAdapters, renderApp } from '@test/render-app';
 import { waitForRequests } from '@test/requests';
 import { act, screen, waitFor } from '@testing-library/react-native';
@@ -49,6 +50,8 @@ describe('pushes', () => {
 
   it('starts the system ringtone when no push arrives', async () => {
     const { adapters } = await renderRingingCall();
+
+    advanceClock(1_500);
 
     await waitFor(() => expect(adapters.nativeCallUi.callStates[callId]).toBe('ringing'));
   });

@@ -3,11 +3,13 @@ import { apiStub, buildError, buildReadyExport, PARKING_CAMERA_ID } from '@test/
 import { getYesterdayAt, renderPlayer } from '@test/camera-player';
 import { pickDateTime, pressButton, selectOption } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
+import { waitForInitialSync } from '@test/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
 /** Opens the sheet with the playhead at 13:47:20 yesterday. */
 async function openSheet() {
   const { adapters } = await renderPlayer('13:47:20');
+  await waitForInitialSync();
   await pressButton('Download fragment');
   return adapters.fileSharing;
 }

@@ -6,7 +6,7 @@ import {
   ENTRANCE_DOOR_ID,
   HOME_ADDRESS_ID,
 } from '@test/api-stub';
-import { renderApp } from '@test/render-app';
+import { renderApp, waitForInitialSync } from '@test/render-app';
 import { shortenRequestTimeouts } from '@test/requests';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -92,6 +92,7 @@ it('sends a new idempotency key when the user retries', async () => {
 it('shows a panel going offline without a refresh', async () => {
   await renderApp();
   await screen.findByText('Entrance 2');
+  await waitForInitialSync();
 
   apiStub.state.addresses = [buildAddress({ doors: [buildDoor({ online: false })] })];
   await apiStub.emit('resource.changed', { resource: 'addresses' });

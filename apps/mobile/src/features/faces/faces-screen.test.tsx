@@ -9,9 +9,10 @@ import {
   ENTRANCE_DOOR_ID,
   HOME_ADDRESS_ID,
 } from '@test/api-stub';
+import { advanceClock } from '@test/clock';
 import { pressButton } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
-import { renderApp } from '@test/render-app';
+import { renderApp, waitForInitialSync } from '@test/render-app';
 import { waitForRequests } from '@test/requests';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -27,8 +28,6 @@ async function startEnrolment() {
   await pressButton('I agree, start');
 }
 
-afterEach(() => jest.spyOn(Date, 'now').mockRestore());
-
 it('shows a separate status for each entrance', async () => {
   await renderFaces(buildActiveFace(), buildFace({ doorId: 'door-rear', doorName: 'Rear door' }));
 
@@ -42,6 +41,7 @@ it('does not arm the panel when consent is declined', async () => {
 
   await pressButton('Not now');
 
+  await waitFor(() => expect(screen.queryByText('Not now')).not.toBeOnTheScreen());
   expect(apiStub.getRequests('POST /faces')).toEqual([]);
 });
 
@@ -62,6 +62,7 @@ it('arms the panel after consent', async () => {
 
 it('shows the captured photo as soon as the panel confirms', async () => {
   await renderFaces(buildPendingFace());
+  await waitForInitialSync();
 
   apiStub.state.faces = [buildActiveFace()];
   await apiStub.emit('resource.changed', { resource: 'faces' });
@@ -72,10 +73,12 @@ it('shows the captured photo as soon as the panel confirms', async () => {
 it('reads the timeout from the server when the countdown ends', async () => {
   await startEnrolment();
   await screen.findByRole('timer');
+  await waitForInitialSync();
   apiStub.state.faces = [buildFailedFace('timed_out')];
 
-  const deadlineMs = Date.now() + 120_000;
-  jest.spyOn(Date, 'now').mockReturnValue(deadlineMs);
+  // Advancing by 2 minutes would time out the socket, whose reconnect also refetches.
+  jest.setSystemTime(Date.now() + 120_000);
+  advanceClock(1_000);
 
   expect(await screen.findByText('Time ran out')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { apiStub, buildFamilyMember } from '@test/api-stub';
 import { pressButton } from '@test/interactions';
-import { renderApp } from '@test/render-app';
+import { renderApp, waitForInitialSync } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
 const renderFamily = () => renderApp({ route: '/family' });
@@ -16,6 +16,7 @@ it('shows that an invitee has joined without a refresh', async () => {
   apiStub.state.familyMembers = [buildFamilyMember({ state: 'invited' })];
   await renderFamily();
   await screen.findByText('Invited');
+  await waitForInitialSync();
 
   apiStub.state.familyMembers = [buildFamilyMember({ state: 'active' })];
   await apiStub.emit('resource.changed', { resource: 'family' });

@@ -1,7 +1,7 @@
 import { apiStub, buildError, buildParentsAddress } from '@test/api-stub';
 import { pressButton, selectOption } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
-import { renderApp, restartApp } from '@test/render-app';
+import { renderApp, restartApp, waitForInitialSync } from '@test/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
@@ -57,6 +57,7 @@ it('keeps the tapped address active after a restart', async () => {
 
 it('activates the first address when access to the active one is revoked', async () => {
   await renderApp();
+  await waitForInitialSync();
   await selectOption(/^Parents/);
 
   apiStub.state.addresses.pop();

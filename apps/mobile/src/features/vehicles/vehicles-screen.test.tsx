@@ -1,7 +1,7 @@
 import { apiStub, buildError, buildVehicle, HOME_ADDRESS_ID } from '@test/api-stub';
 import { fillField, pressButton } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
-import { renderApp } from '@test/render-app';
+import { renderApp, waitForInitialSync } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
 const renderVehicles = () => renderApp({ route: '/vehicles' });
@@ -69,6 +69,7 @@ it('shows "Activating…" until the operator confirms the plate', async () => {
   apiStub.state.vehicles = [vehicle];
   await renderVehicles();
   await screen.findByText('Activating…');
+  await waitForInitialSync();
 
   vehicle.syncStatus = 'synced';
   await apiStub.emit('resource.changed', { resource: 'vehicles' });

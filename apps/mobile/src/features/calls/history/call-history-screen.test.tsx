@@ -11,7 +11,7 @@ import {
 import { renderIdleApp } from '@test/call-screen';
 import { selectOption } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
-import { renderApp } from '@test/render-app';
+import { renderApp, waitForInitialSync } from '@test/render-app';
 import { act, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { activeAddressSelected } from '@/store/preferences-slice';
@@ -91,6 +91,7 @@ it('loads the next page at the end of the list', async () => {
 it('adds a call when the server announces a change', async () => {
   await renderHistory();
   await screen.findByText('No calls yet');
+  await waitForInitialSync();
 
   apiStub.state.calls = [buildMissedCall()];
   await apiStub.emit('resource.changed', { resource: 'calls' });

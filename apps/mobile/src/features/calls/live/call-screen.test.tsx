@@ -15,6 +15,7 @@ import {
   storeCall,
   waitForCallScreenToClose,
 } from '@test/call-screen';
+import { advanceClock } from '@test/clock';
 import { shortenRequestTimeouts, waitForRequests } from '@test/requests';
 import { act, screen, within } from '@testing-library/react-native';
 import dayjs from 'dayjs';
@@ -22,6 +23,7 @@ import { callUpdated } from '../live-calls-slice';
 
 const OPEN_ROUTE = 'POST /calls/:id/open';
 const ACCEPT_ROUTE = 'POST /calls/:id/accept';
+const OUTCOME_DISPLAY_MS = 2_000;
 const gateCall = buildCall({ id: 'call-2', doorName: 'Yard gate' });
 
 describe('ringing', () => {
@@ -46,10 +48,9 @@ describe('ringing', () => {
   it('stops by itself when the timeout event never arrives', async () => {
     const { store } = await renderIdleApp();
     await screen.findByText('No calls yet');
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
     act(() => void store.dispatch(callUpdated(buildCall())));
 
-    act(() => jest.advanceTimersByTime(65_000));
+    advanceClock(65_000);
 
     expect(screen.getByText('Missed call')).toBeOnTheScreen();
   });
@@ -73,6 +74,7 @@ describe('Open', () => {
 
     const callScreen = within(screen.getByTestId('call-screen'));
     expect(await callScreen.findByText('Opened')).toBeOnTheScreen();
+    advanceClock(OUTCOME_DISPLAY_MS);
     await waitForCallScreenToClose();
   });
 
@@ -84,6 +86,8 @@ describe('Open', () => {
     await pressCallButton('Open');
 
     releaseOpen();
+    await within(screen.getByTestId('call-screen')).findByText('Opened');
+    advanceClock(OUTCOME_DISPLAY_MS);
     await waitForCallScreenToClose();
     expect(apiStub.getRequests(OPEN_ROUTE)).toHaveLength(1);
   });
@@ -145,6 +149,7 @@ describe('talking', () => {
     await renderAcceptedCall();
 
     storeCall(buildAnsweredCall(buildEndFields('talk_limit')));
+    advanceClock(5_000);
 
     expect(await screen.findByText('The 3-minute limit is up')).toBeOnTheScreen();
   });
@@ -186,6 +191,7 @@ describe('a second call', () => {
     await publishCall(gateCall);
 
     await pressCallButton('End');
+    advanceClock(OUTCOME_DISPLAY_MS);
 
     expect(await screen.findByRole('heading', { name: 'Yard gate' })).toBeOnTheScreen();
   });

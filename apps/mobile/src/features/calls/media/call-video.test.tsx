@@ -1,5 +1,6 @@
 import { apiStub, buildCall, buildError, buildMissedCall } from '@test/api-stub';
 import { pressCallButton, publishCall, renderIdleApp, renderRingingCall } from '@test/call-screen';
+import { advanceClock } from '@test/clock';
 import { createFakeAdapters } from '@test/render-app';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -59,6 +60,9 @@ describe('the snapshot fallback', () => {
     webRtc.canDecodeVideo = false;
 
     await renderRingingCall({ adapters: { webRtc } });
+    await screen.findByTestId('fake-video-cover');
+
+    advanceClock(3_000);
 
     expect(await screen.findByTestId('panel-snapshot')).toBeOnTheScreen();
   });
@@ -78,6 +82,7 @@ describe('the snapshot fallback', () => {
     const snapshot = await screen.findByTestId('panel-snapshot');
 
     fireEvent(snapshot, 'loadEnd');
+    advanceClock(1_000);
 
     const expectedSource = [{ uri: `${buildCall().liveSnapshotUrl}?t=1` }];
     await waitFor(() => expect(snapshot).toHaveProp('source', expectedSource));

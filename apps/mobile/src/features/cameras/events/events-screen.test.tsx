@@ -1,7 +1,7 @@
 import { apiStub, buildCamera, buildCameraEvent, PARKING_CAMERA_ID } from '@test/api-stub';
 import { findVideoPlayer, getChunkName, getYesterdayAt } from '@test/camera-player';
 import { pressButton, selectOption } from '@test/interactions';
-import { renderApp } from '@test/render-app';
+import { renderApp, waitForInitialSync } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
@@ -61,6 +61,7 @@ it('offers to clear a filter that matches nothing', async () => {
 it('adds an event that the server announces', async () => {
   await renderApp({ route: '/events' });
   await screen.findByRole('button', VEHICLE_ROW);
+  await waitForInitialSync();
 
   apiStub.state.cameraEvents.push(buildCameraEvent({ type: 'motion' }));
   await apiStub.emit('resource.changed', { resource: 'events' });

@@ -2,7 +2,7 @@ import { apiStub, buildCamera, buildParentsAddress, PARENTS_ADDRESS_ID } from '@
 import { findVideoPlayer, LIVE_PLAYLIST_NAME } from '@test/camera-player';
 import { pressButton } from '@test/interactions';
 import { mountedVideoPlayers } from '@test/mocks/expo-video';
-import { renderApp } from '@test/render-app';
+import { renderApp, waitForInitialSync } from '@test/render-app';
 import { act, screen } from '@testing-library/react-native';
 import { activeAddressSelected } from '@/store/preferences-slice';
 
@@ -33,6 +33,7 @@ it.each(['/cameras', '/'])('opens the live stream from a tile on %s', async (rou
 it('marks a camera that goes offline', async () => {
   await renderApp({ route: '/cameras' });
   await screen.findByRole('button', { name: 'Parking camera' });
+  await waitForInitialSync();
 
   apiStub.state.cameras = [buildCamera({ online: false })];
   await apiStub.emit('resource.changed', { resource: 'cameras' });

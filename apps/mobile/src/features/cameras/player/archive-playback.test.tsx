@@ -8,6 +8,7 @@ import {
   setRecordedRanges,
 } from '@test/camera-player';
 import { pressButton } from '@test/interactions';
+import { waitForInitialSync } from '@test/render-app';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -46,6 +47,7 @@ it('selects the next day when playback passes midnight', async () => {
 it('fetches the ranges again when playback reaches their end', async () => {
   setRecordedRanges(['10:00', '10:00:30']);
   await renderPlayer('10:00');
+  await waitForInitialSync();
   await findVideoPlayer(getChunkName('10:00', '10:00:30'));
   setRecordedRanges(['10:00', '10:00:45']);
 

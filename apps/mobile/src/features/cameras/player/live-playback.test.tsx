@@ -4,17 +4,24 @@ import { findVideoPlayer, LIVE_PLAYLIST_NAME, loadVideo, renderPlayer } from '@t
 import { pressButton, toggleSwitch } from '@test/interactions';
 import { mountedVideoPlayers } from '@test/mocks/expo-video';
 import { setNetworkConnected } from '@test/network';
+import { waitForInitialSync } from '@test/render-app';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 async function startLiveStream() {
   await renderPlayer();
+  await waitForInitialSync();
   return loadVideo(LIVE_PLAYLIST_NAME);
 }
 
 async function emitStreamError() {
   const player = await findVideoPlayer(LIVE_PLAYLIST_NAME);
   act(() => player.emitStatus('error'));
+}
+
+/** Returns nothing: an awaited `act` result keeps its scope open while responses arrive. */
+function openEventsScreen(): void {
+  act(() => router.push('/events'));
 }
 
 it('plays the live stream muted', async () => {
@@ -70,7 +77,6 @@ it('plays a fresh URL after Retry', async () => {
 
 it('keeps the same player across an access token refresh', async () => {
   const player = await startLiveStream();
-  await apiStub.waitForSocket();
 
   apiStub.state.tokens.accessToken = 'rotated-access-token';
   apiStub.state.cameras = [buildCamera({ name: 'Car park' })];
@@ -81,7 +87,7 @@ it('keeps the same player across an access token refresh', async () => {
 });
 
 it.each([
-  ['another screen covers it', () => act(() => router.push('/events'))],
+  ['another screen covers it', openEventsScreen],
   ['the app goes to the background', () => setAppState('background')],
   ['the phone goes offline', () => setNetworkConnected(false)],
   ['a call rings', () => apiStub.emit('call.updated', buildCall())],

@@ -9,7 +9,7 @@ import {
 } from '@test/api-stub';
 import { pressButton } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
-import { renderApp } from '@test/render-app';
+import { renderApp, waitForInitialSync } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { setStringAsync } from 'expo-clipboard';
@@ -25,6 +25,7 @@ async function renderPass(overrides?: Partial<GuestPass>) {
 }
 
 async function publishUses(pass: GuestPass, uses: PassUse[]) {
+  await waitForInitialSync();
   pass.useCount = uses.length;
   apiStub.state.passUses = uses;
   await apiStub.emit('resource.changed', { resource: 'passes' });
