@@ -1,6 +1,7 @@
 from flask import Flask, Response
 
 from kalitka.authorization.caller import configure_authentication
+from kalitka.core.background import configure_background_executor
 from kalitka.core.client_address import configure_proxy_headers
 from kalitka.core.database import configure_database
 from kalitka.core.rate_limits import configure_rate_limits
@@ -32,6 +33,7 @@ def create_app(settings: Settings, push_sender: PushSender) -> Flask:
     configure_authentication(app)
     configure_rate_limits(app)
     configure_task_queue(app, settings)
+    configure_background_executor(app)
     configure_clients(app, settings, push_sender)
     configure_sms(app, settings)
     configure_event_emitter(app)

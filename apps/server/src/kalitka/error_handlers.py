@@ -1,8 +1,5 @@
 """Turns every exception into the API's error body."""
 
-import math
-import time
-
 import structlog
 from flask import Flask, Response, jsonify
 from flask_limiter import RateLimitExceeded
@@ -16,10 +13,9 @@ from kalitka.core.errors import (
     BadGatewayError,
     ErrorResponse,
     NotFoundError,
-    RateLimitError,
     ServiceUnavailableError,
 )
-from kalitka.core.rate_limits import limiter
+from kalitka.core.rate_limits import build_rate_limit_error, limiter
 from kalitka.integrations.object_storage import ObjectNotFoundError, ObjectStorageError
 from kalitka.integrations.operator.errors import OperatorError
 
@@ -71,12 +67,7 @@ def _handle_http_error(error: HTTPException) -> Response:
 
 def _handle_rate_limit_error(error: RateLimitExceeded) -> Response:
     reset_timestamp = max(limit.reset_at for limit in limiter.current_limits if limit.breached)
-    return handle_api_error(
-        RateLimitError(
-            f"The limit of {error.description} is exceeded",
-            retry_after_seconds=math.ceil(reset_timestamp - time.time()),
-        )
-    )
+    return handle_api_error(build_rate_limit_error(error.limit.limit, reset_timestamp))
 
 
 def _handle_operator_error(error: OperatorError) -> Response:

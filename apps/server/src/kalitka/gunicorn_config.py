@@ -5,6 +5,8 @@ import json
 import logging
 from datetime import UTC, datetime
 
+GC_THRESHOLDS = (5000, 10, 20)
+
 wsgi_app = "kalitka.wsgi:app"
 worker_class = "gevent"
 # Each socket takes one connection, so the limit leaves room for HTTP beside 2,000 sockets.
@@ -32,6 +34,8 @@ def on_starting(_arbiter: object) -> None:
 
 
 def post_worker_init(_worker: object) -> None:
-    # A full collection pauses every request. This excludes the loaded application from it.
+    # A full collection pauses every request, for about 0.15 s per 1,000 sockets. Freezing excludes
+    # the loaded application from it, and the higher threshold makes it rare.
     gc.collect()
     gc.freeze()
+    gc.set_threshold(*GC_THRESHOLDS)

@@ -47,7 +47,7 @@ def test_signed_out_phone_gets_no_push(holder_client, contract, simulator, push_
 
 
 @pytest.mark.parametrize("task", [pushes.push_incoming_call, pushes.push_call_ended])
-def test_call_pushes_have_their_own_queue(task):
+def test_call_push_retries_have_their_own_queue(task):
     assert celery.amqp.router.route({}, task.name)["queue"].name == "calls"
 
 
@@ -57,6 +57,16 @@ def test_transient_failure_is_retried_while_the_call_rings(holder_client, start_
     start_call()
 
     assert len(list_messages(push_sender, holder_client, CallMessage)) == 1
+
+
+def test_transient_failure_of_the_silent_push_is_retried(
+    holder_client, call, simulator, push_sender
+):
+    push_sender.queued_errors.append(PushUnavailableError("503"))
+
+    simulator.end_call(call.external_id)
+
+    assert len(list_messages(push_sender, holder_client, SilentMessage)) == 1
 
 
 def test_attempt_after_the_answer_sends_nothing(holder_client, answered_call, push_sender):

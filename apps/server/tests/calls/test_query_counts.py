@@ -1,11 +1,11 @@
-from kalitka.core.task_queue import celery
+from tests.support.push import register_device
 
 
 def test_ring_takes_six_queries_for_any_number_of_phones(
-    holder_tablet_client, member_client, contract, simulator, count_queries, monkeypatch
+    holder_tablet_client, member_client, contract, simulator, count_queries
 ):
-    # The push tasks stay in the broker, as they do until a worker takes them.
-    monkeypatch.setitem(celery.conf, "task_always_eager", False)
+    register_device(holder_tablet_client)
+    register_device(member_client)
 
     assert count_queries(lambda: simulator.start_call(contract.contract_no)) == 6
 

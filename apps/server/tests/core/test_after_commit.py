@@ -42,13 +42,13 @@ def test_batch_callback_runs_once_with_every_id(app):
     callback.assert_called_once_with({first_id, second_id})
 
 
-def test_batch_omits_the_ids_of_a_discarded_transaction(app):
-    callback, committed_id = Mock(), uuid4()
+def test_batch_omits_the_ids_of_an_earlier_transaction(app):
+    callback, later_id = Mock(), uuid4()
 
     with app.app_context():
         run_batch_after_commit(callback, [uuid4()])
-        release_connection()
-        run_batch_after_commit(callback, [committed_id])
+        commit_transaction()
+        run_batch_after_commit(callback, [later_id])
         commit_transaction()
 
-    callback.assert_called_once_with({committed_id})
+    callback.assert_called_with({later_id})

@@ -91,34 +91,47 @@ def test_code_requests_stay_limited_per_client_address(deployment, web_client):
     assert read_error(request_code()) == (429, "rate_limited")
 
 
-def test_call_during_a_short_outage_is_pushed_afterwards(
-    deployment, resident, list_call_pushes, stop_redis
+def test_call_is_pushed_during_the_outage(deployment, resident, list_call_pushes, stop_redis):
+    stop_redis()
+
+    deployment.start_call(resident)
+
+    wait_until(list_call_pushes)
+
+
+def test_push_that_fails_during_a_short_outage_is_retried_afterwards(
+    deployment, resident, list_call_pushes, push_server, stop_redis, monkeypatch
 ):
+    monkeypatch.setattr(push_server, "push_response", StubResponse(503))
     stop_redis()
     deployment.start_call(resident)
+    wait_until(list_call_pushes)
 
     deployment.restore()
 
-    wait_until(list_call_pushes)
+    wait_until(lambda: len(list_call_pushes()) > 1)
 
 
 def test_worker_that_holds_a_retry_keeps_working(
     deployment, resident, list_call_pushes, push_server, monkeypatch
 ):
-    def wait_for_call_push():
+    def start_call_with_push_retry(retry_after_seconds):
+        """Return a function that counts the call's push attempts."""
+        response = StubResponse(503, headers={"Retry-After": str(retry_after_seconds)})
+        monkeypatch.setattr(push_server, "push_response", response)
         call_id = deployment.start_call(resident).id.encode()
-        wait_until(lambda: any(call_id in push.body for push in list_call_pushes()))
+        return lambda: sum(call_id in push.body for push in list_call_pushes())
 
-    retry_response = StubResponse(503, headers={"Retry-After": "300"})
-    monkeypatch.setattr(push_server, "push_response", retry_response)
-    wait_for_call_push()
-    # The queue is ordered, so the worker takes the first push's retry before this one.
-    wait_for_call_push()
+    wait_until(start_call_with_push_retry(300))
+    # The queue is ordered, so the worker holds the first call's retry when it runs this one.
+    count_attempts = start_call_with_push_retry(0)
+    wait_until(lambda: count_attempts() > 1)
     deployment.infrastructure.redis.kill()
 
     deployment.restore()
 
-    wait_for_call_push()
+    count_attempts = start_call_with_push_retry(0)
+    wait_until(lambda: count_attempts() > 1)
 
 
 def test_app_reconnects_after_its_process_lost_the_subscription(deployment, app_socket, stop_redis):

@@ -29,6 +29,12 @@ def test_connected_phone_rings_without_workers(deployment, resident, app_socket,
     wait_until(lambda: "ringing" in app_socket.list_call_states(call.id))
 
 
+def test_call_is_pushed_without_workers(deployment, resident, list_call_pushes, frozen_workers):
+    deployment.start_call(resident)
+
+    wait_until(list_call_pushes)
+
+
 def test_worker_announces_the_ring_timeout(deployment, resident, app_socket):
     call = deployment.start_call(resident)
 

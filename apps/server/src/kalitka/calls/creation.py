@@ -1,5 +1,7 @@
 """Stores a new call. The statements are built once, because a ring waits for them."""
 
+from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import BindParameter, ColumnElement, bindparam, exists, func, select
@@ -17,6 +19,13 @@ from kalitka.core.settings import OperatorId
 from kalitka.doors.models import AddressDoor, Door
 from kalitka.integrations.operator.events import CallStarted
 from kalitka.users.models import User
+
+
+@dataclass(frozen=True)
+class NewCall:
+    id: UUID
+    address_id: UUID
+    expires_at: datetime
 
 
 def _build_ringing_user_ids(address_id: BindParameter[UUID]) -> ColumnElement[list[UUID]]:
@@ -55,12 +64,12 @@ INSERT_CALL = (
     insert(CallRecord)
     .values(ringing_user_ids=_build_ringing_user_ids(bindparam("ringing_address_id")))
     .on_conflict_do_nothing()
-    .returning(CallRecord)
-    .execution_options(dml_strategy="orm")
+    .returning(CallRecord.id, CallRecord.address_id, CallRecord.expires_at)
+    .execution_options(dml_strategy="raw")
 )
 
 
-def insert_call(operator: OperatorId, event: CallStarted) -> CallRecord | None:
+def insert_call(operator: OperatorId, event: CallStarted) -> NewCall | None:
     """Return None for a repeated call, an unlinked flat or a door that is not the flat's."""
     event_fields = {"operator": operator, **dict(event)}
     address_door = db.session.execute(SELECT_ADDRESS_DOOR, event_fields).first()
@@ -79,4 +88,5 @@ def insert_call(operator: OperatorId, event: CallStarted) -> CallRecord | None:
         "ice_servers": [server.model_dump() for server in event.ice_servers],
         "has_snapshot": event.snapshot is not None,
     }
-    return db.session.scalar(INSERT_CALL, values)
+    row = db.session.execute(INSERT_CALL, values).first()
+    return NewCall(*row) if row else None

@@ -1,20 +1,15 @@
-"""The pushes that start and stop a phone's ringing."""
+"""The pushes that start and stop a phone's ringing. The tasks are only their retries."""
 
 from uuid import UUID
 
-from sqlalchemy import bindparam
-
 from kalitka.auth.models import DeviceSession
 from kalitka.calls.models import CallRecord
-from kalitka.calls.session_calls import (
-    IS_SESSION_RINGING,
-    fetch_session_calls,
-    select_session_calls,
-)
+from kalitka.calls.session_calls import IS_SESSION_RINGING, SessionCall, list_session_calls
 from kalitka.core.clock import get_current_time
 from kalitka.core.task_queue import TaskQueue, celery, route_to_queue
 from kalitka.integrations.push.sender import CallMessage, SilentMessage
-from kalitka.notifications.delivery import deliver_push
+from kalitka.notifications.delivery import deliver_push, send_urgent_push
+from kalitka.notifications.models import DeviceToken
 
 RETRY_DELAY_SECONDS = 1
 # Enough attempts to cover the whole ring timeout.
@@ -22,31 +17,43 @@ MAX_RING_RETRY_COUNT = 60
 MAX_CALL_ENDED_RETRY_COUNT = 5
 
 
-SELECT_SESSION_IF_RINGING = select_session_calls().where(
-    CallRecord.id == bindparam("call_id"),
-    CallRecord.expires_at > bindparam("now"),
-    DeviceSession.id == bindparam("session_id"),
-    IS_SESSION_RINGING,
-)
+def send_incoming_call_push(session_call: SessionCall, device_token: DeviceToken) -> None:
+    retry = push_incoming_call.s(session_call.call.id, session_call.session_id)
+    send_urgent_push(device_token, _build_call_message(session_call), retry)
+
+
+def send_call_ended_push(call_id: UUID, device_token: DeviceToken) -> None:
+    retry = push_call_ended.s(call_id, device_token.session_id)
+    send_urgent_push(device_token, _build_call_ended_message(call_id), retry)
 
 
 @route_to_queue(TaskQueue.CALLS)
 @celery.task(default_retry_delay=RETRY_DELAY_SECONDS, max_retries=MAX_RING_RETRY_COUNT)
 def push_incoming_call(call_id: UUID, session_id: UUID) -> None:
     """Every attempt checks that the call still rings for this phone."""
-    for session_call in fetch_session_calls(
-        SELECT_SESSION_IF_RINGING, call_id=call_id, session_id=session_id, now=get_current_time()
+    for session_call in list_session_calls(
+        CallRecord.id == call_id,
+        CallRecord.expires_at > get_current_time(),
+        DeviceSession.id == session_id,
+        IS_SESSION_RINGING,
     ):
-        message = CallMessage(
-            call_id=call_id,
-            caller_id=session_call.call.door_id,
-            caller_name=session_call.caller_name,
-            started_at=session_call.call.started_at,
-        )
-        deliver_push(session_id, message)
+        deliver_push(session_id, _build_call_message(session_call))
 
 
 @route_to_queue(TaskQueue.CALLS)
 @celery.task(default_retry_delay=RETRY_DELAY_SECONDS, max_retries=MAX_CALL_ENDED_RETRY_COUNT)
 def push_call_ended(call_id: UUID, session_id: UUID) -> None:
-    deliver_push(session_id, SilentMessage(data={"type": "call_ended", "callId": str(call_id)}))
+    deliver_push(session_id, _build_call_ended_message(call_id))
+
+
+def _build_call_message(session_call: SessionCall) -> CallMessage:
+    return CallMessage(
+        call_id=session_call.call.id,
+        caller_id=session_call.call.door_id,
+        caller_name=session_call.caller_name,
+        started_at=session_call.call.started_at,
+    )
+
+
+def _build_call_ended_message(call_id: UUID) -> SilentMessage:
+    return SilentMessage(data={"type": "call_ended", "callId": str(call_id)})

@@ -37,4 +37,4 @@ def remove_sessions_from_calls(session_ids: Sequence[UUID]) -> None:
     for session_call in list_session_calls(
         IS_IN_PROGRESS, DeviceSession.id.in_(session_ids), IS_SESSION_RINGING
     ):
-        close_session_media(session_call.call, [session_call.session.id])
+        close_session_media(session_call.call, [session_call.session_id])

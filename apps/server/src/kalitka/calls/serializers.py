@@ -24,10 +24,10 @@ SELECT_DOOR_CAMERAS = (
 
 def serialize_calls(session_calls: Sequence[SessionCall]) -> list[schemas.Call]:
     # Only ended calls link to the archive, which keeps the camera query off the ring path.
-    user_ids = {item.session.user_id for item in session_calls if item.call.ended_at}
+    user_ids = {item.user_id for item in session_calls if item.call.ended_at}
     cameras_by_user_id = {user_id: _list_door_cameras(user_id) for user_id in user_ids}
     return [
-        _build_schema(item, cameras_by_user_id[item.session.user_id] if item.call.ended_at else [])
+        _build_schema(item, cameras_by_user_id[item.user_id] if item.call.ended_at else [])
         for item in session_calls
     ]
 
@@ -51,11 +51,11 @@ def _find_archive_camera_id(call: CallRecord, cameras: Sequence[CameraAccess]) -
 
 
 def _build_schema(session_call: SessionCall, cameras: Sequence[CameraAccess]) -> schemas.Call:
-    call, session = session_call.call, session_call.session
-    has_media = call.has_participant(session.user_id, session.id)
+    call, session_id = session_call.call, session_call.session_id
+    has_media = call.has_participant(session_call.user_id, session_id)
 
     def build_url(file_name: str) -> str:
-        return build_media_url(MediaResource.CALLS, call.id, session.id, file_name)
+        return build_media_url(MediaResource.CALLS, call.id, session_id, file_name)
 
     return schemas.Call(
         id=call.id,
@@ -71,8 +71,8 @@ def _build_schema(session_call: SessionCall, cameras: Sequence[CameraAccess]) ->
         expires_at=call.expires_at,
         answered_by=call.answered_by_user_id,
         answerer=_serialize_answerer(session_call),
-        is_ringing=session.user_id in call.ringing_user_ids,
-        is_answered_here=session.id == call.answered_by_session_id,
+        is_ringing=session_call.is_ringing,
+        is_answered_here=session_id == call.answered_by_session_id,
         snapshot_url=build_url("snapshot.jpg") if call.has_snapshot else None,
         live_snapshot_url=build_url("live.jpg") if has_media else None,
         ice_servers=call.ice_servers if has_media else [],
@@ -81,11 +81,10 @@ def _build_schema(session_call: SessionCall, cameras: Sequence[CameraAccess]) ->
 
 
 def _serialize_answerer(session_call: SessionCall) -> schemas.CallAnswerer | None:
-    user = session_call.answerer
-    if user is None:
+    if session_call.answerer_phone is None:
         return None
     return schemas.CallAnswerer(
-        name=user.name,
-        phone=user.phone,
-        is_current_user=user.id == session_call.session.user_id,
+        name=session_call.answerer_name,
+        phone=session_call.answerer_phone,
+        is_current_user=session_call.call.answered_by_user_id == session_call.user_id,
     )

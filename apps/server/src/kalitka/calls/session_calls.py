@@ -1,8 +1,9 @@
 """A call as each phone sees it. Responses, socket events and pushes share this query."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
 from functools import cache
 from typing import Self
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, any_, func, select, true
 
@@ -22,14 +23,21 @@ class SessionCall:
     """A call paired with one device session, whose user selects `address_label`."""
 
     call: CallRecord
-    session: DeviceSession
+    session_id: UUID
+    user_id: UUID
     door_name: str
     address_label: str
-    answerer: User | None
+    answerer_name: str | None
+    answerer_phone: str | None
 
     @classmethod
     def from_row(cls, row: AnyRow) -> Self:
-        return cls(row.CallRecord, row.DeviceSession, row.door_name, row.address_label, row.User)
+        """Read a row of `select_session_calls`, and ignore the columns added to it."""
+        return cls(*row[: len(fields(cls))])
+
+    @property
+    def is_ringing(self) -> bool:
+        return self.user_id in self.call.ringing_user_ids
 
     @property
     def caller_name(self) -> str:
@@ -43,9 +51,16 @@ def select_session_calls() -> AnySelect:
         AddressPreference.address_id == Address.id,
         AddressPreference.user_id == DeviceSession.user_id,
     )
-    address_label = func.coalesce(AddressPreference.label, Address.label).label("address_label")
     return (
-        select(CallRecord, DeviceSession, Door.name.label("door_name"), address_label, User)
+        select(
+            CallRecord,
+            DeviceSession.id,
+            DeviceSession.user_id,
+            Door.name,
+            func.coalesce(AddressPreference.label, Address.label),
+            User.name,
+            User.phone,
+        )
         .join_from(CallRecord, Door)
         .join_from(CallRecord, Address)
         .join(DeviceSession, true())
@@ -56,10 +71,5 @@ def select_session_calls() -> AnySelect:
 
 
 def list_session_calls(*conditions: ColumnElement[bool]) -> list[SessionCall]:
-    return fetch_session_calls(
-        select_session_calls().where(*conditions).order_by(CallRecord.started_at)
-    )
-
-
-def fetch_session_calls(statement: AnySelect, **parameters: object) -> list[SessionCall]:
-    return [SessionCall.from_row(row) for row in db.session.execute(statement, parameters)]
+    statement = select_session_calls().where(*conditions).order_by(CallRecord.started_at)
+    return [SessionCall.from_row(row) for row in db.session.execute(statement)]

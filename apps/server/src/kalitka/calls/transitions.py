@@ -135,8 +135,8 @@ def _finish_call(call: CallRecord) -> None:
     # ICE servers can include TURN credentials, which the history must not keep.
     call.ice_servers = []
     stop_ringing(call, ringing_user_ids)
-    announce_call(call)
+    recipients = announce_call(call)
     if call.end_reason not in PANEL_END_REASONS:
         hang_up_panel(call)
     if call.state is CallState.MISSED and call.end_reason in MISSED_CALL_ALERT_REASONS:
-        send_missed_call_alerts(call.id, ringing_user_ids)
+        send_missed_call_alerts([item for item in recipients if item.user_id in ringing_user_ids])

@@ -1,16 +1,16 @@
 from datetime import datetime
 
 from prometheus_client import Histogram
-from sqlalchemy import ColumnElement, and_, bindparam
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, and_
 
 from kalitka.calls import transitions
 from kalitka.calls.announcements import start_ringing
 from kalitka.calls.creation import insert_call
-from kalitka.calls.models import CallEndReason, CallRecord, CallWebhookState
+from kalitka.calls.models import CallEndReason, CallRecord
 from kalitka.calls.snapshots import add_snapshot
+from kalitka.calls.webhook_order import CallEnd, record_call_end, record_call_start
 from kalitka.core.clock import get_current_time
-from kalitka.core.database import db, run_after_commit
+from kalitka.core.database import run_after_commit
 from kalitka.core.request_logging import get_request_time
 from kalitka.core.settings import OperatorId
 from kalitka.integrations.operator import events
@@ -20,14 +20,6 @@ END_REASONS = {
     events.CallEndReason.TIMED_OUT: CallEndReason.TIMEOUT,
     events.CallEndReason.ANSWERED_ON_HANDSET: CallEndReason.ANSWERED_ON_HANDSET,
 }
-UPSERT_WEBHOOK_STATE = (
-    insert(CallWebhookState)
-    .on_conflict_do_update(
-        index_elements=["operator", "external_id"], set_={"updated_at": bindparam("now")}
-    )
-    .returning(CallWebhookState)
-    .execution_options(dml_strategy="orm")
-)
 
 ring_latency_histogram = Histogram(
     "kalitka_ring_latency_seconds",
@@ -37,33 +29,27 @@ ring_latency_histogram = Histogram(
 
 
 def handle_call_started(operator: OperatorId, event: events.CallStarted) -> None:
-    webhook_state = _lock_webhook_state(operator, event.call_id)
+    earlier_end = record_call_start(operator, event.call_id)
     call = insert_call(operator, event)
     if call is None:
         return
     if event.snapshot:
         add_snapshot(call.id, event.snapshot)
 
-    if webhook_state.end_reason and webhook_state.ended_at:
-        _end_call(CallRecord.id == call.id, webhook_state.end_reason, webhook_state.ended_at)
+    if earlier_end:
+        _end_call(CallRecord.id == call.id, earlier_end.reason, earlier_end.ended_at)
     elif call.expires_at <= get_current_time():
         transitions.end_expired_calls(CallRecord.id == call.id)
     else:
-        start_ringing(call)
+        start_ringing(call.id, call.address_id)
         run_after_commit(lambda: _record_ring_latency(operator))
 
 
 def handle_call_ended(operator: OperatorId, event: events.CallEnded) -> None:
     ended_at = min(event.occurred_at, get_current_time())
-    webhook_state = _lock_webhook_state(operator, event.call_id)
-    webhook_state.ended_at, webhook_state.end_reason = ended_at, event.reason
+    record_call_end(operator, event.call_id, CallEnd(ended_at, event.reason))
     is_event_call = and_(CallRecord.operator == operator, CallRecord.external_id == event.call_id)
     _end_call(is_event_call, event.reason, ended_at)
-
-
-def _lock_webhook_state(operator: OperatorId, external_id: str) -> CallWebhookState:
-    values = {"operator": operator, "external_id": external_id, "now": get_current_time()}
-    return db.session.scalars(UPSERT_WEBHOOK_STATE, values).one()
 
 
 def _end_call(

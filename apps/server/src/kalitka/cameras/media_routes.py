@@ -8,7 +8,7 @@ from werkzeug.wsgi import FileWrapper
 from kalitka.authorization.access import CameraAccess, require_camera_access
 from kalitka.cameras import archive, events, live
 from kalitka.cameras.time_ranges import TimeRange
-from kalitka.core.database import commit_transaction, release_connection
+from kalitka.core.database import enable_autocommit, release_connection
 from kalitka.core.public_views import allow_anonymous
 from kalitka.core.rate_limits import limit_by_key
 from kalitka.integrations.clients import get_object_storage
@@ -20,6 +20,7 @@ ARCHIVE_BLOCK_BYTES = 256 * 1024
 UNIX_TIME_CONVERTER = "int(fixed_digits=10)"
 
 blueprint = Blueprint("media", __name__, url_prefix="/media")
+blueprint.before_request(enable_autocommit)
 
 
 @blueprint.get("/cameras/<token>/snapshot.jpg")
@@ -71,6 +72,5 @@ def _authorize_viewer(token: str) -> CameraAccess:
 
 def _require_camera(media_request: MediaRequest) -> CameraAccess:
     access = require_camera_access(media_request.caller.user_id, media_request.resource_id)
-    # A rollback would make psycopg discard its prepared statements, and plan them again.
-    commit_transaction()
+    release_connection()
     return access

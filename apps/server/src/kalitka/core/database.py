@@ -1,15 +1,20 @@
+import select
 from collections.abc import Callable, Collection
+from contextlib import suppress
 from datetime import datetime
 from enum import StrEnum
+from http import HTTPStatus
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID, uuid4
 
+import psycopg
 import structlog
-from flask import Flask
+from flask import Flask, Response
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import Connection, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.exc import DisconnectionError, OperationalError
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 from kalitka.core.settings import Settings
@@ -25,6 +30,7 @@ CONNECTION_PARAMETERS = {
     "options": "-c timezone=UTC -c idle_in_transaction_session_timeout=2min",
 }
 POOL_TIMEOUT_SECONDS = 5
+AUTOCOMMIT_OPTIONS: dict[str, Any] = {"isolation_level": "AUTOCOMMIT"}
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 AFTER_COMMIT_CALLBACKS_KEY = "after_commit_callbacks"
 BLOCKING_CALLBACKS_KEY = "blocking_after_commit_callbacks"
@@ -72,7 +78,7 @@ def configure_database(app: Flask, settings: Settings) -> None:
         "pool_size": settings.database_pool_size,
         "max_overflow": 0,
         "pool_timeout": POOL_TIMEOUT_SECONDS,
-        "pool_pre_ping": True,
+        "pool_events": [(_discard_closed_connection, "checkout")],
         # The most recently used connection has warm caches and prepared statements.
         "pool_use_lifo": True,
         # Statement parameters include codes and tokens, and exceptions are logged.
@@ -80,7 +86,29 @@ def configure_database(app: Flask, settings: Settings) -> None:
         "connect_args": CONNECTION_PARAMETERS,
     }
     db.init_app(app)
+    app.after_request(_release_connection_after_success)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+
+def _discard_closed_connection(connection: psycopg.Connection, *_context: object) -> None:
+    """Replaces `pool_pre_ping`, which costs each transaction a round trip.
+
+    An idle connection becomes readable only when PostgreSQL or a TCP keepalive has closed it.
+    """
+    poller = select.poll()
+    poller.register(connection, select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("The pooled connection is closed")
+
+
+def enable_autocommit() -> None:
+    """Spare a request that only reads its BEGIN and COMMIT. Call it before the first query."""
+    db.session.connection(execution_options=AUTOCOMMIT_OPTIONS)
+
+
+def connect_with_autocommit() -> Connection:
+    """Check out a connection for one statement outside the session's transaction."""
+    return db.engine.connect().execution_options(**AUTOCOMMIT_OPTIONS)
 
 
 def run_after_commit(callback: Callable[[], object], *, is_blocking: bool = False) -> None:
@@ -127,9 +155,19 @@ def _run_callbacks(callbacks: list[Callable[[], object]]) -> None:
 
 
 def release_connection() -> None:
-    """End the transaction without a commit, before an operator call or a stream.
+    """End a transaction that has only read, before an operator call or a stream.
 
-    Loaded objects stay readable. Uncommitted changes and their callbacks are discarded.
+    Loaded objects stay readable. It commits, because a rollback makes psycopg discard the
+    connection's prepared statements, which PostgreSQL then has to plan again.
     """
-    db.session.info.clear()
+    commit_transaction()
     db.session.close()
+
+
+def _release_connection_after_success(response: Response) -> Response:
+    """After a failure, Flask-SQLAlchemy's teardown rolls the transaction back."""
+    if response.status_code < HTTPStatus.BAD_REQUEST:
+        # The view has committed its writes, so a connection lost since must not fail the request.
+        with suppress(OperationalError):
+            release_connection()
+    return response

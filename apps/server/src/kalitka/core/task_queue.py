@@ -69,9 +69,15 @@ def enqueue_task(
 def publish_task(
     task: "Task[Parameters, Any]", *args: Parameters.args, **kwargs: Parameters.kwargs
 ) -> None:
-    """Enqueue `task` now or, during a short Redis outage, after it."""
+    publish_signature(task.s(*args, **kwargs))
+
+
+def publish_signature(signature: "Signature[Any]", delay_seconds: float = 0) -> None:
+    """Enqueue the task now or, during a short Redis outage, after it."""
     headers = {"request_id": structlog.contextvars.get_contextvars().get("request_id", "")}
-    get_circuit_breaker().submit_write(lambda: task.apply_async(args, kwargs, headers=headers))
+    get_circuit_breaker().submit_write(
+        lambda: signature.apply_async(headers=headers, countdown=delay_seconds)
+    )
 
 
 def route_to_queue(queue: TaskQueue) -> Callable[[TaskT], TaskT]:

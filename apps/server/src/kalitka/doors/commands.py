@@ -7,13 +7,18 @@ from uuid import UUID
 
 import structlog
 from prometheus_client import Counter
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import SQLAlchemyError
 
 from kalitka.authorization.recipients import select_holder_and_user_ids
 from kalitka.core.clock import get_current_time
-from kalitka.core.database import commit_transaction, db, release_connection
+from kalitka.core.database import (
+    commit_transaction,
+    connect_with_autocommit,
+    db,
+    release_connection,
+)
 from kalitka.core.request_logging import get_request_time
 from kalitka.doors.errors import DoorResultUnknownError, DoorUnreachableError
 from kalitka.doors.models import Door, DoorOpening, OpeningMethod, OpeningResult
@@ -26,6 +31,13 @@ COMMAND_LIFETIME = timedelta(seconds=6)
 DUPLICATE_WAIT_TIMEOUT = timedelta(seconds=7)
 DUPLICATE_POLL_INTERVAL_SECONDS = 0.05
 OPEN_LIMIT_PER_USER = "60/minute"
+INSERT_OPENING = (
+    insert(DoorOpening)
+    .on_conflict_do_nothing()
+    .returning(DoorOpening)
+    .execution_options(dml_strategy="orm")
+)
+UPDATE_OPENING = update(DoorOpening).filter_by(id=bindparam("opening_id"))
 
 logger = structlog.get_logger()
 door_open_counter = Counter(
@@ -68,21 +80,17 @@ def open_door(command: OpenCommand) -> DoorOpening:
 
 def _insert_opening(command: OpenCommand) -> DoorOpening | None:
     """Return None when an earlier request has used the idempotency key."""
-    return db.session.scalar(
-        insert(DoorOpening)
-        .values(
-            address_id=command.address_id,
-            door_id=command.door.id,
-            user_id=command.user_id,
-            pass_id=command.pass_id,
-            idempotency_key=command.scoped_idempotency_key,
-            method=command.method,
-            result=OpeningResult.UNKNOWN,
-            at=get_request_time(),
-        )
-        .on_conflict_do_nothing()
-        .returning(DoorOpening)
-    )
+    values = {
+        "address_id": command.address_id,
+        "door_id": command.door.id,
+        "user_id": command.user_id,
+        "pass_id": command.pass_id,
+        "idempotency_key": command.scoped_idempotency_key,
+        "method": command.method,
+        "result": OpeningResult.UNKNOWN,
+        "at": get_request_time(),
+    }
+    return db.session.scalar(INSERT_OPENING, values)
 
 
 def _send_command(opening: DoorOpening, door: Door) -> OpeningResult:
@@ -102,10 +110,10 @@ def _record_result(opening: DoorOpening, door: Door, result: OpeningResult) -> N
     # A failure in the session's own transaction would expire the objects that the response needs.
     db.session.expunge(opening)
     opening.result = result
-    statement = update(DoorOpening).filter_by(id=opening.id)
+    values = {"opening_id": opening.id, "result": result, "completed_at": get_current_time()}
     try:
-        with db.engine.begin() as connection:
-            connection.execute(statement.values(result=result, completed_at=get_current_time()))
+        with connect_with_autocommit() as connection:
+            connection.execute(UPDATE_OPENING, values)
     except SQLAlchemyError:
         # The row stays `unknown`. An error response would make the user open the door again.
         logger.exception("door_result_not_stored", opening_id=str(opening.id), result=result)

@@ -12,7 +12,7 @@ from werkzeug import Response
 from werkzeug.exceptions import HTTPException
 
 from kalitka.core.clock import get_current_time
-from kalitka.core.errors import BadGatewayError, NotFoundError
+from kalitka.core.errors import BadGatewayError, NotFoundError, RateLimitError
 from kalitka.core.public_views import allow_anonymous
 from kalitka.core.rate_limits import limit_by_key, limiter
 from kalitka.guest_page import schemas, service
@@ -74,8 +74,9 @@ def handle_unknown_link(_error: NotFoundError) -> Response:
     return render_notice("not_found", HTTPStatus.NOT_FOUND)
 
 
+@blueprint.errorhandler(RateLimitError)
 @blueprint.errorhandler(RateLimitExceeded)
-def handle_rate_limit_error(_error: RateLimitExceeded) -> Response:
+def handle_rate_limit_error(_error: RateLimitError | RateLimitExceeded) -> Response:
     return render_notice("rate_limited", HTTPStatus.TOO_MANY_REQUESTS)
 
 

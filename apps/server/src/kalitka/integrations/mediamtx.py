@@ -1,29 +1,25 @@
 """Read-only client of an operator's MediaMTX: live HLS and the playback server."""
 
 import shutil
-from base64 import b64encode
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from http import HTTPStatus
-from http.client import HTTPException, HTTPResponse
 from pathlib import Path
-from urllib.error import HTTPError
 from urllib.parse import quote, urlencode
-from urllib.request import Request, urlopen
 
-import httpx
+import urllib3
 from pydantic import AwareDatetime, BaseModel, TypeAdapter, ValidationError
 
 from kalitka.core.settings import OperatorSettings
 from kalitka.integrations.mp4_boxes import InvalidMp4Error, list_box_types
 
 # The playback server scans the whole archive before its first byte, which is slow on a busy host.
-PLAYBACK_TIMEOUT_SECONDS = 45
-DOWNLOAD_BLOCK_BYTES = 1024 * 1024
-HLS_TIMEOUT = httpx.Timeout(10, connect=2, pool=2)
-HLS_LIMITS = httpx.Limits(max_connections=500, max_keepalive_connections=100)
+PLAYBACK_TIMEOUT = urllib3.Timeout(connect=2, read=45)
+BLOCK_BYTES = 256 * 1024
+HLS_TIMEOUT = urllib3.Timeout(connect=2, read=10)
+MAX_IDLE_CONNECTION_COUNT = 100
 # MediaMTX answers 400 when the path's recording directory does not exist yet.
 NOT_FOUND_STATUSES = {HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND}
 
@@ -54,36 +50,31 @@ recording_list_adapter = TypeAdapter(list[Recording])
 class HlsFile:
     """An open response. It is a WSGI iterable, so the web server closes it."""
 
-    response: httpx.Response
+    response: urllib3.BaseHTTPResponse
 
     def __iter__(self) -> Iterator[bytes]:
-        return self.response.iter_bytes()
+        return iter(lambda: self.response.read(BLOCK_BYTES), b"")
 
     def close(self) -> None:
         self.response.close()
 
 
 class MediaMtxClient:
+    """Uses urllib3, which needs a fraction of httpx's processor time for each request and frame."""
+
     def __init__(self, settings: OperatorSettings) -> None:
-        self._hls_client = httpx.Client(
-            base_url=settings.hls_url,
-            # Without this secret MediaMTX binds each HLS session to a cookie and an IP address.
-            headers={"Authorization": f"Bearer {settings.hls_secret.get_secret_value()}"},
-            timeout=HLS_TIMEOUT,
-            limits=HLS_LIMITS,
-        )
+        self._pool = urllib3.PoolManager(maxsize=MAX_IDLE_CONNECTION_COUNT, retries=False)
+        self._hls_url = settings.hls_url
+        # Without this secret MediaMTX binds each HLS session to a cookie and an IP address.
+        self._hls_headers = {"Authorization": f"Bearer {settings.hls_secret.get_secret_value()}"}
         self._playback_url = settings.playback_url
         login = f"{settings.mediamtx_username}:{settings.mediamtx_password.get_secret_value()}"
-        self._playback_authorization = f"Basic {b64encode(login.encode()).decode()}"
+        self._playback_headers = urllib3.make_headers(basic_auth=login)
 
     def open_hls_file(self, stream_path: str, file_name: str) -> HlsFile:
-        request = self._hls_client.build_request("GET", quote(f"/{stream_path}/{file_name}"))
+        url = self._hls_url + quote(f"/{stream_path}/{file_name}")
         with _translate_errors(stream_path):
-            response = self._hls_client.send(request, stream=True)
-        if not response.is_success:
-            response.close()
-            raise _build_status_error(stream_path, response.status_code)
-        return HlsFile(response)
+            return HlsFile(self._open_url(url, self._hls_headers, HLS_TIMEOUT))
 
     def list_recordings(self, stream_path: str, start: datetime, end: datetime) -> list[Recording]:
         """Return the recordings between `start` and `end`, in ascending order."""
@@ -105,7 +96,7 @@ class MediaMtxClient:
         }
         with self._open_playback("get", stream_path, parameters) as response:
             with output_path.open("wb") as output_file:
-                shutil.copyfileobj(response, output_file, DOWNLOAD_BLOCK_BYTES)
+                shutil.copyfileobj(response, output_file, BLOCK_BYTES)
             # After a read error of its own, MediaMTX ends the response as if it were complete.
             if b"mdat" not in list_box_types(output_path):
                 raise InvalidMp4Error("The file has no mdat box")
@@ -113,29 +104,31 @@ class MediaMtxClient:
     @contextmanager
     def _open_playback(
         self, endpoint: str, stream_path: str, parameters: Mapping[str, str]
-    ) -> Iterator[HTTPResponse]:
-        # MediaMTX sends one HTTP chunk per frame, which urllib parses much faster than httpx.
-        query = urlencode({"path": stream_path, **parameters})
-        request = Request(f"{self._playback_url}/{endpoint}?{query}")
-        request.add_unredirected_header("Authorization", self._playback_authorization)
+    ) -> Iterator[urllib3.BaseHTTPResponse]:
+        url = f"{self._playback_url}/{endpoint}?{urlencode({'path': stream_path, **parameters})}"
         with (
             _translate_errors(stream_path),
-            urlopen(request, timeout=PLAYBACK_TIMEOUT_SECONDS) as response,
+            self._open_url(url, self._playback_headers, PLAYBACK_TIMEOUT) as response,
         ):
             yield response
 
-
-def _build_status_error(stream_path: str, status: int) -> MediaMtxError:
-    error_type = MediaMtxNotFoundError if status in NOT_FOUND_STATUSES else MediaMtxError
-    return error_type(f"MediaMTX answered status={status} for path={stream_path}")
+    def _open_url(
+        self, url: str, headers: Mapping[str, str], timeout: urllib3.Timeout
+    ) -> urllib3.BaseHTTPResponse:
+        response = self._pool.urlopen(
+            "GET", url, redirect=False, headers=headers, timeout=timeout, preload_content=False
+        )
+        if response.status != HTTPStatus.OK:
+            response.close()
+            is_missing = response.status in NOT_FOUND_STATUSES
+            error_type = MediaMtxNotFoundError if is_missing else MediaMtxError
+            raise error_type(f"MediaMTX answered status={response.status} for url={url}")
+        return response
 
 
 @contextmanager
 def _translate_errors(stream_path: str) -> Iterator[None]:
     try:
         yield
-    except HTTPError as error:
-        error.close()
-        raise _build_status_error(stream_path, error.code) from error
-    except (httpx.HTTPError, HTTPException, OSError, ValidationError, InvalidMp4Error) as error:
+    except (urllib3.exceptions.HTTPError, OSError, ValidationError, InvalidMp4Error) as error:
         raise MediaMtxError(f"MediaMTX request for path={stream_path} failed: {error}") from error

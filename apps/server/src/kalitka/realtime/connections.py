@@ -7,6 +7,7 @@ from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy.exc import SQLAlchemyError
 
 from kalitka.authorization.caller import authenticate_token
+from kalitka.core.database import release_connection
 from kalitka.core.errors import ServiceUnavailableError, UnauthorizedError
 from kalitka.core.settings import Settings
 from kalitka.realtime.redis_manager import RedisEventManager
@@ -41,6 +42,7 @@ def handle_connect(auth: object = None) -> None:
         raise SocketRefusedError(UnauthorizedError.code)
     try:
         caller = authenticate_token(token, "access")
+        release_connection()
     except UnauthorizedError as error:
         raise SocketRefusedError(error.code) from None
     except SQLAlchemyError:

@@ -9,7 +9,7 @@ from sqlalchemy import select
 
 from kalitka.auth.models import DeviceSession
 from kalitka.authorization.recipients import Ids
-from kalitka.core.database import db, run_after_commit
+from kalitka.core.database import connect_with_autocommit, run_after_commit
 from kalitka.realtime.redis_manager import RedisEventManager
 
 
@@ -57,7 +57,7 @@ def announce_event(event: SocketEvent, payload: Mapping[str, object], user_ids: 
     """Emit to every device of `user_ids` when the current transaction commits."""
 
     def emit_to_users() -> None:
-        with db.engine.connect() as connection:
+        with connect_with_autocommit() as connection:
             session_ids = connection.scalars(
                 select(DeviceSession.id).where(DeviceSession.user_id.in_(user_ids))
             ).all()
