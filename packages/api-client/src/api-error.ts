@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { type AxiosError, isAxiosError } from 'axios';
 
 /** A failed request in a serialisable form. The app translates `code`. */
 export interface ApiError {
@@ -16,6 +16,14 @@ function hasErrorCode(value: unknown): value is Omit<ApiError, 'status'> {
   );
 }
 
+/**
+ * On Android, React Native reports an expired `timeout` as an `error` event, and stores the message
+ * of OkHttp's exception in `responseText`.
+ */
+function isTimeout({ code, request }: AxiosError): boolean {
+  return code === 'ETIMEDOUT' || request?.responseText === 'timeout';
+}
+
 /** Converts an axios error, a query's `error` or any thrown value to an `ApiError`. */
 export function toApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) {
@@ -23,7 +31,7 @@ export function toApiError(error: unknown): ApiError {
     return isApiError ? { status: null, ...error } : { status: null, code: 'unknown_error' };
   }
   if (!error.response) {
-    return { status: null, code: error.code === 'ETIMEDOUT' ? 'timeout' : 'network_error' };
+    return { status: null, code: isTimeout(error) ? 'timeout' : 'network_error' };
   }
   const { status, data } = error.response;
   return hasErrorCode(data) ? { ...data, status } : { status, code: 'unknown_error' };
