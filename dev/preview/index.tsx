@@ -1,8 +1,8 @@
 import '@expo/metro-runtime';
+import { createFakeQuickActions } from '@kalitka/fakes/quick-actions';
 import { registerRootComponent } from 'expo';
 import { App } from '@/app-root';
 import type { PlatformAdapters } from '@/platform/adapters';
-import { createFakeQuickActions } from '../fakes/quick-actions';
 import { browserDateTimePicker } from './src/adapters/date-time-picker';
 import { browserFileSharing } from './src/adapters/file-sharing';
 import { browserMicrophonePermission } from './src/adapters/microphone-permission';
@@ -15,6 +15,7 @@ import { browserWebRtc } from './src/adapters/web-rtc';
 import { ignorePlayRejections } from './src/media-rejections';
 import { serverUrl } from './src/service-urls';
 import { startSmsBanner } from './src/sms-banner';
+import { releaseRemovedVideos } from './src/video-release';
 
 const adapters: PlatformAdapters = {
   dateTimePicker: browserDateTimePicker,
@@ -30,5 +31,6 @@ const adapters: PlatformAdapters = {
 };
 
 ignorePlayRejections();
+releaseRemovedVideos();
 startSmsBanner();
 registerRootComponent(() => <App adapters={adapters} apiBaseUrl={serverUrl} />);

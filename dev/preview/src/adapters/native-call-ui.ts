@@ -1,4 +1,4 @@
-import { createFakeNativeCallUi, type FakeNativeCallUi } from '../../../fakes/native-call-ui';
+import { createFakeNativeCallUi, type FakeNativeCallUi } from '@kalitka/fakes/native-call-ui';
 
 declare global {
   interface Window {

@@ -1,4 +1,4 @@
-import { createFakePushGateway, type FakePushGateway } from '../../../fakes/push-gateway';
+import { createFakePushGateway, type FakePushGateway } from '@kalitka/fakes/push-gateway';
 
 declare global {
   interface Window {

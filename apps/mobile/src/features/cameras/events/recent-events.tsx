@@ -2,6 +2,7 @@ import { type CameraEvent, useListCameraEventsQuery } from '@kalitka/api-client'
 import { ImageTile, SCREEN_MARGIN, SectionHeader, Text } from '@kalitka/ui';
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryContent } from '@/components/queries/query-content';
 import { useDateFormat } from '@/i18n/use-date-format';
@@ -15,7 +16,7 @@ interface RecentEventsProps {
   onSeek(time: UnixTime): void;
 }
 
-export function RecentEvents({ cameraId, onSeek }: RecentEventsProps) {
+export const RecentEvents = memo(function RecentEvents({ cameraId, onSeek }: RecentEventsProps) {
   const { t } = useTranslation(['cameras', 'common']);
   const { formatTime, formatShortDay, formatRelativeDateTime } = useDateFormat();
   const query = useListCameraEventsQuery({ cameraId, limit: RECENT_EVENT_COUNT });
@@ -54,4 +55,4 @@ export function RecentEvents({ cameraId, onSeek }: RecentEventsProps) {
       </QueryContent>
     </>
   );
-}
+});

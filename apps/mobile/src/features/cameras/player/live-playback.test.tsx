@@ -64,6 +64,13 @@ it('starts no stream for a camera that is known to be offline', async () => {
   expect(mountedVideoPlayers.size).toBe(0);
 });
 
+it('disables Pause while the camera is offline', async () => {
+  apiStub.state.cameras = [buildCamera({ online: false })];
+  await renderPlayer();
+
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeDisabled();
+});
+
 it('plays a fresh URL after Retry', async () => {
   await startLiveStream();
   await emitStreamError();

@@ -1,5 +1,6 @@
 import type { Camera } from '@kalitka/api-client';
 import { ListCard, spacing, useListContentStyle } from '@kalitka/ui';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { OnlineButton } from '@/components/mutations/online-button';
@@ -15,6 +16,7 @@ interface PlayerDetailsProps extends TimelineProps {
   onDownloadPress(): void;
 }
 
+/** The sections that do not follow the playback are memoised, because a seek waits for this render. */
 export function PlayerDetails({ camera, playback, viewport, onDownloadPress }: PlayerDetailsProps) {
   const { t } = useTranslation('clips');
   const contentStyle = useListContentStyle();
@@ -30,13 +32,19 @@ export function PlayerDetails({ camera, playback, viewport, onDownloadPress }: P
         onPress={onDownloadPress}
       />
       <RecentEvents cameraId={camera.id} onSeek={playback.seekTo} />
-      <ListCard>
-        <EventNotificationsRow camera={camera} />
-        <RecentExportsRow />
-      </ListCard>
+      <CameraOptions camera={camera} />
     </ScrollView>
   );
 }
+
+const CameraOptions = memo(function CameraOptions({ camera }: { camera: Camera }) {
+  return (
+    <ListCard>
+      <EventNotificationsRow camera={camera} />
+      <RecentExportsRow />
+    </ListCard>
+  );
+});
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingTop: spacing.lg },

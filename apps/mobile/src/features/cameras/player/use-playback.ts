@@ -72,6 +72,7 @@ export function usePlayback(camera: Camera, requestedTime: UnixTime | null, isEn
     isLive,
     isPaused,
     isPlaying,
+    canTogglePause: isEnabled && (isPaused || !isLive || camera.online),
     startScrubbing,
     seekTo,
     skipForward: (seconds: number) => seekTo(playhead.get() + seconds),

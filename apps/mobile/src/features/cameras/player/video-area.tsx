@@ -55,14 +55,13 @@ export function VideoArea({
 
   return (
     <View style={[styles.area, isFullScreen ? styles.fullScreenArea : styles.inlineArea]}>
-      {state !== 'ready' && (
-        <Image
-          source={camera.snapshotUrl}
-          cachePolicy="memory"
-          blurRadius={16}
-          style={styles.poster}
-        />
-      )}
+      {/* It stays mounted, or every seek would load and blur it again. */}
+      <Image
+        source={camera.snapshotUrl}
+        cachePolicy="memory"
+        blurRadius={16}
+        style={[styles.poster, state === 'ready' && styles.hiddenPoster]}
+      />
       <ZoomableView onTap={() => setAreControlsHidden(isFullScreen && !areControlsHidden)}>
         {isStreaming && (
           <VideoStream
@@ -98,6 +97,7 @@ const styles = StyleSheet.create({
   inlineArea: { width: '100%', aspectRatio: 16 / 9 },
   fullScreenArea: { flex: 1 },
   poster: { ...StyleSheet.absoluteFill, opacity: 0.5 },
+  hiddenPoster: { opacity: 0 },
   inlineBadge: { position: 'absolute', top: spacing.md, left: spacing.md },
   inlineButtons: {
     position: 'absolute',

@@ -24,6 +24,14 @@ interface RulerProps {
   secondsPerPoint: SharedValue<number>;
 }
 
+function toPercent({ start, end }: RulerWindow, seconds: number) {
+  return `${(100 * seconds) / (end - start)}%` as const;
+}
+
+function getOffset(rulerWindow: RulerWindow, time: UnixTime) {
+  return { left: toPercent(rulerWindow, time - rulerWindow.start) };
+}
+
 /**
  * Children are positioned in percent. A drag therefore changes one transform, and a pinch one
  * width, without a render and without distorting the labels.
@@ -39,9 +47,6 @@ export const Ruler = memo(function Ruler(props: RulerProps) {
     transform: [{ translateX: (start - playhead.get()) / secondsPerPoint.get() }],
   }));
 
-  const toPercent = (seconds: number) => `${(100 * seconds) / (end - start)}%` as const;
-  const getOffset = (time: UnixTime) => ({ left: toPercent(time - start) });
-  const ticks = listTicks(rulerWindow);
   const markerSpacingSeconds = labelSeconds / MAX_MARKER_COUNT_PER_LABEL;
 
   return (
@@ -52,31 +57,49 @@ export const Ruler = memo(function Ruler(props: RulerProps) {
           testID="recorded-range"
           style={[
             styles.range,
-            getOffset(range.start),
-            { width: toPercent(range.end - range.start) },
+            getOffset(rulerWindow, range.start),
+            { width: toPercent(rulerWindow, range.end - range.start) },
           ]}
         />
       ))}
-      {ticks.map(({ time, hasLabel }) => (
-        <View key={time} style={[styles.tick, hasLabel && styles.labelledTick, getOffset(time)]} />
-      ))}
-      {ticks
-        .filter(({ hasLabel }) => hasLabel)
-        .map(({ time }) => (
-          <View key={time} style={[styles.label, getOffset(time)]}>
-            <TickLabel time={time} />
-          </View>
-        ))}
+      <Ticks rulerWindow={rulerWindow} />
       {selectVisibleMarkers(markers, rulerWindow, markerSpacingSeconds).map(
         ({ id, type, time }) => (
           <View
             key={id}
             testID="event-marker"
-            style={[styles.marker, getOffset(time), { backgroundColor: colors[EVENT_TONES[type]] }]}
+            style={[
+              styles.marker,
+              getOffset(rulerWindow, time),
+              { backgroundColor: colors[EVENT_TONES[type]] },
+            ]}
           />
         ),
       )}
     </Animated.View>
+  );
+});
+
+/** Memoised, because the markers of a window arrive after its first render. */
+const Ticks = memo(function Ticks({ rulerWindow }: { rulerWindow: RulerWindow }) {
+  const styles = useStyles();
+  const ticks = listTicks(rulerWindow);
+  return (
+    <>
+      {ticks.map(({ time, hasLabel }) => (
+        <View
+          key={time}
+          style={[styles.tick, hasLabel && styles.labelledTick, getOffset(rulerWindow, time)]}
+        />
+      ))}
+      {ticks
+        .filter(({ hasLabel }) => hasLabel)
+        .map(({ time }) => (
+          <View key={time} style={[styles.label, getOffset(rulerWindow, time)]}>
+            <TickLabel time={time} />
+          </View>
+        ))}
+    </>
   );
 });
 

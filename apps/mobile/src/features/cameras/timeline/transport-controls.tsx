@@ -37,7 +37,7 @@ export function TransportControls({ playback, markers }: TransportControlsProps)
         variant="contrast"
         size={52}
         aria-label={t(playback.isPaused ? 'controls.play' : 'controls.pause')}
-        isDisabled={!playback.isEnabled}
+        isDisabled={!playback.canTogglePause}
         onPress={playback.togglePause}
       />
       <TextControl

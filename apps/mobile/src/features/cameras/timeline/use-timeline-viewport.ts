@@ -25,11 +25,14 @@ export function useTimelineViewport(cameraId: string, { playhead, initialTime }:
   );
 
   // Unlike `currentData`, `data` keeps the overlapping previous window while the next one loads.
-  const { data } = useListEventMarkersQuery({
-    cameraId,
-    from: toDate(rulerWindow.start).toISOString(),
-    to: toDate(rulerWindow.end).toISOString(),
-  });
+  const { data } = useListEventMarkersQuery(
+    {
+      cameraId,
+      from: toDate(rulerWindow.start).toISOString(),
+      to: toDate(rulerWindow.end).toISOString(),
+    },
+    { selectFromResult: (result) => ({ data: result.data }) },
+  );
   const markers = useMemo(
     () => data?.items.map(({ id, type, at }) => ({ id, type, time: parseTime(at) })) ?? [],
     [data],
