@@ -54,6 +54,7 @@ export class ApiStub {
   private requests: (StubRequest & { route: string })[] = [];
   private readonly responseOverrides = new Map<string, StubResponse>();
   private readonly responseHolds = new Map<string, Promise<void>>();
+  private timerAcknowledgements: (() => void)[] = [];
   private readonly httpServer = createServer(this.createRequestHandler());
   private readonly socketServer = new SocketServer(this.httpServer, { serveClient: false }).use(
     (socket, next) => {
@@ -65,7 +66,11 @@ export class ApiStub {
   );
 
   /** `waitUntil` repeats an assertion until it passes. */
-  constructor(private readonly waitUntil: (assertion: () => void) => Promise<void>) {}
+  constructor(private readonly waitUntil: (assertion: () => void) => Promise<void>) {
+    this.socketServer.on('connection', (socket) =>
+      socket.on('timer.start', (acknowledge) => this.timerAcknowledgements.push(acknowledge)),
+    );
+  }
 
   get url() {
     return `http://127.0.0.1:${(this.httpServer.address() as AddressInfo).port}`;
@@ -89,6 +94,7 @@ export class ApiStub {
     this.requests = [];
     this.responseOverrides.clear();
     this.responseHolds.clear();
+    this.timerAcknowledgements = [];
   }
 
   /** Replaces the responses of `route` until `clearResponse`. */
@@ -142,6 +148,12 @@ export class ApiStub {
   async emit(eventName: string, payload: unknown = {}) {
     await this.waitForSocket();
     this.socketServer.emit(eventName, payload);
+  }
+
+  /** Waits for the app's next `timer.start` event, and acknowledges it. */
+  async expireSocketTimer() {
+    await this.waitUntil(() => assert(this.timerAcknowledgements.length > 0, 'No timer is set'));
+    this.timerAcknowledgements.shift()?.();
   }
 
   private createRequestHandler() {

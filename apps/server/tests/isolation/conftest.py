@@ -1,7 +1,7 @@
 import pytest
 from flask_socketio import SocketIO
 
-from kalitka.realtime.connections import handle_connect
+from kalitka.realtime.connections import handle_connect, handle_timer_start
 
 
 @pytest.fixture
@@ -12,5 +12,6 @@ def connect_socket(app, monkeypatch):
     monkeypatch.setitem(app.extensions, "socketio", app.extensions["socketio"])
     server = SocketIO(app, async_mode="threading")
     server.on_event("connect", handle_connect)
+    server.on_event("timer.start", handle_timer_start)
     monkeypatch.setitem(app.extensions, "event_emitter", server)
     return lambda auth: server.test_client(app, auth=auth)

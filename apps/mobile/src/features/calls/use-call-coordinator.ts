@@ -27,7 +27,7 @@ export function useCallCoordinator(): CallCoordinator {
     });
     const unsubscribeFromActions = nativeCallUi.onAction(({ type, callId }) => {
       // Socket.IO reconnects on a timer, which Android does not run in the background. There the
-      // heartbeats of an answered call depend on the socket's pings.
+      // heartbeats of an answered call depend on the socket.
       reconnectSocket();
       if (type === 'answer') void coordinator.acceptCall(callId);
       if (type === 'hangUp') void coordinator.hangUpCall(callId);

@@ -145,6 +145,15 @@ describe('talking', () => {
     await waitForRequests('POST /calls/:id/end');
   });
 
+  it("sends a heartbeat on the server's timer while its own timers are suspended", async () => {
+    await renderAcceptedCall();
+    jest.clearAllTimers();
+
+    await apiStub.expireSocketTimer();
+
+    await waitForRequests('POST /calls/:id/heartbeat');
+  });
+
   it('learns from a heartbeat that the server has ended the call', async () => {
     await renderAcceptedCall();
 

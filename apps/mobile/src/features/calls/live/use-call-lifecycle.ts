@@ -2,6 +2,7 @@ import type { Call } from '@kalitka/api-client';
 import { useEffect, useMemo } from 'react';
 import { useIsInBackground } from '@/hooks/use-is-in-background';
 import { useAdapters } from '@/platform/adapters';
+import { startServerInterval } from '@/realtime/server-interval';
 import { useSocketConnection } from '@/realtime/socket-provider';
 import { useAppDispatch } from '@/store/hooks';
 import type { CallCoordinator } from '../call-coordinator';
@@ -68,11 +69,10 @@ export function useCallLifecycle(
 
     const sendHeartbeat = () => coordinator.sendHeartbeat(callId);
     const timer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
-    // Android suspends JavaScript timers in the background, but still delivers socket pings.
-    socket.io.on('ping', sendHeartbeat);
+    const stopServerInterval = startServerInterval(socket, sendHeartbeat);
     return () => {
       clearInterval(timer);
-      socket.io.off('ping', sendHeartbeat);
+      stopServerInterval();
     };
   }, [phase, callId, nativeCall, nativeCallUi, coordinator, socket]);
 
