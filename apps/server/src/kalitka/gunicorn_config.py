@@ -5,7 +5,7 @@ import json
 import logging
 from datetime import UTC, datetime
 
-GC_THRESHOLDS = (5000, 10, 20)
+GC_THRESHOLDS = (2000, 10, 50)
 
 wsgi_app = "kalitka.wsgi:app"
 worker_class = "gevent"

@@ -1,13 +1,13 @@
 from tests.support.push import register_device
 
 
-def test_ring_takes_six_queries_for_any_number_of_phones(
+def test_ring_takes_five_queries_for_any_number_of_phones(
     holder_tablet_client, member_client, contract, simulator, count_queries
 ):
     register_device(holder_tablet_client)
     register_device(member_client)
 
-    assert count_queries(lambda: simulator.start_call(contract.contract_no)) == 6
+    assert count_queries(lambda: simulator.start_call(contract.contract_no)) == 5
 
 
 def test_history_query_count_does_not_grow_with_the_page(holder_client, start_call, count_queries):

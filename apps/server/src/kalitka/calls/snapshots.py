@@ -5,15 +5,15 @@ from uuid import UUID
 from sqlalchemy import insert, select
 
 from kalitka.calls.models import CallSnapshot
-from kalitka.core.database import commit_transaction, db, release_connection
+from kalitka.core.database import commit_transaction, db, execute_prebuilt, release_connection
 from kalitka.core.errors import NotFoundError
 from kalitka.integrations.clients import get_object_storage
 
-INSERT_SNAPSHOT = insert(CallSnapshot).execution_options(dml_strategy="raw")
+INSERT_SNAPSHOT = insert(CallSnapshot)
 
 
 def add_snapshot(call_id: UUID, jpeg: bytes) -> None:
-    db.session.execute(INSERT_SNAPSHOT, {"call_id": call_id, "pending_jpeg": jpeg})
+    execute_prebuilt(INSERT_SNAPSHOT, {"call_id": call_id, "pending_jpeg": jpeg})
 
 
 def read_snapshot(call_id: UUID) -> bytes:

@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.sql.dml import ReturningInsert
 
 from kalitka.calls.models import CallWebhookState
-from kalitka.core.database import db
+from kalitka.core.database import execute_prebuilt
 from kalitka.core.settings import OperatorId
 from kalitka.integrations.operator.events import CallEndReason
 
@@ -20,14 +20,10 @@ class CallEnd:
 
 def _build_upsert(*updated_columns: str) -> ReturningInsert[datetime | None, CallEndReason | None]:
     statement = insert(CallWebhookState)
-    return (
-        statement.on_conflict_do_update(
-            index_elements=["operator", "external_id"],
-            set_={name: statement.excluded[name] for name in updated_columns},
-        )
-        .returning(CallWebhookState.ended_at, CallWebhookState.end_reason)
-        .execution_options(dml_strategy="raw")
-    )
+    return statement.on_conflict_do_update(
+        index_elements=["operator", "external_id"],
+        set_={name: statement.excluded[name] for name in updated_columns},
+    ).returning(CallWebhookState.ended_at, CallWebhookState.end_reason)
 
 
 UPSERT_START = _build_upsert("updated_at")
@@ -37,7 +33,7 @@ UPSERT_END = _build_upsert("updated_at", "ended_at", "end_reason")
 def record_call_start(operator: OperatorId, external_id: str) -> CallEnd | None:
     """Return the call's end if its webhook came first."""
     values = {"operator": operator, "external_id": external_id}
-    ended_at, reason = db.session.execute(UPSERT_START, values).one()
+    ended_at, reason = execute_prebuilt(UPSERT_START, values).one()
     return CallEnd(ended_at, reason) if ended_at and reason else None
 
 
@@ -48,4 +44,4 @@ def record_call_end(operator: OperatorId, external_id: str, end: CallEnd) -> Non
         "ended_at": end.ended_at,
         "end_reason": end.reason,
     }
-    db.session.execute(UPSERT_END, values)
+    execute_prebuilt(UPSERT_END, values)

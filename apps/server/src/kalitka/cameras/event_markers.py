@@ -11,7 +11,7 @@ from kalitka.cameras.events import build_visibility_filter
 from kalitka.cameras.models import CameraEvent
 from kalitka.cameras.service import get_archive_start
 from kalitka.core.clock import get_current_time
-from kalitka.core.database import db
+from kalitka.core.database import db, force_custom_plans
 from kalitka.integrations.operator.schemas import CameraEventType
 
 MAX_MARKER_COUNT = 2000
@@ -23,6 +23,7 @@ def list_event_markers(
     access: CameraAccess, query: schemas.EventMarkerQuery
 ) -> list[schemas.EventMarker]:
     """Return the window's events, downsampled, and the nearest event on each side of it."""
+    force_custom_plans()
     now = get_current_time()
     start, end = query.start or get_archive_start(access, now), query.end or now
     markers = select(CameraEvent.id, CameraEvent.type, CameraEvent.at).where(

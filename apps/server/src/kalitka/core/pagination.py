@@ -9,7 +9,7 @@ from uuid import UUID
 from pydantic import Field, TypeAdapter
 from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, select, tuple_, union_all
 
-from kalitka.core.database import db
+from kalitka.core.database import db, force_custom_plans
 from kalitka.core.errors import InvalidInputError
 from kalitka.core.schemas import Instant, RequestSchema, ResponseSchema
 
@@ -69,6 +69,7 @@ def fetch_page(
     id_column: SQLColumnExpression[UUID],
 ) -> tuple[Sequence[AnyRow], str | None]:
     """Return the rows after `query.cursor`, and the cursor of the next page if there is one."""
+    force_custom_plans()
     rows = db.session.execute(
         _limit_to_page(statement, query, time_column, id_column).add_columns(
             time_column.label("cursor_time"), id_column.label("cursor_id")

@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlalchemy.dialects.postgresql import insert
 
 from kalitka.core.clock import get_current_time
-from kalitka.core.database import commit_transaction, db
+from kalitka.core.database import commit_transaction, execute_prebuilt
 from kalitka.core.settings import OperatorId
 from kalitka.integrations.operator.events import OperatorEvent
 from kalitka.webhooks.dispatch import dispatch_event
@@ -11,18 +11,13 @@ from kalitka.webhooks.models import WebhookReceipt
 
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 INSERT_RECEIPT = (
-    insert(WebhookReceipt)
-    .on_conflict_do_nothing()
-    .returning(WebhookReceipt.webhook_id)
-    .execution_options(dml_strategy="raw")
+    insert(WebhookReceipt).on_conflict_do_nothing().returning(WebhookReceipt.webhook_id)
 )
 
 
 def process_webhook(operator: OperatorId, webhook_id: str, event: OperatorEvent) -> None:
-    inserted_id = db.session.scalar(
-        INSERT_RECEIPT, {"operator": operator, "webhook_id": webhook_id}
-    )
-    if inserted_id is not None:
+    receipt = {"operator": operator, "webhook_id": webhook_id}
+    if execute_prebuilt(INSERT_RECEIPT, receipt).first():
         dispatch_event(operator, _clamp_future_time(event))
         commit_transaction()
 
