@@ -52,11 +52,16 @@ services:
     # nginx resolves upstream names once, so it restarts when these containers are replaced.
     depends_on:
       web: { condition: service_healthy, restart: true }
+      sockets: { condition: service_started, restart: true }
       media: { condition: service_started, restart: true }
 
   web:
     <<: *web
     environment: { <<: *server-environment, WEB_CONCURRENCY: "${WEB_PROCESS_COUNT:-4}" }
+
+  sockets:
+    <<: *web
+    environment: { <<: *server-environment, WEB_CONCURRENCY: "${SOCKET_PROCESS_COUNT:-3}" }
 
   media:
     <<: *web
@@ -121,6 +126,7 @@ services:
   s3:
     <<: *service
     image: chrislusf/seaweedfs:4.18
+    cpu_shares: 128
     # The master, volume and filer APIs have no authentication, so they stay on loopback.
     command: >-
       server -dir=/data -volume.max=0 -master.volumeSizeLimitMB=1024 -master.telemetry=false

@@ -87,6 +87,9 @@ class Http2Handler(BaseRequestHandler):
 
 class Http1Handler(BaseHTTPRequestHandler):
     server: StubServer
+    # Like FCM, it keeps the connection open.
+    protocol_version = "HTTP/1.1"
+    disable_nagle_algorithm = True
 
     def do_POST(self) -> None:
         body = self.rfile.read(int(self.headers["Content-Length"]))
@@ -94,6 +97,7 @@ class Http1Handler(BaseHTTPRequestHandler):
         self.send_response_only(response.status)
         for name, value in response.headers.items():
             self.send_header(name, value)
+        self.send_header("Content-Length", str(len(response.encode_body())))
         self.end_headers()
         self.wfile.write(response.encode_body())
 

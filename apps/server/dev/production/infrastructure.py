@@ -29,6 +29,7 @@ class Infrastructure:
     s3: Service
     proxy_port: int
     web_ports: Sequence[int]
+    socket_ports: Sequence[int]
     media_ports: Sequence[int]
 
     @property
@@ -59,9 +60,13 @@ class Infrastructure:
 
 @contextmanager
 def run_infrastructure(
-    *, web_count: int = 1, media_count: int = 0, postgresql: Service | None = None
+    *,
+    web_count: int = 1,
+    socket_count: int = 0,
+    media_count: int = 0,
+    postgresql: Service | None = None,
 ) -> Iterator[Infrastructure]:
-    """The counts are of gunicorn instances. Without a media instance, web serves /media/ too."""
+    """The counts are of gunicorn instances. Web also serves the paths of a pool that has none."""
     with TemporaryDirectory(prefix="kalitka-") as directory_name:
         directory = Path(directory_name)
         # PostgreSQL may run as another user.
@@ -73,6 +78,7 @@ def run_infrastructure(
             s3=stores.create_s3(directory / "s3"),
             proxy_port=allocate_port(),
             web_ports=[allocate_port() for _ in range(web_count)],
+            socket_ports=[allocate_port() for _ in range(socket_count)],
             media_ports=[allocate_port() for _ in range(media_count)],
         )
         with (
@@ -81,7 +87,8 @@ def run_infrastructure(
                 directory,
                 port=infrastructure.proxy_port,
                 web_ports=infrastructure.web_ports,
-                media_ports=infrastructure.media_ports or infrastructure.web_ports,
+                socket_ports=infrastructure.socket_ports,
+                media_ports=infrastructure.media_ports,
             ),
         ):
             yield infrastructure

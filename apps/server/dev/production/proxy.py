@@ -29,14 +29,23 @@ def _format_upstream_servers(ports: Sequence[int]) -> str:
 
 @contextmanager
 def run_proxy(
-    directory: Path, *, port: int, web_ports: Sequence[int], media_ports: Sequence[int]
+    directory: Path,
+    *,
+    port: int,
+    web_ports: Sequence[int],
+    socket_ports: Sequence[int] = (),
+    media_ports: Sequence[int] = (),
 ) -> Iterator[subprocess.Popen[bytes]]:
-    """Yield once nginx listens. `directory` receives the certificate, access.log and error.log."""
+    """Yield once nginx listens. `directory` receives the certificate, access.log and error.log.
+
+    A pool without ports is served by `web_ports`.
+    """
     temporary_paths = "".join(f"{kind}_temp_path {kind};" for kind in TEMPORARY_PATH_KINDS)
     replacements = {
         "listen 443": f"listen {LOOPBACK_HOST}:{port}",
         "server web:8000;": _format_upstream_servers(web_ports),
-        "server media:8000;": _format_upstream_servers(media_ports),
+        "server sockets:8000;": _format_upstream_servers(socket_ports or web_ports),
+        "server media:8000;": _format_upstream_servers(media_ports or web_ports),
         "/etc/nginx/tls/": "",
         "/var/log/nginx/": "",
         "error_log stderr": "error_log error.log",

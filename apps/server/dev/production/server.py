@@ -37,13 +37,14 @@ class Server:
     """Every service except beat serves /metrics at its `url`."""
 
     web: Sequence[Service]
+    sockets: Sequence[Service]
     media: Sequence[Service]
     workers: Mapping[TaskQueue, Service]
     beat: Service
 
     @property
     def services(self) -> list[Service]:
-        return [*self.web, *self.media, *self.workers.values(), self.beat]
+        return [*self.web, *self.sockets, *self.media, *self.workers.values(), self.beat]
 
 
 @dataclass(frozen=True)
@@ -93,13 +94,20 @@ class ServiceFactory:
 
 @contextmanager
 def run_server(
-    factory: ServiceFactory, *, web_process_count: int = 1, media_process_count: int = 1
+    factory: ServiceFactory,
+    *,
+    web_process_count: int = 1,
+    socket_process_count: int = 1,
+    media_process_count: int = 1,
 ) -> Iterator[Server]:
     """Migrate the database, start every process and yield once all are ready."""
     factory.create_migration().run_to_completion()
     infrastructure = factory.infrastructure
     server = Server(
         web=[factory.create_web(port, web_process_count) for port in infrastructure.web_ports],
+        sockets=[
+            factory.create_web(port, socket_process_count) for port in infrastructure.socket_ports
+        ],
         media=[
             factory.create_web(port, media_process_count) for port in infrastructure.media_ports
         ],

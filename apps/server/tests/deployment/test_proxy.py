@@ -46,18 +46,25 @@ def media_requests():
 
 
 @pytest.fixture
-def proxy_client(tmp_path, web_requests, media_requests):
+def socket_requests():
+    return []
+
+
+@pytest.fixture
+def proxy_client(tmp_path, web_requests, socket_requests, media_requests):
     if not shutil.which("nginx"):
         pytest.skip("not on PATH: nginx")
     port = allocate_port()
     with (
         run_upstream(web_requests) as first_web_port,
         run_upstream(web_requests) as second_web_port,
+        run_upstream(socket_requests) as socket_port,
         run_upstream(media_requests) as media_port,
         run_proxy(
             tmp_path,
             port=port,
             web_ports=[first_web_port, second_web_port],
+            socket_ports=[socket_port],
             media_ports=[media_port],
         ),
     ):
@@ -78,10 +85,10 @@ def test_api_request_goes_to_the_web_pool(proxy_client, web_requests, media_requ
     assert (len(web_requests), len(media_requests)) == (1, 0)
 
 
-def test_websocket_upgrade_is_forwarded(proxy_client, web_requests):
+def test_websocket_upgrade_is_forwarded_to_the_socket_pool(proxy_client, socket_requests):
     proxy_client.get("/socket.io/", headers={"Connection": "Upgrade", "Upgrade": "websocket"})
 
-    headers = web_requests[0].headers
+    headers = socket_requests[0].headers
     assert (headers["Connection"], headers["Upgrade"]) == ("upgrade", "websocket")
 
 
