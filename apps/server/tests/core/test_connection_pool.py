@@ -1,6 +1,6 @@
 from sqlalchemy import func, select, text
 
-from kalitka.core.database import db
+from kalitka.core.database import db, enable_autocommit, release_connection
 
 # psycopg prepares a statement once it has run five times on a connection.
 REQUEST_COUNT = 6
@@ -25,3 +25,25 @@ def test_read_only_request_keeps_the_prepared_statements(app, holder_client):
         statements = db.session.scalars(SELECT_PREPARED_STATEMENTS).all()
 
     assert any("device_sessions" in statement for statement in statements)
+
+
+def is_in_one_transaction():
+    select_transaction_id = select(func.txid_current())
+    return db.session.scalar(select_transaction_id) == db.session.scalar(select_transaction_id)
+
+
+def test_autocommit_opens_no_transaction(app):
+    with app.app_context():
+        enable_autocommit()
+
+        assert not is_in_one_transaction()
+
+
+def test_autocommit_does_not_stay_on_the_pooled_connection(app):
+    with app.app_context():
+        enable_autocommit()
+        db.session.execute(select(1))
+        release_connection()
+
+    with app.app_context():
+        assert is_in_one_transaction()

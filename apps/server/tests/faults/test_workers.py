@@ -35,6 +35,14 @@ def test_call_is_pushed_without_workers(deployment, resident, list_call_pushes, 
     wait_until(list_call_pushes)
 
 
+def test_socket_timer_is_acknowledged_without_workers(app_socket, frozen_workers):
+    acknowledgements = []
+
+    app_socket.emit("timer.start", lambda: acknowledgements.append("timer.start"))
+
+    wait_until(lambda: acknowledgements)
+
+
 def test_worker_announces_the_ring_timeout(deployment, resident, app_socket):
     call = deployment.start_call(resident)
 

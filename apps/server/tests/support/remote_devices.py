@@ -68,6 +68,9 @@ class AppSocket:
         calls = self.list_payloads("call.updated")
         return [call["state"] for call in calls if call["id"] == call_id]
 
+    def emit(self, event, on_acknowledgement):
+        self._socket.emit(event, callback=on_acknowledgement)
+
     def close(self):
         self._is_closed.set()
         self._thread.join()
@@ -80,7 +83,7 @@ class AppSocket:
         socket.disconnect()
 
     def _connect(self):
-        socket = socketio.Client(
+        self._socket = socket = socketio.Client(
             reconnection=False,
             handle_sigint=False,
             websocket_extra_options={"suppress_origin": True},

@@ -8,10 +8,13 @@ from kalitka.calls.session_calls import IS_SESSION_RINGING, SessionCall, list_se
 from kalitka.core.clock import get_current_time
 from kalitka.core.task_queue import TaskQueue, celery, route_to_queue
 from kalitka.integrations.push.sender import CallMessage, SilentMessage
-from kalitka.notifications.delivery import deliver_push, send_urgent_push
+from kalitka.notifications.delivery import (
+    URGENT_RETRY_DELAY_SECONDS,
+    deliver_push,
+    send_urgent_push,
+)
 from kalitka.notifications.models import DeviceToken
 
-RETRY_DELAY_SECONDS = 1
 # Enough attempts to cover the whole ring timeout.
 MAX_RING_RETRY_COUNT = 60
 MAX_CALL_ENDED_RETRY_COUNT = 5
@@ -28,7 +31,7 @@ def send_call_ended_push(call_id: UUID, device_token: DeviceToken) -> None:
 
 
 @route_to_queue(TaskQueue.CALLS)
-@celery.task(default_retry_delay=RETRY_DELAY_SECONDS, max_retries=MAX_RING_RETRY_COUNT)
+@celery.task(default_retry_delay=URGENT_RETRY_DELAY_SECONDS, max_retries=MAX_RING_RETRY_COUNT)
 def push_incoming_call(call_id: UUID, session_id: UUID) -> None:
     """Every attempt checks that the call still rings for this phone."""
     for session_call in list_session_calls(
@@ -41,7 +44,7 @@ def push_incoming_call(call_id: UUID, session_id: UUID) -> None:
 
 
 @route_to_queue(TaskQueue.CALLS)
-@celery.task(default_retry_delay=RETRY_DELAY_SECONDS, max_retries=MAX_CALL_ENDED_RETRY_COUNT)
+@celery.task(default_retry_delay=URGENT_RETRY_DELAY_SECONDS, max_retries=MAX_CALL_ENDED_RETRY_COUNT)
 def push_call_ended(call_id: UUID, session_id: UUID) -> None:
     deliver_push(session_id, _build_call_ended_message(call_id))
 

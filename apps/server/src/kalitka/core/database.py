@@ -131,7 +131,8 @@ def force_custom_plans() -> None:
 
 def enable_autocommit() -> None:
     """Spare a request that only reads its BEGIN and COMMIT. Call it before the first query."""
-    db.session.connection(execution_options=AUTOCOMMIT_OPTIONS)
+    session = db.session()
+    session.execution_options = session.execution_options.union(AUTOCOMMIT_OPTIONS)
 
 
 def connect_with_autocommit() -> Connection:
@@ -168,18 +169,21 @@ def commit_transaction() -> None:
     A failed callback is only logged, because the caller's write has already succeeded.
     """
     db.session.commit()
-    _run_callbacks(db.session.info.get(AFTER_COMMIT_CALLBACKS_KEY, []))
-    _run_callbacks(db.session.info.pop(BLOCKING_CALLBACKS_KEY, []))
-
-
-def _run_callbacks(callbacks: list[Callable[[], object]]) -> None:
-    while callbacks:
+    callbacks = db.session.info.pop(AFTER_COMMIT_CALLBACKS_KEY, [])
+    blocking_callbacks = db.session.info.pop(BLOCKING_CALLBACKS_KEY, [])
+    for callback in [*callbacks, *blocking_callbacks]:
         try:
-            callbacks.pop(0)()
+            callback()
         except Exception:
             logger.exception("after_commit_callback_failed")
             # The callback's own transaction may have failed, which blocks the session.
-            db.session.rollback()
+            rollback_transaction()
+
+
+def rollback_transaction() -> None:
+    """Discard the transaction together with its deferred callbacks."""
+    db.session.info.clear()
+    db.session.rollback()
 
 
 def release_connection() -> None:

@@ -35,7 +35,8 @@ def limit_by_key(limit: str, key: object, *, count_failures: bool = True) -> Ite
     check_item = strategy.hit if count_failures else strategy.test
     for item in items:
         if not check_item(item, *identifiers):
-            reset_timestamp = strategy.get_window_stats(item, *identifiers).reset_time
+            # Redis rounds the window's remaining time to whole seconds, possibly down.
+            reset_timestamp = strategy.get_window_stats(item, *identifiers).reset_time + 1
             raise build_rate_limit_error(item, reset_timestamp)
     yield
     if not count_failures:

@@ -6,7 +6,7 @@ from prometheus_client.registry import Collector
 from sqlalchemy import func, select
 from sqlalchemy.exc import SQLAlchemyError
 
-from kalitka.core.database import db
+from kalitka.core.database import db, rollback_transaction
 from kalitka.core.settings import OperatorId
 from kalitka.credentials.models import IS_UNCONFIRMED, Credential
 
@@ -28,6 +28,7 @@ class UnconfirmedCredentialCollector(Collector):
         except SQLAlchemyError as error:
             # The other metrics are needed most during a database outage.
             logger.warning("credential_count_unavailable", error=repr(error))
+            rollback_transaction()
         else:
             yield gauge
 

@@ -69,11 +69,11 @@ class MediaMtxClient:
         self._hls_headers = {"Authorization": f"Bearer {settings.hls_secret.get_secret_value()}"}
         self._playback_url = settings.playback_url
         login = f"{settings.mediamtx_username}:{settings.mediamtx_password.get_secret_value()}"
-        self._playback_headers = urllib3.make_headers(basic_auth=login)
+        self._playback_headers = urllib3.make_headers(basic_auth=login, basic_auth_encoding="utf-8")
 
     def open_hls_file(self, stream_path: str, file_name: str) -> HlsFile:
         url = self._hls_url + quote(f"/{stream_path}/{file_name}")
-        with _translate_errors(stream_path):
+        with self._translate_errors(stream_path):
             return HlsFile(self._open_url(url, self._hls_headers, HLS_TIMEOUT))
 
     def list_recordings(self, stream_path: str, start: datetime, end: datetime) -> list[Recording]:
@@ -107,7 +107,7 @@ class MediaMtxClient:
     ) -> Iterator[urllib3.BaseHTTPResponse]:
         url = f"{self._playback_url}/{endpoint}?{urlencode({'path': stream_path, **parameters})}"
         with (
-            _translate_errors(stream_path),
+            self._translate_errors(stream_path),
             self._open_url(url, self._playback_headers, PLAYBACK_TIMEOUT) as response,
         ):
             yield response
@@ -125,10 +125,13 @@ class MediaMtxClient:
             raise error_type(f"MediaMTX answered status={response.status} for url={url}")
         return response
 
-
-@contextmanager
-def _translate_errors(stream_path: str) -> Iterator[None]:
-    try:
-        yield
-    except (urllib3.exceptions.HTTPError, OSError, ValidationError, InvalidMp4Error) as error:
-        raise MediaMtxError(f"MediaMTX request for path={stream_path} failed: {error}") from error
+    @contextmanager
+    def _translate_errors(self, stream_path: str) -> Iterator[None]:
+        try:
+            yield
+        except (urllib3.exceptions.HTTPError, OSError, ValidationError, InvalidMp4Error) as error:
+            # After a lost host or VPN, every other idle connection would fail in turn.
+            self._pool.clear()
+            raise MediaMtxError(
+                f"MediaMTX request for path={stream_path} failed: {error}"
+            ) from error

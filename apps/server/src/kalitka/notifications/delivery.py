@@ -21,6 +21,8 @@ from kalitka.integrations.push.sender import (
 from kalitka.notifications.device_tokens import delete_token
 from kalitka.notifications.models import DeviceToken
 
+URGENT_RETRY_DELAY_SECONDS = 1
+
 logger = structlog.get_logger()
 push_failure_counter = Counter(
     "kalitka_push_failures", "Failed push attempts.", ["platform", "kind", "reason"]
@@ -43,7 +45,9 @@ def send_urgent_push(
         try:
             _send_push(session_id, push)
         except PushUnavailableError as error:
-            publish_signature(retry, delay_seconds=error.retry_after_seconds or 0)
+            publish_signature(
+                retry, delay_seconds=error.retry_after_seconds or URGENT_RETRY_DELAY_SECONDS
+            )
 
     # Each push has its own thread, so that a slow one delays no other.
     run_after_commit(lambda: run_in_background(send_or_enqueue_retry))

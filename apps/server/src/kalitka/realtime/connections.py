@@ -15,7 +15,7 @@ from kalitka.core.rate_limits import limit_by_key
 from kalitka.core.settings import Settings
 from kalitka.realtime.redis_manager import RedisEventManager
 
-# Clients send only the handshake, which holds an access token.
+# Clients send only `timer.start` and the handshake, which holds an access token.
 MAX_CLIENT_MESSAGE_BYTES = 4096
 PING_INTERVAL_SECONDS = 25
 # Two of these fit in a call's 20 s heartbeat timeout.
