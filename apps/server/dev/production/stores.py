@@ -16,6 +16,7 @@ from dev.ports import LOOPBACK_HOST, allocate_port
 from dev.production.service import Service, is_request_successful
 
 S3_BUCKET = "kalitka"
+MAX_IN_MEMORY_OBJECT_BYTES = 1024**3
 # Debian and Ubuntu keep the server's programs off PATH.
 DEBIAN_POSTGRESQL_DIRECTORY = Path("/usr/lib/postgresql")
 
@@ -87,6 +88,8 @@ def create_s3(directory: Path) -> Service:
     return Service(
         directory=directory,
         command=[sys.executable, "-m", "moto.server", "-H", LOOPBACK_HOST, "-p", str(port)],
+        # Objects stay in memory, so that, as with a remote S3, they never load PostgreSQL's disk.
+        environment={"MOTO_S3_DEFAULT_KEY_BUFFER_SIZE": str(MAX_IN_MEMORY_OBJECT_BYTES)},
         url=url,
         # moto starts empty, so the probe is the idempotent request that creates the bucket.
         is_ready=lambda: is_request_successful("PUT", f"{url}/{S3_BUCKET}"),
