@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/connectivity/use-is-online';
 import { getErrorMessage } from '@/i18n/error-messages';
-import { getVisibleData, type QueryResult } from './query-result';
+import { getVisibleData, isAccessDenied, type QueryResult } from './query-result';
 
 interface QueryContentProps<Data> {
   query: QueryResult<Data>;
@@ -36,7 +36,7 @@ export function QueryContent<Data>({
       />
     );
   }
-  if (!query.isError) return skeleton;
+  if (!query.isError && !isAccessDenied(query)) return skeleton;
   const retryAction = { label: t('actions.retry'), onPress: () => query.refetch() };
   return (
     <FailureMessage

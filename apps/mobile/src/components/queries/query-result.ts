@@ -17,8 +17,13 @@ export interface PagedQueryResult<Item> extends QueryResult<{ pages: Page<Item>[
   fetchNextPage(): unknown;
 }
 
-/** Returns the cached data, unless the server has since said that the user cannot see it. */
-export function getVisibleData<Data>({ currentData, error }: QueryResult<Data>) {
+/** RTK Query keeps `error` during a refetch, so a refusal stands until a request succeeds. */
+export function isAccessDenied({ error }: QueryResult): boolean {
   const { status } = toApiError(error);
-  return status === 403 || status === 404 ? undefined : currentData;
+  return status === 403 || status === 404;
+}
+
+/** Returns the cached data, unless the server has since said that the user cannot see it. */
+export function getVisibleData<Data>(query: QueryResult<Data>) {
+  return isAccessDenied(query) ? undefined : query.currentData;
 }

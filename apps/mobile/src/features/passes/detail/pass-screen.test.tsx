@@ -10,6 +10,7 @@ import {
 import { pressButton } from '@test/interactions';
 import { setNetworkConnected } from '@test/network';
 import { renderApp, waitForInitialSync } from '@test/render-app';
+import { waitForRequests } from '@test/requests';
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { setStringAsync } from 'expo-clipboard';
@@ -138,4 +139,16 @@ it('says that an unknown pass is unavailable', async () => {
   await renderApp({ route: '/passes/unknown' });
 
   expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+});
+
+it('keeps an unknown pass unavailable during a refetch', async () => {
+  await renderApp({ route: '/passes/unknown' });
+  await waitForInitialSync();
+  const requestCount = apiStub.getRequests('GET /passes/:id').length;
+  apiStub.holdResponses('GET /passes/:id');
+
+  await apiStub.emit('resource.changed', { resource: 'passes' });
+  await waitForRequests('GET /passes/:id', requestCount + 1);
+
+  expect(screen.getByText('This is no longer available.')).toBeOnTheScreen();
 });
