@@ -1,6 +1,7 @@
 from sqlalchemy import func, select, text
 
-from kalitka.core.database import db, enable_autocommit, release_connection
+from kalitka.core.database import db, release_connection
+from kalitka.core.query_execution import enable_autocommit
 
 # psycopg prepares a statement once it has run five times on a connection.
 REQUEST_COUNT = 6

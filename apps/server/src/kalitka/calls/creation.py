@@ -17,7 +17,7 @@ from kalitka.authorization.recipients import Ids, select_resident_ids
 from kalitka.calls.models import CallRecord, CallState
 from kalitka.calls.transitions import RING_TIMEOUT
 from kalitka.core.clock import get_current_time
-from kalitka.core.database import execute_prebuilt
+from kalitka.core.query_execution import execute_prebuilt
 from kalitka.core.settings import OperatorId
 from kalitka.doors.models import AddressDoor, Door
 from kalitka.integrations.operator.events import CallStarted

@@ -5,8 +5,9 @@ from uuid import UUID
 from sqlalchemy import insert, select
 
 from kalitka.calls.models import CallSnapshot
-from kalitka.core.database import commit_transaction, db, execute_prebuilt, release_connection
+from kalitka.core.database import commit_transaction, db, release_connection
 from kalitka.core.errors import NotFoundError
+from kalitka.core.query_execution import execute_prebuilt
 from kalitka.integrations.clients import get_object_storage
 
 INSERT_SNAPSHOT = insert(CallSnapshot)

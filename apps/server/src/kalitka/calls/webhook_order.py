@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.sql.dml import ReturningInsert
 
 from kalitka.calls.models import CallWebhookState
-from kalitka.core.database import execute_prebuilt
+from kalitka.core.query_execution import execute_prebuilt
 from kalitka.core.settings import OperatorId
 from kalitka.integrations.operator.events import CallEndReason
 

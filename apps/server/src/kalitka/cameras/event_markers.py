@@ -11,7 +11,8 @@ from kalitka.cameras.events import build_visibility_filter
 from kalitka.cameras.models import CameraEvent
 from kalitka.cameras.service import get_archive_start
 from kalitka.core.clock import get_current_time
-from kalitka.core.database import db, force_custom_plans
+from kalitka.core.database import db
+from kalitka.core.query_execution import force_custom_plans
 from kalitka.integrations.operator.schemas import CameraEventType
 
 MAX_MARKER_COUNT = 2000

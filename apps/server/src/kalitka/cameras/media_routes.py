@@ -8,8 +8,9 @@ from werkzeug.wsgi import FileWrapper
 from kalitka.authorization.access import CameraAccess, require_camera_access
 from kalitka.cameras import archive, events, live
 from kalitka.cameras.time_ranges import TimeRange
-from kalitka.core.database import enable_autocommit, release_connection
+from kalitka.core.database import release_connection
 from kalitka.core.public_views import allow_anonymous
+from kalitka.core.query_execution import enable_autocommit
 from kalitka.core.rate_limits import limit_by_key
 from kalitka.integrations.clients import get_object_storage
 from kalitka.media.caching import RECORDED_MEDIA_MAX_AGE, allow_private_caching

@@ -9,8 +9,9 @@ from uuid import UUID
 from pydantic import Field, TypeAdapter
 from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, select, tuple_, union_all
 
-from kalitka.core.database import db, force_custom_plans
+from kalitka.core.database import db
 from kalitka.core.errors import InvalidInputError
+from kalitka.core.query_execution import force_custom_plans
 from kalitka.core.schemas import Instant, RequestSchema, ResponseSchema
 
 DEFAULT_PAGE_SIZE = 30

@@ -13,12 +13,8 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from kalitka.authorization.recipients import select_holder_and_user_ids
 from kalitka.core.clock import get_current_time
-from kalitka.core.database import (
-    commit_transaction,
-    connect_with_autocommit,
-    db,
-    release_connection,
-)
+from kalitka.core.database import commit_transaction, db, release_connection
+from kalitka.core.query_execution import connect_with_autocommit
 from kalitka.core.request_logging import get_request_time
 from kalitka.doors.errors import DoorResultUnknownError, DoorUnreachableError
 from kalitka.doors.models import Door, DoorOpening, OpeningMethod, OpeningResult

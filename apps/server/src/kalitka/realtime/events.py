@@ -9,7 +9,8 @@ from sqlalchemy import select
 
 from kalitka.auth.models import DeviceSession
 from kalitka.authorization.recipients import Ids
-from kalitka.core.database import connect_with_autocommit, run_after_commit
+from kalitka.core.database import run_after_commit
+from kalitka.core.query_execution import connect_with_autocommit
 from kalitka.realtime.redis_manager import RedisEventManager
 
 

@@ -3,7 +3,8 @@ from datetime import timedelta
 from sqlalchemy.dialects.postgresql import insert
 
 from kalitka.core.clock import get_current_time
-from kalitka.core.database import commit_transaction, execute_prebuilt
+from kalitka.core.database import commit_transaction
+from kalitka.core.query_execution import execute_prebuilt
 from kalitka.core.settings import OperatorId
 from kalitka.integrations.operator.events import OperatorEvent
 from kalitka.webhooks.dispatch import dispatch_event
