@@ -28,6 +28,8 @@ export function PagedLogScreen<Item extends { id: string }>({
   const { query, banner } = logProps;
   const refetchAll = useRefetchAll();
   const hasItems = getVisibleData(query)?.pages.some((page) => page.items.length > 0) ?? false;
+  // A banner above the skeleton would be remounted inside the list as soon as the rows arrive.
+  const hasResponse = query.currentData !== undefined || query.isError;
   const headerWithFilters = (
     <>
       {header}
@@ -48,7 +50,7 @@ export function PagedLogScreen<Item extends { id: string }>({
       ) : (
         <>
           <StaleDataBanner query={query} />
-          {banner}
+          {hasResponse && banner}
           <QueryContent
             query={query}
             skeleton={<SkeletonList rowCount={5} hasTitle hasThumbnails={hasThumbnails} />}
